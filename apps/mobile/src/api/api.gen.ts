@@ -1,0 +1,700 @@
+import { baseApi as api } from './baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+      query: () => ({ url: `/healthz` }),
+    }),
+    listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+      query: (queryArg) => ({
+        url: `/events`,
+        params: {
+          after: queryArg.after,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
+      query: () => ({ url: `/ws` }),
+    }),
+    startUpload: build.mutation<StartUploadApiResponse, StartUploadApiArg>({
+      query: (queryArg) => ({ url: `/attachments`, method: 'POST', body: queryArg.uploadInput }),
+    }),
+    getUploadOffset: build.mutation<GetUploadOffsetApiResponse, GetUploadOffsetApiArg>({
+      query: (queryArg) => ({ url: `/attachments/${queryArg.id}/content`, method: 'HEAD' }),
+    }),
+    uploadChunk: build.mutation<UploadChunkApiResponse, UploadChunkApiArg>({
+      query: (queryArg) => ({
+        url: `/attachments/${queryArg.id}/content`,
+        method: 'PUT',
+        body: queryArg.body,
+        headers: {
+          'Content-Range': queryArg['Content-Range'],
+        },
+      }),
+    }),
+    completeUpload: build.mutation<CompleteUploadApiResponse, CompleteUploadApiArg>({
+      query: (queryArg) => ({ url: `/attachments/${queryArg.id}/complete`, method: 'POST' }),
+    }),
+    downloadAttachment: build.query<DownloadAttachmentApiResponse, DownloadAttachmentApiArg>({
+      query: (queryArg) => ({ url: `/attachments/${queryArg.id}` }),
+    }),
+    downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
+      query: (queryArg) => ({ url: `/attachments/${queryArg.id}/thumbnail` }),
+    }),
+    requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
+      query: (queryArg) => ({ url: `/auth/code`, method: 'POST', body: queryArg.body }),
+    }),
+    verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
+      query: (queryArg) => ({ url: `/auth/verify`, method: 'POST', body: queryArg.body }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+    }),
+    listWorkspaces: build.query<ListWorkspacesApiResponse, ListWorkspacesApiArg>({
+      query: (queryArg) => ({
+        url: `/workspaces`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createWorkspace: build.mutation<CreateWorkspaceApiResponse, CreateWorkspaceApiArg>({
+      query: (queryArg) => ({ url: `/workspaces`, method: 'POST', body: queryArg.workspaceInput }),
+    }),
+    getWorkspace: build.query<GetWorkspaceApiResponse, GetWorkspaceApiArg>({
+      query: (queryArg) => ({ url: `/workspaces/${queryArg.id}` }),
+    }),
+    listTopics: build.query<ListTopicsApiResponse, ListTopicsApiArg>({
+      query: (queryArg) => ({
+        url: `/workspaces/${queryArg.id}/topics`,
+        params: {
+          archived: queryArg.archived,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createTopic: build.mutation<CreateTopicApiResponse, CreateTopicApiArg>({
+      query: (queryArg) => ({ url: `/workspaces/${queryArg.id}/topics`, method: 'POST', body: queryArg.topicInput }),
+    }),
+    getTopic: build.query<GetTopicApiResponse, GetTopicApiArg>({
+      query: (queryArg) => ({ url: `/topics/${queryArg.id}` }),
+    }),
+    updateTopic: build.mutation<UpdateTopicApiResponse, UpdateTopicApiArg>({
+      query: (queryArg) => ({ url: `/topics/${queryArg.id}`, method: 'PATCH', body: queryArg.topicChanges }),
+    }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/topics/${queryArg.id}/messages`,
+        params: {
+          before: queryArg.before,
+          after: queryArg.after,
+          around: queryArg.around,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+      query: (queryArg) => ({ url: `/topics/${queryArg.id}/messages`, method: 'POST', body: queryArg.messageInput }),
+    }),
+    deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
+      query: (queryArg) => ({ url: `/messages/${queryArg.id}`, method: 'DELETE' }),
+    }),
+    markTopicRead: build.mutation<MarkTopicReadApiResponse, MarkTopicReadApiArg>({
+      query: (queryArg) => ({
+        url: `/topics/${queryArg.id}/read-marker`,
+        method: 'PUT',
+        body: queryArg.readMarkerInput,
+      }),
+    }),
+    listUnread: build.query<ListUnreadApiResponse, ListUnreadApiArg>({
+      query: () => ({ url: `/unread` }),
+    }),
+    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    createOrg: build.mutation<CreateOrgApiResponse, CreateOrgApiArg>({
+      query: (queryArg) => ({ url: `/orgs`, method: 'POST', body: queryArg.orgInput }),
+    }),
+    createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
+      query: (queryArg) => ({ url: `/invites`, method: 'POST', body: queryArg.inviteInput }),
+    }),
+    acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+      query: (queryArg) => ({ url: `/invites/accept`, method: 'POST', body: queryArg.inviteAcceptance }),
+    }),
+    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+      query: (queryArg) => ({
+        url: `/members`,
+        params: {
+          includeInactive: queryArg.includeInactive,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+      query: (queryArg) => ({ url: `/members/${queryArg.id}`, method: 'PATCH', body: queryArg.memberChanges }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: (queryArg) => ({ url: `/members/${queryArg.id}`, method: 'DELETE' }),
+    }),
+    listTeams: build.query<ListTeamsApiResponse, ListTeamsApiArg>({
+      query: (queryArg) => ({
+        url: `/teams`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
+      query: (queryArg) => ({ url: `/teams`, method: 'POST', body: queryArg.teamInput }),
+    }),
+    listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>({
+      query: (queryArg) => ({
+        url: `/locations`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createLocation: build.mutation<CreateLocationApiResponse, CreateLocationApiArg>({
+      query: (queryArg) => ({ url: `/locations`, method: 'POST', body: queryArg.locationInput }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };
+export type GetHealthApiResponse = unknown;
+export type GetHealthApiArg = void;
+export type ListEventsApiResponse = /** status 200 Events in ascending order. */ EventPage;
+export type ListEventsApiArg = {
+  after: number;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type OpenSocketApiResponse = unknown;
+export type OpenSocketApiArg = void;
+export type StartUploadApiResponse = /** status 201 The upload. */ Upload;
+export type StartUploadApiArg = {
+  uploadInput: UploadInput;
+};
+export type GetUploadOffsetApiResponse = unknown;
+export type GetUploadOffsetApiArg = {
+  id: string;
+};
+export type UploadChunkApiResponse = unknown;
+export type UploadChunkApiArg = {
+  id: string;
+  'Content-Range': string;
+  body: Blob;
+};
+export type CompleteUploadApiResponse = /** status 200 The attachment. */ Attachment;
+export type CompleteUploadApiArg = {
+  id: string;
+};
+export type DownloadAttachmentApiResponse = /** status 200 The bytes. */ Blob;
+export type DownloadAttachmentApiArg = {
+  id: string;
+};
+export type DownloadThumbnailApiResponse = /** status 200 The bytes. */ Blob;
+export type DownloadThumbnailApiArg = {
+  id: string;
+};
+export type RequestSignInCodeApiResponse = unknown;
+export type RequestSignInCodeApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type VerifySignInCodeApiResponse = /** status 200 The caller is signed in. */ SessionToken;
+export type VerifySignInCodeApiArg = {
+  body: {
+    email: string;
+    code: string;
+  };
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type ListWorkspacesApiResponse = /** status 200 Workspaces in ID order. */ WorkspacePage;
+export type ListWorkspacesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type CreateWorkspaceApiResponse = /** status 201 The workspace. */ Workspace;
+export type CreateWorkspaceApiArg = {
+  workspaceInput: WorkspaceInput;
+};
+export type GetWorkspaceApiResponse = /** status 200 The workspace. */ Workspace;
+export type GetWorkspaceApiArg = {
+  id: string;
+};
+export type ListTopicsApiResponse = /** status 200 Topics with the newest activity first. */ TopicPage;
+export type ListTopicsApiArg = {
+  id: string;
+  archived?: boolean;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type CreateTopicApiResponse = /** status 201 The topic. */ Topic;
+export type CreateTopicApiArg = {
+  id: string;
+  topicInput: TopicInput;
+};
+export type GetTopicApiResponse = /** status 200 The topic. */ Topic;
+export type GetTopicApiArg = {
+  id: string;
+};
+export type UpdateTopicApiResponse = /** status 200 The topic. */ Topic;
+export type UpdateTopicApiArg = {
+  id: string;
+  topicChanges: TopicChanges;
+};
+export type ListMessagesApiResponse = /** status 200 Messages in ascending sequence. */ MessagePage;
+export type ListMessagesApiArg = {
+  id: string;
+  /** Exclusive. */
+  before?: number;
+  /** Exclusive. */
+  after?: number;
+  /** Inclusive. */
+  around?: number;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type SendMessageApiResponse = /** status 201 The message. */ Message;
+export type SendMessageApiArg = {
+  id: string;
+  messageInput: MessageInput;
+};
+export type DeleteMessageApiResponse = /** status 200 The message without its content. */ Message;
+export type DeleteMessageApiArg = {
+  id: string;
+};
+export type MarkTopicReadApiResponse = /** status 200 The unread state after the move. */ TopicUnread;
+export type MarkTopicReadApiArg = {
+  id: string;
+  readMarkerInput: ReadMarkerInput;
+};
+export type ListUnreadApiResponse = /** status 200 One item for each such topic. */ TopicUnreadList;
+export type ListUnreadApiArg = void;
+export type GetMeApiResponse = /** status 200 The caller. */ Me;
+export type GetMeApiArg = void;
+export type CreateOrgApiResponse = /** status 201 The organization. */ Org;
+export type CreateOrgApiArg = {
+  orgInput: OrgInput;
+};
+export type CreateInviteApiResponse = /** status 201 The invite. */ Invite;
+export type CreateInviteApiArg = {
+  inviteInput: InviteInput;
+};
+export type AcceptInviteApiResponse = /** status 201 The membership. */ Member;
+export type AcceptInviteApiArg = {
+  inviteAcceptance: InviteAcceptance;
+};
+export type ListMembersApiResponse = /** status 200 Members in ID order. */ MemberPage;
+export type ListMembersApiArg = {
+  /** Also list former members, whose names history shows. */
+  includeInactive?: boolean;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type UpdateMemberApiResponse = /** status 200 The member. */ Member;
+export type UpdateMemberApiArg = {
+  id: string;
+  memberChanges: MemberChanges;
+};
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  id: string;
+};
+export type ListTeamsApiResponse = /** status 200 Teams in ID order. */ TeamPage;
+export type ListTeamsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type CreateTeamApiResponse = /** status 201 The team. */ Team;
+export type CreateTeamApiArg = {
+  teamInput: TeamInput;
+};
+export type ListLocationsApiResponse = /** status 200 Locations in ID order. */ LocationPage;
+export type ListLocationsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type CreateLocationApiResponse = /** status 201 The location. */ Location;
+export type CreateLocationApiArg = {
+  locationInput: LocationInput;
+};
+export type ErrorBody = {
+  /** A stable machine code. */
+  code: string;
+  message: string;
+  /** The reason for each invalid field. */
+  fields?: {
+    [key: string]: string;
+  };
+};
+export type AccessChange = {
+  id: string;
+};
+export type MessageKind = 'text' | 'voice' | 'image' | 'video' | 'file';
+export type AttachmentKind = 'image' | 'video' | 'voice' | 'file';
+export type Attachment = {
+  id: string;
+  kind: AttachmentKind;
+  fileName: string;
+  /** Detected from the content. */
+  mime: string;
+  bytes: number;
+  width?: number;
+  height?: number;
+  durationSec?: number;
+  hasThumbnail: boolean;
+};
+export type MessageQuote = {
+  id: string;
+  sequence: number;
+  senderId: string;
+  kind: MessageKind;
+  excerpt?: string;
+  deleted: boolean;
+};
+export type Message = {
+  id: string;
+  clientId: string;
+  workspaceId: string;
+  topicId: string;
+  /** Counts from 1 in each topic, without gaps. */
+  sequence: number;
+  senderId: string;
+  kind: MessageKind;
+  body?: string;
+  attachmentId?: string;
+  attachment?: Attachment;
+  locationId?: string;
+  replyTo?: string;
+  quote?: MessageQuote;
+  deletedAt?: string;
+  createdAt: string;
+  version: number;
+};
+export type Workspace = {
+  id: string;
+  name: string;
+  createdBy: string;
+  createdAt: string;
+  memberCount: number;
+  /** Absent from lists and events. */
+  memberIds?: string[];
+  lastMessage?: Message;
+  version: number;
+};
+export type Topic = {
+  id: string;
+  workspaceId: string;
+  title: string;
+  archived: boolean;
+  createdBy: string;
+  /** The creation time until the first message. */
+  lastMessageAt: string;
+  lastMessage?: Message;
+  version: number;
+};
+export type TopicRead = {
+  id: string;
+};
+export type OrgStatus = 'trial' | 'active' | 'expired';
+export type Org = {
+  id: string;
+  name: string;
+  status: OrgStatus;
+  trialEndsAt: string;
+  /** An ISO 4217 code. */
+  currency: string;
+  createdAt: string;
+  version: number;
+};
+export type Role = 'admin' | 'manager' | 'member';
+export type Member = {
+  id: string;
+  orgId: string;
+  userId: string;
+  displayName: string;
+  role: Role;
+  teamIds: string[];
+  locationId?: string;
+  active: boolean;
+  version: number;
+};
+export type Team = {
+  id: string;
+  name: string;
+  deletedAt?: string;
+  version: number;
+};
+export type Channel = 'retail' | 'wholesale' | 'popup' | 'event' | 'other';
+export type Location = {
+  id: string;
+  name: string;
+  channel: Channel;
+  deletedAt?: string;
+  version: number;
+};
+export type ServerEvent =
+  | {
+      type: 'access.changed';
+      sequence: number;
+      data: AccessChange;
+    }
+  | {
+      type: 'workspace.updated';
+      sequence: number;
+      data: Workspace;
+    }
+  | {
+      type: 'topic.updated';
+      sequence: number;
+      data: Topic;
+    }
+  | {
+      type: 'message.new';
+      sequence: number;
+      data: Message;
+    }
+  | {
+      type: 'message.deleted';
+      sequence: number;
+      data: Message;
+    }
+  | {
+      type: 'topic.read';
+      sequence: number;
+      data: TopicRead;
+    }
+  | {
+      type: 'org.updated';
+      sequence: number;
+      data: Org;
+    }
+  | {
+      type: 'member.updated';
+      sequence: number;
+      data: Member;
+    }
+  | {
+      type: 'team.updated';
+      sequence: number;
+      data: Team;
+    }
+  | {
+      type: 'location.updated';
+      sequence: number;
+      data: Location;
+    };
+export type EventPage = {
+  items: ServerEvent[];
+  /** The next value of `after`. */
+  lastSequence: number;
+  hasMore: boolean;
+};
+export type FrameAck = {
+  clientId: string;
+  id: string;
+  message: Message;
+};
+export type FrameError = {
+  clientId?: string;
+  status: number;
+  code: string;
+  message: string;
+};
+export type ServerFrame =
+  | ServerEvent
+  | {
+      type: 'ready' | 'pong';
+    }
+  | {
+      type: 'ack';
+      data: FrameAck;
+    }
+  | {
+      type: 'error';
+      data: FrameError;
+    };
+export type Upload = {
+  id: string;
+  /** The path that takes the bytes. */
+  target: string;
+  offset: number;
+};
+export type UploadInput = {
+  /** Chosen by the client so that a repeat resumes the same upload. */
+  id?: string;
+  fileName: string;
+  mime: string;
+  bytes: number;
+};
+export type SessionToken = {
+  token: string;
+};
+export type WorkspacePage = {
+  items: Workspace[];
+  nextCursor?: string;
+};
+export type WorkspaceInput = {
+  name: string;
+  memberIds: string[];
+};
+export type TopicPage = {
+  items: Topic[];
+  nextCursor?: string;
+};
+export type TopicInput = {
+  title: string;
+};
+export type TopicChanges = {
+  title?: string;
+  archived?: boolean;
+};
+export type MessagePage = {
+  items: Message[];
+  /** The latest sequence of the topic. */
+  lastSequence: number;
+  /** The read marker of the caller. */
+  lastReadSequence: number;
+  /** The next `after` when paging by `after`, otherwise the next `before`. */
+  nextCursor?: string;
+};
+export type MessageInput = {
+  /** Becomes the ID of the message. */
+  clientId: string;
+  kind: MessageKind;
+  body?: string;
+  attachmentId?: string;
+  locationId?: string;
+  replyTo?: string;
+};
+export type TopicUnread = {
+  topicId: string;
+  workspaceId: string;
+  lastReadSequence: number;
+  /** Stops at 100. */
+  unreadCount: number;
+  /** The topic sequence that `unreadCount` covers. */
+  coveredSequence: number;
+};
+export type ReadMarkerInput = {
+  sequence: number;
+};
+export type TopicUnreadList = {
+  items: TopicUnread[];
+};
+export type User = {
+  id: string;
+  email: string;
+};
+export type Me = {
+  user: User;
+  member?: Member;
+  org?: Org;
+  eventSequence: number;
+  serverTime: string;
+  /** The count on each tab by tab name. */
+  badges: {
+    [key: string]: number;
+  };
+  /** A later-expiring token that replaces the one in use. */
+  renewedToken?: string;
+};
+export type OrgInput = {
+  name: string;
+  displayName: string;
+  /** An ISO 4217 code, USD when absent. */
+  currency?: string;
+};
+export type Invite = {
+  code: string;
+  role: Role;
+  expiresAt: string;
+};
+export type InviteInput = {
+  role: Role;
+};
+export type InviteAcceptance = {
+  code: string;
+  displayName: string;
+};
+export type MemberPage = {
+  items: Member[];
+  nextCursor?: string;
+};
+export type MemberChanges = {
+  role?: Role;
+  teamIds?: string[];
+  locationId?: string | null;
+};
+export type TeamPage = {
+  items: Team[];
+  nextCursor?: string;
+};
+export type TeamInput = {
+  name: string;
+};
+export type LocationPage = {
+  items: Location[];
+  nextCursor?: string;
+};
+export type LocationInput = {
+  name: string;
+  channel: Channel;
+};
+export const {
+  useGetHealthQuery,
+  useListEventsQuery,
+  useOpenSocketQuery,
+  useStartUploadMutation,
+  useGetUploadOffsetMutation,
+  useUploadChunkMutation,
+  useCompleteUploadMutation,
+  useDownloadAttachmentQuery,
+  useDownloadThumbnailQuery,
+  useRequestSignInCodeMutation,
+  useVerifySignInCodeMutation,
+  useSignOutMutation,
+  useListWorkspacesQuery,
+  useCreateWorkspaceMutation,
+  useGetWorkspaceQuery,
+  useListTopicsQuery,
+  useCreateTopicMutation,
+  useGetTopicQuery,
+  useUpdateTopicMutation,
+  useListMessagesQuery,
+  useSendMessageMutation,
+  useDeleteMessageMutation,
+  useMarkTopicReadMutation,
+  useListUnreadQuery,
+  useGetMeQuery,
+  useCreateOrgMutation,
+  useCreateInviteMutation,
+  useAcceptInviteMutation,
+  useListMembersQuery,
+  useUpdateMemberMutation,
+  useRemoveMemberMutation,
+  useListTeamsQuery,
+  useCreateTeamMutation,
+  useListLocationsQuery,
+  useCreateLocationMutation,
+} = injectedRtkApi;

@@ -1,0 +1,54 @@
+package attachment
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"awning/internal/access"
+	"awning/internal/api"
+	"awning/internal/database"
+	"awning/internal/platform"
+)
+
+// Service holds the rules of attachments.
+type Service struct {
+	*platform.Platform
+}
+
+// Setup returns the service.
+func Setup(platform *platform.Platform) *Service { return &Service{Platform: platform} }
+
+// restrictToReadable limits a query to the completed attachments that the caller uploaded or can read through a link.
+func (s *Service) restrictToReadable(db *gorm.DB, principal access.Principal) *gorm.DB {
+	return db.Where("org_id = ? AND completed_at IS NOT NULL", principal.OrgID).
+		Where("uploader_id = ? OR EXISTS (SELECT 1 FROM attachment_links links WHERE links.attachment_id = attachments.id AND ?)",
+			principal.MemberID, s.Audiences.BuildReadCondition("links", principal.MemberID))
+}
+
+// LoadByID returns the attachments of records that the caller may read. It performs no access check.
+func LoadByID(db *gorm.DB, attachmentIDs []uuid.UUID) (map[uuid.UUID]*api.Attachment, error) {
+	itemsByID := make(map[uuid.UUID]*api.Attachment, len(attachmentIDs))
+	if len(attachmentIDs) == 0 {
+		return itemsByID, nil
+	}
+	var attachments []Attachment
+	err := db.Find(&attachments, "id = ANY(?)", database.UUIDArray(attachmentIDs)).Error
+	for _, attachment := range attachments {
+		itemsByID[attachment.ID] = new(presentAttachment(attachment))
+	}
+	return itemsByID, err
+}
+
+func presentAttachment(attachment Attachment) api.Attachment {
+	return api.Attachment{
+		ID:           attachment.ID,
+		Kind:         attachment.Kind,
+		FileName:     attachment.FileName,
+		Mime:         attachment.Mime,
+		Bytes:        attachment.Bytes,
+		Width:        attachment.Width,
+		Height:       attachment.Height,
+		DurationSec:  attachment.DurationSec,
+		HasThumbnail: attachment.ThumbnailKey != nil,
+	}
+}

@@ -1,0 +1,6 @@
+package broadcast
+
+// Handler serves the broadcast routes.
+type Handler struct {
+	Service *Service
+}

@@ -1,0 +1,4 @@
+package broadcast
+
+// Models lists the tables of this package.
+var Models = []any{}

@@ -1,0 +1,6 @@
+package form
+
+// Handler serves the form routes.
+type Handler struct {
+	Service *Service
+}

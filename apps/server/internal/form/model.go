@@ -1,0 +1,4 @@
+package form
+
+// Models lists the tables of this package.
+var Models = []any{}

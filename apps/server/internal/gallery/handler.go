@@ -1,0 +1,6 @@
+package gallery
+
+// Handler serves the gallery routes.
+type Handler struct {
+	Service *Service
+}

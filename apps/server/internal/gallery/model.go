@@ -1,0 +1,4 @@
+package gallery
+
+// Models lists the tables of this package.
+var Models = []any{}

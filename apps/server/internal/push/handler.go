@@ -1,0 +1,6 @@
+package push
+
+// Handler serves the push routes.
+type Handler struct {
+	Service *Service
+}

@@ -1,0 +1,4 @@
+package push
+
+// Models lists the tables of this package.
+var Models = []any{}

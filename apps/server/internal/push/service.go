@@ -1,0 +1,48 @@
+// Package push sends notifications for events, off the path of the write that caused them.
+package push
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+
+	"awning/internal/event"
+	"awning/internal/platform"
+)
+
+// Sender delivers notifications to the devices of a member.
+type Sender interface {
+	Register(ctx context.Context, memberID uuid.UUID, token, platform string) error
+	Send(ctx context.Context, memberID uuid.UUID, title, body string, data map[string]string) error
+}
+
+// Notification is what an event tells its recipients.
+type Notification struct {
+	// RecipientIDs may include removed members and members without a device; they are skipped.
+	RecipientIDs []uuid.UUID
+	Title        string
+	Body         string
+	// Data holds "screen", the name of the app screen that a tap opens, and that screen's parameters.
+	Data map[string]string
+}
+
+// Composer builds the notification of an event from current state, before each delivery attempt. It leaves out
+// the actor and whoever has already seen the change, and returns no recipients when the content is gone.
+type Composer func(ctx context.Context, e event.Event) (Notification, error)
+
+// Service queues and delivers notifications.
+type Service struct {
+	*platform.Platform
+	sender    Sender
+	composers map[event.Type]Composer
+}
+
+// Setup registers the feature on platform and returns its service. A nil sender turns push off.
+func Setup(platform *platform.Platform, sender Sender) *Service {
+	return &Service{Platform: platform, sender: sender, composers: map[event.Type]Composer{}}
+}
+
+// RegisterComposer makes every event of eventType a notification. The type needs no resolver. Call it during setup only.
+func (s *Service) RegisterComposer(eventType event.Type, compose Composer) {
+	s.composers[eventType] = compose
+}

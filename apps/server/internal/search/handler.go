@@ -1,0 +1,6 @@
+package search
+
+// Handler serves the search routes.
+type Handler struct {
+	Service *Service
+}

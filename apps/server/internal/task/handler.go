@@ -1,0 +1,6 @@
+package task
+
+// Handler serves the task routes.
+type Handler struct {
+	Service *Service
+}

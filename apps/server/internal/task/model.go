@@ -1,0 +1,4 @@
+package task
+
+// Models lists the tables of this package.
+var Models = []any{}

@@ -1,0 +1,1736 @@
+# Merged from openapi/*.yaml by `npm run generate`. Edit those files.
+openapi: 3.0.3
+info:
+  title: Awning API
+  version: 0.1.0
+  description: >
+    Team messaging, photo reporting, tasks and forms for retail teams.
+
+
+    Every operation declares `x-access`, the least that its caller needs:
+    `public`, `user` (signed in),
+
+    `member`, `manager` or `admin`. A record outside the caller's access answers
+    404.
+
+
+    A write on an organization whose trial has ended answers 403
+    `trial_expired`, unless the operation
+
+    declares `x-allowed-when-expired`. A write that requires a `clientId` is
+    idempotent: a repeat changes
+
+    nothing and returns the record as it is now.
+
+
+    String lengths count Unicode code points.
+security:
+  - bearerToken: []
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Check that the database answers.
+      x-access: public
+      security: []
+      responses:
+        "200":
+          description: The database answers.
+        default:
+          $ref: "#/components/responses/Error"
+  /events:
+    get:
+      operationId: listEvents
+      summary: Page through the caller's events after a sequence.
+      description: 410 `cursor_expired` tells the client to drop its cache and fetch again.
+      x-access: member
+      parameters:
+        - name: after
+          in: query
+          required: true
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Events in ascending order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/EventPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /ws:
+    get:
+      operationId: openSocket
+      summary: Open the realtime WebSocket.
+      x-access: member
+      security:
+        - queryToken: []
+      responses:
+        "101":
+          description: The frames that the server sends after the upgrade.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ServerFrame"
+        default:
+          $ref: "#/components/responses/Error"
+  /attachments:
+    post:
+      operationId: startUpload
+      summary: Start an upload, or read the state of the upload with this ID.
+      description: 413 `file_too_large` above 100 MiB.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UploadInput"
+      responses:
+        "201":
+          description: The upload.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Upload"
+        default:
+          $ref: "#/components/responses/Error"
+  /attachments/{id}/content:
+    head:
+      operationId: getUploadOffset
+      summary: Read how many bytes are stored.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The stored offset.
+          headers:
+            Upload-Offset:
+              required: true
+              schema:
+                type: integer
+                format: int64
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: uploadChunk
+      summary: Append bytes at the stored offset.
+      description: 409 `offset_mismatch` carries the stored offset in `Upload-Offset`.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: Content-Range
+          in: header
+          required: true
+          example: bytes 0-1048575/3000000
+          schema:
+            type: string
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "204":
+          description: The chunk is stored.
+          headers:
+            Upload-Offset:
+              required: true
+              schema:
+                type: integer
+                format: int64
+        default:
+          $ref: "#/components/responses/Error"
+  /attachments/{id}/complete:
+    post:
+      operationId: completeUpload
+      summary: Join and validate the chunks. A repeat returns the same attachment.
+      description: 409 `upload_incomplete` while bytes are missing.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The attachment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Attachment"
+        default:
+          $ref: "#/components/responses/Error"
+  /attachments/{id}:
+    get:
+      operationId: downloadAttachment
+      summary: Download an attachment.
+      description: Supports `Range` and `If-None-Match`.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The bytes.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested range.
+        "304":
+          description: The ETag matches.
+        "416":
+          description: The range is outside the file.
+        default:
+          $ref: "#/components/responses/Error"
+  /attachments/{id}/thumbnail:
+    get:
+      operationId: downloadThumbnail
+      summary: Download the JPEG thumbnail.
+      description: Supports `Range` and `If-None-Match`.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The bytes.
+          content:
+            "*/*":
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested range.
+        "304":
+          description: The ETag matches.
+        "416":
+          description: The range is outside the file.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/code:
+    post:
+      operationId: requestSignInCode
+      summary: E-mail a sign-in code.
+      description: The answer is the same whether or not the address has an account.
+        Errors are 429 `rate_limited` and 503 `mail_unavailable`.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+      responses:
+        "204":
+          description: The code was sent.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchange the latest code for a session token.
+      description: Errors are 401 `invalid_code`, `code_expired` and `too_many_attempts`.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - code
+              properties:
+                email:
+                  type: string
+                  maxLength: 254
+                code:
+                  type: string
+                  maxLength: 20
+      responses:
+        "200":
+          description: The caller is signed in.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SessionToken"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revoke this login session and close its sockets.
+      x-access: user
+      x-allowed-when-expired: true
+      responses:
+        "204":
+          description: The session is revoked.
+        default:
+          $ref: "#/components/responses/Error"
+  /workspaces:
+    get:
+      operationId: listWorkspaces
+      summary: List the caller's workspaces.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Workspaces in ID order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkspacePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createWorkspace
+      summary: Create a workspace. The caller becomes a member.
+      x-access: manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkspaceInput"
+      responses:
+        "201":
+          description: The workspace.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
+  /workspaces/{id}:
+    get:
+      operationId: getWorkspace
+      summary: Read a workspace with its member IDs.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The workspace.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
+  /workspaces/{id}/topics:
+    get:
+      operationId: listTopics
+      summary: List the open or the archived topics.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: archived
+          in: query
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Topics with the newest activity first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createTopic
+      summary: Create a topic.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TopicInput"
+      responses:
+        "201":
+          description: The topic.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
+        default:
+          $ref: "#/components/responses/Error"
+  /topics/{id}:
+    get:
+      operationId: getTopic
+      summary: Read a topic.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The topic.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateTopic
+      summary: Rename, archive or restore a topic.
+      description: Allowed to its creator, managers and admins.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TopicChanges"
+      responses:
+        "200":
+          description: The topic.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
+        default:
+          $ref: "#/components/responses/Error"
+  /topics/{id}/messages:
+    get:
+      operationId: listMessages
+      summary: List the latest messages, or those before, after or around a sequence.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: before
+          in: query
+          description: Exclusive.
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+        - name: after
+          in: query
+          description: Exclusive.
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+        - name: around
+          in: query
+          description: Inclusive.
+          schema:
+            type: integer
+            format: int64
+            minimum: 0
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Messages in ascending sequence.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessagePage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: sendMessage
+      summary: Send a message.
+      description: Errors include 409 `topic_archived` and `attachment_missing`, and
+        429 `rate_limited`.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MessageInput"
+      responses:
+        "201":
+          description: The message.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Message"
+        default:
+          $ref: "#/components/responses/Error"
+  /messages/{id}:
+    delete:
+      operationId: deleteMessage
+      summary: Delete one of the caller's messages.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "200":
+          description: The message without its content.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Message"
+        default:
+          $ref: "#/components/responses/Error"
+  /topics/{id}/read-marker:
+    put:
+      operationId: markTopicRead
+      summary: Move the caller's read marker forward.
+      x-access: member
+      x-allowed-when-expired: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReadMarkerInput"
+      responses:
+        "200":
+          description: The unread state after the move.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicUnread"
+        default:
+          $ref: "#/components/responses/Error"
+  /unread:
+    get:
+      operationId: listUnread
+      summary: List the caller's topics that have unread messages.
+      x-access: member
+      responses:
+        "200":
+          description: One item for each such topic.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicUnreadList"
+        default:
+          $ref: "#/components/responses/Error"
+  /me:
+    get:
+      operationId: getMe
+      summary: Read the caller, their organization and the event sequence to sync from.
+      x-access: user
+      responses:
+        "200":
+          description: The caller.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Me"
+        default:
+          $ref: "#/components/responses/Error"
+  /orgs:
+    post:
+      operationId: createOrg
+      summary: Create an organization, start its trial and become its admin.
+      description: 409 `already_member` when the caller has an active membership.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrgInput"
+      responses:
+        "201":
+          description: The organization.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Org"
+        default:
+          $ref: "#/components/responses/Error"
+  /invites:
+    post:
+      operationId: createInvite
+      summary: Create an invite code.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InviteInput"
+      responses:
+        "201":
+          description: The invite.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Invite"
+        default:
+          $ref: "#/components/responses/Error"
+  /invites/accept:
+    post:
+      operationId: acceptInvite
+      summary: Join an organization with an invite code.
+      description: Errors are 404 `invite_unknown`, and 409 `invite_expired`,
+        `invite_used` and `already_member`.
+      x-access: user
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/InviteAcceptance"
+      responses:
+        "201":
+          description: The membership.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Error"
+  /members:
+    get:
+      operationId: listMembers
+      summary: List the members.
+      x-access: member
+      parameters:
+        - name: includeInactive
+          in: query
+          description: Also list former members, whose names history shows.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Members in ID order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /members/{id}:
+    patch:
+      operationId: updateMember
+      summary: Change a member's role, teams or location.
+      description: 409 `last_admin` when no admin would remain.
+      x-access: admin
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberChanges"
+      responses:
+        "200":
+          description: The member.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeMember
+      summary: End a member's access.
+      description: 409 `last_admin` when no admin would remain.
+      x-access: admin
+      x-allowed-when-expired: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The member is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /teams:
+    get:
+      operationId: listTeams
+      summary: List the teams.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Teams in ID order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createTeam
+      summary: Create a team.
+      description: 409 `duplicate_name` when a team has that name.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TeamInput"
+      responses:
+        "201":
+          description: The team.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Team"
+        default:
+          $ref: "#/components/responses/Error"
+  /locations:
+    get:
+      operationId: listLocations
+      summary: List the locations.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Locations in ID order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LocationPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createLocation
+      summary: Create a location.
+      description: 409 `duplicate_name` when a location has that name.
+      x-access: admin
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LocationInput"
+      responses:
+        "201":
+          description: The location.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Location"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+    queryToken:
+      type: apiKey
+      in: query
+      name: token
+  parameters:
+    ID:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    Cursor:
+      name: cursor
+      in: query
+      description: The `nextCursor` of the previous page.
+      schema:
+        type: string
+        maxLength: 1000
+    Limit:
+      name: limit
+      in: query
+      description: The page size, 50 when absent.
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 500
+  responses:
+    Error:
+      description: A refusal or a failure.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/ErrorBody"
+  schemas:
+    ErrorBody:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+          description: A stable machine code.
+        message:
+          type: string
+        fields:
+          type: object
+          description: The reason for each invalid field.
+          additionalProperties:
+            type: string
+    EventPage:
+      type: object
+      required:
+        - items
+        - lastSequence
+        - hasMore
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ServerEvent"
+        lastSequence:
+          type: integer
+          format: int64
+          description: The next value of `after`.
+        hasMore:
+          type: boolean
+    ServerEvent:
+      description: A change, with the state that its record has at delivery.
+      x-go-type: json.RawMessage
+      oneOf:
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - access.changed
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/AccessChange"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - workspace.updated
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Workspace"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - topic.updated
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Topic"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - message.new
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Message"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - message.deleted
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Message"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - topic.read
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/TopicRead"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - org.updated
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Org"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - member.updated
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Member"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - team.updated
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Team"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - location.updated
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Location"
+    AccessChange:
+      type: object
+      description: The caller gained or lost access to a record. Drop what is cached
+        under it and fetch again.
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+    ServerFrame:
+      x-go-type: json.RawMessage
+      oneOf:
+        - $ref: "#/components/schemas/ServerEvent"
+        - type: object
+          required:
+            - type
+          properties:
+            type:
+              type: string
+              enum:
+                - ready
+                - pong
+        - type: object
+          required:
+            - type
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - ack
+            data:
+              $ref: "#/components/schemas/FrameAck"
+        - type: object
+          required:
+            - type
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - error
+            data:
+              $ref: "#/components/schemas/FrameError"
+    FrameError:
+      type: object
+      required:
+        - status
+        - code
+        - message
+      properties:
+        clientId:
+          type: string
+        status:
+          type: integer
+        code:
+          type: string
+        message:
+          type: string
+    AttachmentKind:
+      type: string
+      enum:
+        - image
+        - video
+        - voice
+        - file
+    Attachment:
+      type: object
+      required:
+        - id
+        - kind
+        - fileName
+        - mime
+        - bytes
+        - hasThumbnail
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/AttachmentKind"
+        fileName:
+          type: string
+        mime:
+          type: string
+          description: Detected from the content.
+        bytes:
+          type: integer
+          format: int64
+        width:
+          type: integer
+        height:
+          type: integer
+        durationSec:
+          type: integer
+        hasThumbnail:
+          type: boolean
+    UploadInput:
+      type: object
+      required:
+        - fileName
+        - mime
+        - bytes
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Chosen by the client so that a repeat resumes the same upload.
+        fileName:
+          type: string
+          minLength: 1
+          maxLength: 255
+        mime:
+          type: string
+          maxLength: 255
+        bytes:
+          type: integer
+          format: int64
+          minimum: 1
+    Upload:
+      type: object
+      required:
+        - id
+        - target
+        - offset
+      properties:
+        id:
+          type: string
+          format: uuid
+        target:
+          type: string
+          description: The path that takes the bytes.
+        offset:
+          type: integer
+          format: int64
+    SessionToken:
+      type: object
+      required:
+        - token
+      properties:
+        token:
+          type: string
+    User:
+      type: object
+      required:
+        - id
+        - email
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+    Workspace:
+      type: object
+      required:
+        - id
+        - name
+        - createdBy
+        - createdAt
+        - memberCount
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        createdBy:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        memberCount:
+          type: integer
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Absent from lists and events.
+        lastMessage:
+          $ref: "#/components/schemas/Message"
+        version:
+          type: integer
+          format: int64
+    WorkspacePage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Workspace"
+        nextCursor:
+          type: string
+    WorkspaceInput:
+      type: object
+      required:
+        - name
+        - memberIds
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        memberIds:
+          type: array
+          maxItems: 10000
+          items:
+            type: string
+            format: uuid
+    Topic:
+      type: object
+      required:
+        - id
+        - workspaceId
+        - title
+        - archived
+        - createdBy
+        - lastMessageAt
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        archived:
+          type: boolean
+        createdBy:
+          type: string
+          format: uuid
+        lastMessageAt:
+          type: string
+          format: date-time
+          description: The creation time until the first message.
+        lastMessage:
+          $ref: "#/components/schemas/Message"
+        version:
+          type: integer
+          format: int64
+    TopicPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Topic"
+        nextCursor:
+          type: string
+    TopicInput:
+      type: object
+      required:
+        - title
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+    TopicChanges:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 80
+        archived:
+          type: boolean
+    MessageKind:
+      type: string
+      enum:
+        - text
+        - voice
+        - image
+        - video
+        - file
+    Message:
+      type: object
+      required:
+        - id
+        - clientId
+        - workspaceId
+        - topicId
+        - sequence
+        - senderId
+        - kind
+        - createdAt
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        clientId:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        topicId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          format: int64
+          description: Counts from 1 in each topic, without gaps.
+        senderId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/MessageKind"
+        body:
+          type: string
+        attachmentId:
+          type: string
+          format: uuid
+        attachment:
+          $ref: "#/components/schemas/Attachment"
+        locationId:
+          type: string
+          format: uuid
+        replyTo:
+          type: string
+          format: uuid
+        quote:
+          $ref: "#/components/schemas/MessageQuote"
+        deletedAt:
+          type: string
+          format: date-time
+        createdAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          format: int64
+    MessageQuote:
+      type: object
+      description: The message that a reply answers.
+      required:
+        - id
+        - sequence
+        - senderId
+        - kind
+        - deleted
+      properties:
+        id:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          format: int64
+        senderId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/MessageKind"
+        excerpt:
+          type: string
+        deleted:
+          type: boolean
+    MessagePage:
+      type: object
+      required:
+        - items
+        - lastSequence
+        - lastReadSequence
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Message"
+        lastSequence:
+          type: integer
+          format: int64
+          description: The latest sequence of the topic.
+        lastReadSequence:
+          type: integer
+          format: int64
+          description: The read marker of the caller.
+        nextCursor:
+          type: string
+          description: The next `after` when paging by `after`, otherwise the next `before`.
+    MessageInput:
+      type: object
+      required:
+        - clientId
+        - kind
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes the ID of the message.
+        kind:
+          $ref: "#/components/schemas/MessageKind"
+        body:
+          type: string
+          maxLength: 4000
+        attachmentId:
+          type: string
+          format: uuid
+        locationId:
+          type: string
+          format: uuid
+        replyTo:
+          type: string
+          format: uuid
+    MessageSendFrame:
+      description: The data of a `message.send` frame.
+      allOf:
+        - $ref: "#/components/schemas/MessageInput"
+        - type: object
+          required:
+            - topicId
+          properties:
+            topicId:
+              type: string
+              format: uuid
+    FrameAck:
+      type: object
+      required:
+        - clientId
+        - id
+        - message
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        id:
+          type: string
+          format: uuid
+        message:
+          $ref: "#/components/schemas/Message"
+    ReadMarkerInput:
+      type: object
+      required:
+        - sequence
+      properties:
+        sequence:
+          type: integer
+          format: int64
+          minimum: 0
+    TopicRead:
+      type: object
+      description: The caller's read marker moved, on any of their devices.
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+    TopicUnread:
+      type: object
+      required:
+        - topicId
+        - workspaceId
+        - lastReadSequence
+        - unreadCount
+        - coveredSequence
+      properties:
+        topicId:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        lastReadSequence:
+          type: integer
+          format: int64
+        unreadCount:
+          type: integer
+          description: Stops at 100.
+        coveredSequence:
+          type: integer
+          format: int64
+          description: The topic sequence that `unreadCount` covers.
+    TopicUnreadList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/TopicUnread"
+    Role:
+      type: string
+      enum:
+        - admin
+        - manager
+        - member
+    OrgStatus:
+      type: string
+      enum:
+        - trial
+        - active
+        - expired
+    Channel:
+      type: string
+      enum:
+        - retail
+        - wholesale
+        - popup
+        - event
+        - other
+    Me:
+      type: object
+      required:
+        - user
+        - eventSequence
+        - serverTime
+        - badges
+      properties:
+        user:
+          $ref: "#/components/schemas/User"
+        member:
+          $ref: "#/components/schemas/Member"
+        org:
+          $ref: "#/components/schemas/Org"
+        eventSequence:
+          type: integer
+          format: int64
+        serverTime:
+          type: string
+          format: date-time
+        badges:
+          type: object
+          description: The count on each tab by tab name.
+          additionalProperties:
+            type: integer
+        renewedToken:
+          type: string
+          description: A later-expiring token that replaces the one in use.
+    Org:
+      type: object
+      required:
+        - id
+        - name
+        - status
+        - trialEndsAt
+        - currency
+        - createdAt
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        status:
+          $ref: "#/components/schemas/OrgStatus"
+        trialEndsAt:
+          type: string
+          format: date-time
+        currency:
+          type: string
+          description: An ISO 4217 code.
+        createdAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          format: int64
+    OrgInput:
+      type: object
+      required:
+        - name
+        - displayName
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: An ISO 4217 code, USD when absent.
+    Member:
+      type: object
+      required:
+        - id
+        - orgId
+        - userId
+        - displayName
+        - role
+        - teamIds
+        - active
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        orgId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        teamIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        locationId:
+          type: string
+          format: uuid
+        active:
+          type: boolean
+        version:
+          type: integer
+          format: int64
+    MemberPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Member"
+        nextCursor:
+          type: string
+    MemberChanges:
+      type: object
+      properties:
+        role:
+          $ref: "#/components/schemas/Role"
+        teamIds:
+          type: array
+          maxItems: 500
+          items:
+            type: string
+            format: uuid
+        locationId:
+          type: string
+          format: uuid
+          nullable: true
+    Invite:
+      type: object
+      required:
+        - code
+        - role
+        - expiresAt
+      properties:
+        code:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        expiresAt:
+          type: string
+          format: date-time
+    InviteInput:
+      type: object
+      required:
+        - role
+      properties:
+        role:
+          $ref: "#/components/schemas/Role"
+    InviteAcceptance:
+      type: object
+      required:
+        - code
+        - displayName
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 20
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+    Team:
+      type: object
+      required:
+        - id
+        - name
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        deletedAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          format: int64
+    TeamInput:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+    TeamPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Team"
+        nextCursor:
+          type: string
+    Location:
+      type: object
+      required:
+        - id
+        - name
+        - channel
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        channel:
+          $ref: "#/components/schemas/Channel"
+        deletedAt:
+          type: string
+          format: date-time
+        version:
+          type: integer
+          format: int64
+    LocationInput:
+      type: object
+      required:
+        - name
+        - channel
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        channel:
+          $ref: "#/components/schemas/Channel"
+    LocationPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Location"
+        nextCursor:
+          type: string

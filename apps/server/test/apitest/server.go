@@ -1,0 +1,87 @@
+package apitest
+
+import (
+	"log/slog"
+	"net/http/httptest"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"awning/internal/blob"
+	"awning/internal/clock"
+	"awning/internal/config"
+	"awning/internal/database"
+	"awning/internal/server"
+	"awning/test/fake"
+	"awning/test/scratchdb"
+)
+
+// Server is a running instance with its own database and a stopped clock. Jobs run only through RunJob.
+type Server struct {
+	*server.Server
+	Clock  *fake.Clock
+	Mailer *fake.InMemoryMailer
+
+	t            *testing.T
+	http         *httptest.Server
+	dependencies server.Dependencies
+}
+
+// Option changes a dependency before the server starts.
+type Option func(*server.Dependencies)
+
+// NewServer starts a server that stops when t ends.
+func NewServer(t *testing.T, options ...Option) *Server {
+	t.Helper()
+	databaseURL, err := scratchdb.GenerateURL("awning_test")
+	require.NoError(t, err)
+	require.NoError(t, scratchdb.Create(databaseURL, templateURL))
+	db, err := database.Open(databaseURL, testPoolSize)
+	require.NoError(t, err)
+	t.Cleanup(func() {
+		require.NoError(t, database.Close(db))
+		require.NoError(t, scratchdb.Drop(databaseURL))
+	})
+	blobs, err := blob.NewDiskStore(t.TempDir())
+	require.NoError(t, err)
+
+	s := Server{Clock: fake.NewClock(clock.System{}.Now().Truncate(time.Second)), Mailer: &fake.InMemoryMailer{}, t: t}
+	s.dependencies = server.Dependencies{
+		Config: config.Config{Database: config.Database{DatabaseURL: databaseURL}, JWTSecret: "test-secret", MessageRateLimit: 20},
+		DB:     db,
+		Clock:  s.Clock,
+		Logger: slog.New(slog.NewTextHandler(t.Output(), nil)),
+		Mailer: s.Mailer,
+		Blobs:  blobs,
+	}
+	for _, option := range options {
+		option(&s.dependencies)
+	}
+	return s.StartInstance()
+}
+
+// StartInstance starts another instance on the same database, clock and blob store.
+func (s Server) StartInstance() *Server {
+	var err error
+	s.Server, err = server.New(s.dependencies)
+	require.NoError(s.t, err)
+	s.http = httptest.NewServer(s.Handler)
+	s.t.Cleanup(func() {
+		s.http.Close()
+		s.Close()
+	})
+	return &s
+}
+
+// ForSubtest returns the same server, with clients that report failures to t.
+func (s Server) ForSubtest(t *testing.T) *Server {
+	s.t = t
+	return &s
+}
+
+// RunJob runs a scheduled job once.
+func (s *Server) RunJob(name string) {
+	s.t.Helper()
+	require.NoError(s.t, s.Platform.Jobs.RunJob(s.t.Context(), name))
+}
