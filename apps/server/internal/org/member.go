@@ -75,7 +75,13 @@ func (s *Service) RemoveMember(ctx context.Context, principal access.Principal, 
 	return s.changeMember(ctx, principal.OrgID, memberID, func(tx *event.Tx, member *Member) error {
 		member.Active = false
 		tx.EmitAccessChanged(member.OrgID, member.ID)
-		return replaceTeams(tx, *member, nil)
+		if err := tx.Model(member).Update("active", false).Error; err != nil {
+			return err
+		}
+		if err := replaceTeams(tx, *member, nil); err != nil {
+			return err
+		}
+		return s.RunRemovalHooks(tx, member.OrgID, member.ID)
 	})
 }
 

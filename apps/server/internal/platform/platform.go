@@ -41,4 +41,6 @@ type Platform struct {
 	Jobs          *job.Scheduler
 	// BadgeCounters is keyed by tab name.
 	BadgeCounters map[string]BadgeCounter
+
+	removalHooks []RemovalHook
 }
