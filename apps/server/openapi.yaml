@@ -321,6 +321,8 @@ paths:
     get:
       operationId: getWorkspace
       summary: Read a workspace with its member IDs.
+      description: An admin can also read one that they do not belong to, without its
+        `lastMessage`.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -331,6 +333,100 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: renameWorkspace
+      summary: Rename a workspace.
+      description: Allowed to managers who belong to it and to every admin.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkspaceChanges"
+      responses:
+        "200":
+          description: The workspace.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
+  /workspaces/{id}/members:
+    post:
+      operationId: addWorkspaceMembers
+      summary: Add members to a workspace. Its earlier messages are readable to them
+        and count as read.
+      description: Allowed to managers who belong to it and to every admin.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkspaceMembersInput"
+      responses:
+        "200":
+          description: The workspace.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Workspace"
+        default:
+          $ref: "#/components/responses/Error"
+  /workspaces/{id}/members/{memberId}:
+    delete:
+      operationId: removeWorkspaceMember
+      summary: Remove a member from a workspace.
+      description: Allowed to managers who belong to it and to every admin.
+      x-access: manager
+      parameters:
+        - $ref: "#/components/parameters/ID"
+        - name: memberId
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The member does not belong to the workspace.
+        default:
+          $ref: "#/components/responses/Error"
+  /workspaces/{id}/leave:
+    post:
+      operationId: leaveWorkspace
+      summary: Remove the caller from a workspace.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      responses:
+        "204":
+          description: The caller has left.
+        default:
+          $ref: "#/components/responses/Error"
+  /org-workspaces:
+    get:
+      operationId: listOrgWorkspaces
+      summary: List every workspace of the organization, without `lastMessage`.
+      x-access: admin
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Workspaces in ID order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkspacePage"
         default:
           $ref: "#/components/responses/Error"
   /workspaces/{id}/topics:
@@ -455,8 +551,8 @@ paths:
     post:
       operationId: sendMessage
       summary: Send a message.
-      description: Errors include 409 `topic_archived` and `attachment_missing`, and
-        429 `rate_limited`.
+      description: Errors include 409 `topic_archived`, `attachment_missing` and
+        `message_withdrawn`, and 429 `rate_limited`.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -479,6 +575,11 @@ paths:
     delete:
       operationId: deleteMessage
       summary: Delete one of the caller's messages.
+      description: >
+        An ID that was never stored answers 404, and a send that arrives later
+        with that `clientId` is refused
+
+        with 409 `message_withdrawn`.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -1176,6 +1277,27 @@ components:
           maxLength: 60
         memberIds:
           type: array
+          maxItems: 10000
+          items:
+            type: string
+            format: uuid
+    WorkspaceChanges:
+      type: object
+      required:
+        - name
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+    WorkspaceMembersInput:
+      type: object
+      required:
+        - memberIds
+      properties:
+        memberIds:
+          type: array
+          minItems: 1
           maxItems: 10000
           items:
             type: string

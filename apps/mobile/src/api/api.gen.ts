@@ -65,6 +65,31 @@ const injectedRtkApi = api.injectEndpoints({
     getWorkspace: build.query<GetWorkspaceApiResponse, GetWorkspaceApiArg>({
       query: (queryArg) => ({ url: `/workspaces/${queryArg.id}` }),
     }),
+    renameWorkspace: build.mutation<RenameWorkspaceApiResponse, RenameWorkspaceApiArg>({
+      query: (queryArg) => ({ url: `/workspaces/${queryArg.id}`, method: 'PATCH', body: queryArg.workspaceChanges }),
+    }),
+    addWorkspaceMembers: build.mutation<AddWorkspaceMembersApiResponse, AddWorkspaceMembersApiArg>({
+      query: (queryArg) => ({
+        url: `/workspaces/${queryArg.id}/members`,
+        method: 'POST',
+        body: queryArg.workspaceMembersInput,
+      }),
+    }),
+    removeWorkspaceMember: build.mutation<RemoveWorkspaceMemberApiResponse, RemoveWorkspaceMemberApiArg>({
+      query: (queryArg) => ({ url: `/workspaces/${queryArg.id}/members/${queryArg.memberId}`, method: 'DELETE' }),
+    }),
+    leaveWorkspace: build.mutation<LeaveWorkspaceApiResponse, LeaveWorkspaceApiArg>({
+      query: (queryArg) => ({ url: `/workspaces/${queryArg.id}/leave`, method: 'POST' }),
+    }),
+    listOrgWorkspaces: build.query<ListOrgWorkspacesApiResponse, ListOrgWorkspacesApiArg>({
+      query: (queryArg) => ({
+        url: `/org-workspaces`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     listTopics: build.query<ListTopicsApiResponse, ListTopicsApiArg>({
       query: (queryArg) => ({
         url: `/workspaces/${queryArg.id}/topics`,
@@ -232,6 +257,32 @@ export type CreateWorkspaceApiArg = {
 export type GetWorkspaceApiResponse = /** status 200 The workspace. */ Workspace;
 export type GetWorkspaceApiArg = {
   id: string;
+};
+export type RenameWorkspaceApiResponse = /** status 200 The workspace. */ Workspace;
+export type RenameWorkspaceApiArg = {
+  id: string;
+  workspaceChanges: WorkspaceChanges;
+};
+export type AddWorkspaceMembersApiResponse = /** status 200 The workspace. */ Workspace;
+export type AddWorkspaceMembersApiArg = {
+  id: string;
+  workspaceMembersInput: WorkspaceMembersInput;
+};
+export type RemoveWorkspaceMemberApiResponse = unknown;
+export type RemoveWorkspaceMemberApiArg = {
+  id: string;
+  memberId: string;
+};
+export type LeaveWorkspaceApiResponse = unknown;
+export type LeaveWorkspaceApiArg = {
+  id: string;
+};
+export type ListOrgWorkspacesApiResponse = /** status 200 Workspaces in ID order. */ WorkspacePage;
+export type ListOrgWorkspacesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
 };
 export type ListTopicsApiResponse = /** status 200 Topics with the newest activity first. */ TopicPage;
 export type ListTopicsApiArg = {
@@ -558,6 +609,12 @@ export type WorkspaceInput = {
   name: string;
   memberIds: string[];
 };
+export type WorkspaceChanges = {
+  name: string;
+};
+export type WorkspaceMembersInput = {
+  memberIds: string[];
+};
 export type TopicPage = {
   items: Topic[];
   nextCursor?: string;
@@ -677,6 +734,11 @@ export const {
   useListWorkspacesQuery,
   useCreateWorkspaceMutation,
   useGetWorkspaceQuery,
+  useRenameWorkspaceMutation,
+  useAddWorkspaceMembersMutation,
+  useRemoveWorkspaceMemberMutation,
+  useLeaveWorkspaceMutation,
+  useListOrgWorkspacesQuery,
   useListTopicsQuery,
   useCreateTopicMutation,
   useGetTopicQuery,

@@ -29,6 +29,29 @@ func (h Handler) GetWorkspace(ctx context.Context, request api.GetWorkspaceReque
 	return api.GetWorkspace200JSONResponse(workspace), err
 }
 
+func (h Handler) ListOrgWorkspaces(ctx context.Context, request api.ListOrgWorkspacesRequestObject) (api.ListOrgWorkspacesResponseObject, error) {
+	page, err := h.Service.ListOrgWorkspaces(ctx, access.GetPrincipal(ctx), pagination.Params(request.Params))
+	return api.ListOrgWorkspaces200JSONResponse(page), err
+}
+
+func (h Handler) RenameWorkspace(ctx context.Context, request api.RenameWorkspaceRequestObject) (api.RenameWorkspaceResponseObject, error) {
+	workspace, err := h.Service.RenameWorkspace(ctx, access.GetPrincipal(ctx), request.ID, request.Body.Name)
+	return api.RenameWorkspace200JSONResponse(workspace), err
+}
+
+func (h Handler) AddWorkspaceMembers(ctx context.Context, request api.AddWorkspaceMembersRequestObject) (api.AddWorkspaceMembersResponseObject, error) {
+	workspace, err := h.Service.AddMembers(ctx, access.GetPrincipal(ctx), request.ID, request.Body.MemberIDs)
+	return api.AddWorkspaceMembers200JSONResponse(workspace), err
+}
+
+func (h Handler) RemoveWorkspaceMember(ctx context.Context, request api.RemoveWorkspaceMemberRequestObject) (api.RemoveWorkspaceMemberResponseObject, error) {
+	return api.RemoveWorkspaceMember204Response{}, h.Service.RemoveMember(ctx, access.GetPrincipal(ctx), request.ID, request.MemberID)
+}
+
+func (h Handler) LeaveWorkspace(ctx context.Context, request api.LeaveWorkspaceRequestObject) (api.LeaveWorkspaceResponseObject, error) {
+	return api.LeaveWorkspace204Response{}, h.Service.LeaveWorkspace(ctx, access.GetPrincipal(ctx), request.ID)
+}
+
 func (h Handler) ListTopics(ctx context.Context, request api.ListTopicsRequestObject) (api.ListTopicsResponseObject, error) {
 	page, err := h.Service.ListTopics(ctx, access.GetPrincipal(ctx), request.ID, request.Params.Archived != nil && *request.Params.Archived,
 		pagination.Params{Cursor: request.Params.Cursor, Limit: request.Params.Limit})

@@ -14,6 +14,7 @@ import (
 	"awning/internal/attachment"
 	"awning/internal/database"
 	"awning/internal/event"
+	"awning/internal/idempotency"
 	"awning/internal/pagination"
 )
 
@@ -72,10 +73,15 @@ func getPageRange(params api.ListMessagesParams, lastSequence int64) (first, las
 }
 
 // DeleteMessage erases the content of one of the caller's messages. A repeat changes nothing.
-// It returns 403 forbidden for another member's message.
+// It returns 403 forbidden for another member's message, and 404 for one that is not stored, which then never will be.
 func (s *Service) DeleteMessage(ctx context.Context, principal access.Principal, messageID uuid.UUID) (api.Message, error) {
+	// Taking the send's idempotency key waits for a send in progress, and refuses one that arrives later.
+	_, err := idempotency.Transact(ctx, s.Events, principal, operationSendMessage, messageID, func(*event.Tx) error { return nil })
+	if err != nil {
+		return api.Message{}, err
+	}
 	var message Message
-	err := s.Events.Transact(ctx, principal.OrgID, func(tx *event.Tx) (err error) {
+	err = s.Events.Transact(ctx, principal.OrgID, func(tx *event.Tx) (err error) {
 		if message, err = FindMessage(tx.Clauses(database.ForUpdate), principal, messageID); err != nil {
 			return err
 		}

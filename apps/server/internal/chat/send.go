@@ -18,10 +18,15 @@ import (
 	"awning/internal/text"
 )
 
-var errTopicArchived = apperror.Conflict("topic_archived", "the topic is archived")
+const operationSendMessage = "sendMessage"
+
+var (
+	errTopicArchived    = apperror.Conflict("topic_archived", "the topic is archived")
+	errMessageWithdrawn = apperror.Conflict("message_withdrawn", "clientId was deleted before this send arrived")
+)
 
 // SendMessage appends a message to a topic, once for each clientId. It returns 403 trial_expired,
-// 409 topic_archived or attachment_missing, and 429 rate_limited.
+// 409 topic_archived, attachment_missing or message_withdrawn, and 429 rate_limited.
 func (s *Service) SendMessage(ctx context.Context, principal access.Principal, topicID uuid.UUID, input api.MessageInput) (api.Message, error) {
 	if err := s.sendLimiter.checkLimit(principal.MemberID, s.Clock.Now()); err != nil {
 		return api.Message{}, err
@@ -42,7 +47,7 @@ func (s *Service) SendMessage(ctx context.Context, principal access.Principal, t
 		message.SearchText = text.NormalizeForSearch(*input.Body)
 	}
 
-	isRepeat, err := idempotency.Transact(ctx, s.Events, principal, "sendMessage", input.ClientID, func(tx *event.Tx) error {
+	isRepeat, err := idempotency.Transact(ctx, s.Events, principal, operationSendMessage, input.ClientID, func(tx *event.Tx) error {
 		if err := s.assignSequence(tx.DB, principal, &message); err != nil {
 			return err
 		}
@@ -57,13 +62,22 @@ func (s *Service) SendMessage(ctx context.Context, principal access.Principal, t
 	})
 	db := s.DB.WithContext(ctx)
 	if err == nil && isRepeat {
-		// The sender gets the ack of a stored message even after leaving its workspace.
-		err = db.Take(&message, "sender_id = ?", principal.MemberID).Error
+		message, err = findRepeatedMessage(db, principal, input.ClientID)
 	}
 	if err != nil {
 		return api.Message{}, err
 	}
 	return presentMessage(db, message)
+}
+
+// findRepeatedMessage ignores workspace access, so that the sender gets the ack of a stored message even after leaving.
+func findRepeatedMessage(db *gorm.DB, principal access.Principal, clientID uuid.UUID) (Message, error) {
+	var message Message
+	err := db.Take(&message, "id = ? AND sender_id = ?", clientID, principal.MemberID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return Message{}, errMessageWithdrawn
+	}
+	return message, err
 }
 
 // assignSequence locks the topic row until commit, so that sequence order equals commit order.

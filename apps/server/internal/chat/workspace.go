@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -18,7 +19,21 @@ import (
 // ListWorkspaces returns one page of the workspaces that the caller belongs to.
 func (s *Service) ListWorkspaces(ctx context.Context, principal access.Principal, params pagination.Params) (api.WorkspacePage, error) {
 	db := s.DB.WithContext(ctx)
-	workspaces, nextCursor, err := pagination.FindByID(RestrictToReadable(db, principal, "id"), params, func(workspace Workspace) uuid.UUID { return workspace.ID })
+	return listWorkspacePage(db, RestrictToReadable(db, principal, "id"), params)
+}
+
+// ListOrgWorkspaces returns one page of every workspace of the caller's organization, without any message.
+func (s *Service) ListOrgWorkspaces(ctx context.Context, principal access.Principal, params pagination.Params) (api.WorkspacePage, error) {
+	db := s.DB.WithContext(ctx)
+	page, err := listWorkspacePage(db, db.Where("org_id = ?", principal.OrgID), params)
+	for index := range page.Items {
+		page.Items[index].LastMessage = nil
+	}
+	return page, err
+}
+
+func listWorkspacePage(db, query *gorm.DB, params pagination.Params) (api.WorkspacePage, error) {
+	workspaces, nextCursor, err := pagination.FindByID(query, params, func(workspace Workspace) uuid.UUID { return workspace.ID })
 	if err != nil {
 		return api.WorkspacePage{}, err
 	}
@@ -26,10 +41,10 @@ func (s *Service) ListWorkspaces(ctx context.Context, principal access.Principal
 	return api.WorkspacePage{Items: items, NextCursor: nextCursor}, err
 }
 
-// GetWorkspace returns one of the caller's workspaces with its member IDs.
+// GetWorkspace returns a workspace with its member IDs. An admin who does not belong to it gets no message.
 func (s *Service) GetWorkspace(ctx context.Context, principal access.Principal, workspaceID uuid.UUID) (api.Workspace, error) {
 	db := s.DB.WithContext(ctx)
-	workspace, err := findWorkspace(db, principal, workspaceID)
+	workspace, err := findListedWorkspace(db, principal, workspaceID)
 	if err != nil {
 		return api.Workspace{}, err
 	}
@@ -37,8 +52,12 @@ func (s *Service) GetWorkspace(ctx context.Context, principal access.Principal, 
 	if err != nil {
 		return api.Workspace{}, err
 	}
-	items[0].MemberIDs = &[]uuid.UUID{}
-	err = db.Model(&WorkspaceMember{}).Where("workspace_id = ?", workspaceID).Order("member_id").Pluck("member_id", items[0].MemberIDs).Error
+	memberIDs := []uuid.UUID{}
+	err = db.Model(&WorkspaceMember{}).Where("workspace_id = ?", workspaceID).Order("member_id").Pluck("member_id", &memberIDs).Error
+	items[0].MemberIDs = &memberIDs
+	if !slices.Contains(memberIDs, principal.MemberID) {
+		items[0].LastMessage = nil
+	}
 	return items[0], err
 }
 
@@ -67,51 +86,46 @@ func (s *Service) CreateWorkspace(ctx context.Context, principal access.Principa
 	return s.GetWorkspace(ctx, principal, workspace.ID)
 }
 
+// RenameWorkspace is allowed to managers who belong to the workspace and to every admin.
+func (s *Service) RenameWorkspace(ctx context.Context, principal access.Principal, workspaceID uuid.UUID, typedName string) (api.Workspace, error) {
+	name, err := text.CleanName("name", typedName)
+	if err != nil {
+		return api.Workspace{}, err
+	}
+	err = s.Events.Transact(ctx, principal.OrgID, func(tx *event.Tx) error {
+		workspace, err := findListedWorkspace(tx.DB, principal, workspaceID)
+		if err != nil {
+			return err
+		}
+		if err := tx.Model(&workspace).Update("name", name).Error; err != nil {
+			return err
+		}
+		return markWorkspaceUpdated(tx, workspaceID)
+	})
+	if err != nil {
+		return api.Workspace{}, err
+	}
+	return s.GetWorkspace(ctx, principal, workspaceID)
+}
+
+func markWorkspaceUpdated(tx *event.Tx, workspaceID uuid.UUID) error {
+	tx.Emit(eventWorkspaceUpdated, workspaceID, getWorkspaceAudience(workspaceID))
+	return tx.Exec("UPDATE workspaces SET version = version + 1 WHERE id = ?", workspaceID).Error
+}
+
+// findListedWorkspace returns a workspace whose name and members the caller can see: any for an admin,
+// otherwise one that they belong to. It grants no access to topics or messages.
+func findListedWorkspace(db *gorm.DB, principal access.Principal, workspaceID uuid.UUID) (Workspace, error) {
+	if !principal.HasRole(api.RoleAdmin) {
+		return findWorkspace(db, principal, workspaceID)
+	}
+	var workspace Workspace
+	err := db.Take(&workspace, "org_id = ? AND id = ?", principal.OrgID, workspaceID).Error
+	return workspace, err
+}
+
 func findWorkspace(db *gorm.DB, principal access.Principal, workspaceID uuid.UUID) (Workspace, error) {
 	var workspace Workspace
 	err := RestrictToReadable(db, principal, "id").Take(&workspace, "id = ?", workspaceID).Error
 	return workspace, err
-}
-
-type workspaceSummary struct {
-	MemberCount   int
-	LastMessageID uuid.UUID
-}
-
-func presentWorkspaces(db *gorm.DB, workspaces []Workspace) ([]api.Workspace, error) {
-	var workspaceIDs database.UUIDArray
-	for _, workspace := range workspaces {
-		workspaceIDs = append(workspaceIDs, workspace.ID)
-	}
-	var summaries []workspaceSummary
-	err := db.Raw(`
-		SELECT (SELECT count(*) FROM workspace_members WHERE workspace_id = w.id) AS member_count,
-			(SELECT last_message_id FROM topics WHERE workspace_id = w.id AND last_message_id IS NOT NULL
-				ORDER BY last_message_at DESC LIMIT 1) AS last_message_id
-		FROM unnest(?::uuid[]) WITH ORDINALITY AS w (id, position) ORDER BY position`, workspaceIDs).Scan(&summaries).Error
-	if err != nil {
-		return nil, err
-	}
-	var lastMessageIDs []uuid.UUID
-	for _, summary := range summaries {
-		lastMessageIDs = append(lastMessageIDs, summary.LastMessageID)
-	}
-	lastMessages, err := loadMessages(db, lastMessageIDs)
-	if err != nil {
-		return nil, err
-	}
-
-	items := make([]api.Workspace, len(workspaces))
-	for index, workspace := range workspaces {
-		items[index] = api.Workspace{
-			ID:          workspace.ID,
-			Name:        workspace.Name,
-			CreatedBy:   workspace.CreatedBy,
-			CreatedAt:   workspace.CreatedAt,
-			MemberCount: summaries[index].MemberCount,
-			LastMessage: lastMessages[summaries[index].LastMessageID],
-			Version:     workspace.Version,
-		}
-	}
-	return items, nil
 }

@@ -20,13 +20,27 @@ func init() {
 		"listWorkspaces":  withSharedTopic(func(api.Topic) apitest.Request { return newRequest("GET", "/workspaces", nil) }),
 		"listUnread":      withSharedTopic(func(api.Topic) apitest.Request { return newRequest("GET", "/unread", nil) }),
 		"getWorkspace": withSharedTopic(func(topic api.Topic) apitest.Request {
-			return newRequest("GET", "/workspaces/"+topic.WorkspaceID.String(), nil)
+			return newRequest("GET", apitest.GetWorkspacePath(topic.WorkspaceID), nil)
 		}),
+		"listOrgWorkspaces": withSharedTopic(func(api.Topic) apitest.Request { return newRequest("GET", "/org-workspaces", nil) }),
+		"renameWorkspace": withSharedTopic(func(topic api.Topic) apitest.Request {
+			return newRequest("PATCH", apitest.GetWorkspacePath(topic.WorkspaceID), apitest.Object{"name": "Shops"})
+		}),
+		"leaveWorkspace": withSharedTopic(func(topic api.Topic) apitest.Request {
+			return newRequest("POST", apitest.GetWorkspacePath(topic.WorkspaceID)+"/leave", nil)
+		}),
+		"addWorkspaceMembers": func(org *apitest.Org, caller *apitest.Client) apitest.Request {
+			path := apitest.GetWorkspacePath(caller.CreateWorkspace("Stores").ID) + "/members"
+			return newRequest("POST", path, apitest.Object{"memberIds": []string{org.Member.MemberID.String()}})
+		},
+		"removeWorkspaceMember": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			return newRequest("DELETE", apitest.GetWorkspacePath(org.CreateSharedTopic().WorkspaceID)+"/members/"+org.Member.MemberID.String(), nil)
+		},
 		"listTopics": withSharedTopic(func(topic api.Topic) apitest.Request {
-			return newRequest("GET", "/workspaces/"+topic.WorkspaceID.String()+"/topics", nil)
+			return newRequest("GET", apitest.GetWorkspacePath(topic.WorkspaceID)+"/topics", nil)
 		}),
 		"createTopic": withSharedTopic(func(topic api.Topic) apitest.Request {
-			return newRequest("POST", "/workspaces/"+topic.WorkspaceID.String()+"/topics", apitest.Object{"title": "Deliveries"})
+			return newRequest("POST", apitest.GetWorkspacePath(topic.WorkspaceID)+"/topics", apitest.Object{"title": "Deliveries"})
 		}),
 		"getTopic": withSharedTopic(func(topic api.Topic) apitest.Request {
 			return newRequest("GET", "/topics/"+topic.ID.String(), nil)

@@ -15,9 +15,22 @@ func (c *Client) CreateWorkspace(name string, members ...*Client) api.Workspace 
 	return Decode[api.Workspace](c.Post("/workspaces", Object{"name": name, "memberIds": memberIDs}))
 }
 
+// GetWorkspacePath returns the path of a workspace.
+func GetWorkspacePath(workspaceID uuid.UUID) string { return "/workspaces/" + workspaceID.String() }
+
+// AddToWorkspace adds member to a workspace that the caller manages.
+func (c *Client) AddToWorkspace(workspaceID uuid.UUID, member *Client) Response {
+	return c.Post(GetWorkspacePath(workspaceID)+"/members", Object{"memberIds": []uuid.UUID{member.MemberID}})
+}
+
+// RemoveFromWorkspace removes member from a workspace that the caller manages.
+func (c *Client) RemoveFromWorkspace(workspaceID uuid.UUID, member *Client) Response {
+	return c.Delete(GetWorkspacePath(workspaceID) + "/members/" + member.MemberID.String())
+}
+
 // CreateTopic creates a topic in a workspace of the caller.
 func (c *Client) CreateTopic(workspaceID uuid.UUID, title string) api.Topic {
-	return Decode[api.Topic](c.Post("/workspaces/"+workspaceID.String()+"/topics", Object{"title": title}))
+	return Decode[api.Topic](c.Post(GetWorkspacePath(workspaceID)+"/topics", Object{"title": title}))
 }
 
 // CreateSharedTopic creates "Window displays" in a new workspace "Stores" of the admin, the manager and the member.
