@@ -54,7 +54,7 @@ func (s *Service) AcceptInvite(ctx context.Context, principal access.Principal, 
 		if err := s.checkInviteUsable(tx.DB, invite); err != nil {
 			return err
 		}
-		if memberID, err = addMember(tx, invite.OrgID, principal.UserID, input.DisplayName, invite.Role); err != nil {
+		if memberID, err = s.addMember(tx, invite.OrgID, principal.UserID, input.DisplayName, invite.Role); err != nil {
 			return err
 		}
 		return tx.Model(&invite).Update("used_by", memberID).Error

@@ -116,7 +116,7 @@ func (s *Service) changeMember(ctx context.Context, orgID, memberID uuid.UUID, c
 }
 
 // addMember creates the membership, or reactivates a former one with its history.
-func addMember(tx *event.Tx, orgID, userID uuid.UUID, typedDisplayName string, role api.Role) (memberID uuid.UUID, err error) {
+func (s *Service) addMember(tx *event.Tx, orgID, userID uuid.UUID, typedDisplayName string, role api.Role) (memberID uuid.UUID, err error) {
 	displayName, err := text.CleanName("displayName", typedDisplayName)
 	if err != nil {
 		return uuid.Nil, err
@@ -135,7 +135,7 @@ func addMember(tx *event.Tx, orgID, userID uuid.UUID, typedDisplayName string, r
 		return uuid.Nil, err
 	}
 	tx.Emit(eventMemberUpdated, memberIDs[0], audience.ForOrg(orgID))
-	return memberIDs[0], nil
+	return memberIDs[0], s.RunJoinHooks(tx, orgID, memberIDs[0])
 }
 
 func getMember(db *gorm.DB, orgID, memberID uuid.UUID) (api.Member, error) {

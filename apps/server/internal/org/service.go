@@ -56,7 +56,7 @@ func (s *Service) CreateOrg(ctx context.Context, principal access.Principal, inp
 		if err := tx.Create(&org).Error; err != nil {
 			return err
 		}
-		_, err := addMember(tx, org.ID, principal.UserID, input.DisplayName, api.RoleAdmin)
+		_, err := s.addMember(tx, org.ID, principal.UserID, input.DisplayName, api.RoleAdmin)
 		return err
 	})
 	return s.presentOrg(org), err

@@ -42,5 +42,6 @@ type Platform struct {
 	// BadgeCounters is keyed by tab name.
 	BadgeCounters map[string]BadgeCounter
 
+	joinHooks    []JoinHook
 	removalHooks []RemovalHook
 }
