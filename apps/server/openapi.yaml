@@ -838,6 +838,35 @@ paths:
                 $ref: "#/components/schemas/Location"
         default:
           $ref: "#/components/responses/Error"
+  /push-token:
+    put:
+      operationId: registerPushToken
+      summary: Send the caller's notifications to this device.
+      description: The token belongs to this login session and ends with it. It
+        replaces the session's previous token, and any other session loses it.
+      x-access: member
+      x-allowed-when-expired: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushTokenInput"
+      responses:
+        "204":
+          description: The token is registered.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: unregisterPushToken
+      summary: Stop notifications to the device of this login session.
+      x-access: user
+      x-allowed-when-expired: true
+      responses:
+        "204":
+          description: The session has no token.
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerToken:
@@ -1856,3 +1885,21 @@ components:
             $ref: "#/components/schemas/Location"
         nextCursor:
           type: string
+    PushPlatform:
+      type: string
+      enum:
+        - ios
+        - android
+    PushTokenInput:
+      type: object
+      required:
+        - token
+        - platform
+      properties:
+        token:
+          type: string
+          description: The APNs or FCM device token.
+          maxLength: 1024
+          pattern: ^[!-~]+$
+        platform:
+          $ref: "#/components/schemas/PushPlatform"

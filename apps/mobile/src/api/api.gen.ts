@@ -188,6 +188,12 @@ const injectedRtkApi = api.injectEndpoints({
     createLocation: build.mutation<CreateLocationApiResponse, CreateLocationApiArg>({
       query: (queryArg) => ({ url: `/locations`, method: 'POST', body: queryArg.locationInput }),
     }),
+    registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
+      query: (queryArg) => ({ url: `/push-token`, method: 'PUT', body: queryArg.pushTokenInput }),
+    }),
+    unregisterPushToken: build.mutation<UnregisterPushTokenApiResponse, UnregisterPushTokenApiArg>({
+      query: () => ({ url: `/push-token`, method: 'DELETE' }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -389,6 +395,12 @@ export type CreateLocationApiResponse = /** status 201 The location. */ Location
 export type CreateLocationApiArg = {
   locationInput: LocationInput;
 };
+export type RegisterPushTokenApiResponse = unknown;
+export type RegisterPushTokenApiArg = {
+  pushTokenInput: PushTokenInput;
+};
+export type UnregisterPushTokenApiResponse = unknown;
+export type UnregisterPushTokenApiArg = void;
 export type ErrorBody = {
   /** A stable machine code. */
   code: string;
@@ -718,6 +730,12 @@ export type LocationInput = {
   name: string;
   channel: Channel;
 };
+export type PushPlatform = 'ios' | 'android';
+export type PushTokenInput = {
+  /** The APNs or FCM device token. */
+  token: string;
+  platform: PushPlatform;
+};
 export const {
   useGetHealthQuery,
   useListEventsQuery,
@@ -759,4 +777,6 @@ export const {
   useCreateTeamMutation,
   useListLocationsQuery,
   useCreateLocationMutation,
+  useRegisterPushTokenMutation,
+  useUnregisterPushTokenMutation,
 } = injectedRtkApi;

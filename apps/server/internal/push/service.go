@@ -3,14 +3,19 @@ package push
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
 	"awning/internal/event"
+	"awning/internal/job"
 	"awning/internal/platform"
 )
 
-// Sender delivers notifications to the devices of a member.
+// DeliveryJobName is the job that queues, sends and retries notifications.
+const DeliveryJobName = "deliver-pushes"
+
+// Sender delivers notifications to the devices of a member. An error from Send makes the queue retry.
 type Sender interface {
 	Register(ctx context.Context, memberID uuid.UUID, token, platform string) error
 	Send(ctx context.Context, memberID uuid.UUID, title, body string, data map[string]string) error
@@ -39,7 +44,11 @@ type Service struct {
 
 // Setup registers the feature on platform and returns its service. A nil sender turns push off.
 func Setup(platform *platform.Platform, sender Sender) *Service {
-	return &Service{Platform: platform, sender: sender, composers: map[event.Type]Composer{}}
+	s := &Service{Platform: platform, sender: sender, composers: map[event.Type]Composer{}}
+	if sender != nil {
+		s.Jobs.Register(job.Job{Name: DeliveryJobName, Interval: time.Second, Run: s.deliverDue})
+	}
+	return s
 }
 
 // RegisterComposer makes every event of eventType a notification. The type needs no resolver. Call it during setup only.

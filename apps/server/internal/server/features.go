@@ -61,6 +61,7 @@ func setUpServices(platform *platform.Platform, pushSender push.Sender) Services
 	s.Orgs = org.Setup(platform, s.Auth)
 	s.Attachments = attachment.Setup(platform)
 	s.Chat = chat.Setup(platform, s.Attachments)
+	s.Chat.RegisterNotifications(s.Push)
 	s.Tasks = task.Setup(platform, s.Attachments, s.Push)
 	s.Broadcasts = broadcast.Setup(platform, s.Attachments, s.Push)
 	s.Forms = form.Setup(platform, s.Attachments, s.Push)

@@ -20,8 +20,9 @@ import (
 // Server is a running instance with its own database and a stopped clock. Jobs run only through RunJob.
 type Server struct {
 	*server.Server
-	Clock  *fake.Clock
-	Mailer *fake.InMemoryMailer
+	Clock      *fake.Clock
+	Mailer     *fake.InMemoryMailer
+	PushSender *fake.FakePushSender
 
 	t            *testing.T
 	http         *httptest.Server
@@ -46,14 +47,15 @@ func NewServer(t *testing.T, options ...Option) *Server {
 	blobs, err := blob.NewDiskStore(t.TempDir())
 	require.NoError(t, err)
 
-	s := Server{Clock: fake.NewClock(clock.System{}.Now().Truncate(time.Second)), Mailer: &fake.InMemoryMailer{}, t: t}
+	s := Server{Clock: fake.NewClock(clock.System{}.Now().Truncate(time.Second)), Mailer: &fake.InMemoryMailer{}, PushSender: fake.NewFakePushSender(), t: t}
 	s.dependencies = server.Dependencies{
-		Config: config.Config{Database: config.Database{DatabaseURL: databaseURL}, JWTSecret: "test-secret", MessageRateLimit: 20},
-		DB:     db,
-		Clock:  s.Clock,
-		Logger: slog.New(slog.NewTextHandler(t.Output(), nil)),
-		Mailer: s.Mailer,
-		Blobs:  blobs,
+		Config:     config.Config{Database: config.Database{DatabaseURL: databaseURL}, JWTSecret: "test-secret", MessageRateLimit: 20},
+		DB:         db,
+		Clock:      s.Clock,
+		Logger:     slog.New(slog.NewTextHandler(t.Output(), nil)),
+		Mailer:     s.Mailer,
+		Blobs:      blobs,
+		PushSender: s.PushSender,
 	}
 	for _, option := range options {
 		option(&s.dependencies)

@@ -1,0 +1,43 @@
+package push
+
+import (
+	"context"
+	"fmt"
+	"maps"
+	"strconv"
+)
+
+const badgeKey = "badge"
+
+// iconBadgeTabs add up to the number on the app icon. The gallery is left out: its photos already count as messages.
+var iconBadgeTabs = []string{"workspaces", "broadcasts", "tasks", "forms"}
+
+// addBadge returns data with the recipient's icon badge count. Only iOS needs it: Android counts the notifications itself.
+func (s *Service) addBadge(ctx context.Context, data map[string]string, recipient recipient) (map[string]string, error) {
+	if !recipient.HasIOSDevice {
+		return data, nil
+	}
+	badgeCount := 0
+	for _, tabName := range iconBadgeTabs {
+		if countBadge, ok := s.BadgeCounters[tabName]; ok {
+			tabCount, err := countBadge(ctx, recipient.Principal)
+			if err != nil {
+				return nil, fmt.Errorf("count the %s badge: %w", tabName, err)
+			}
+			badgeCount += tabCount
+		}
+	}
+	dataWithBadge := map[string]string{badgeKey: strconv.Itoa(badgeCount)}
+	maps.Copy(dataWithBadge, data)
+	return dataWithBadge, nil
+}
+
+// SplitBadge separates the data that a Sender receives into the icon badge count, nil when absent, and the rest.
+func SplitBadge(data map[string]string) (badgeCount *int, appData map[string]string) {
+	appData = maps.Clone(data)
+	delete(appData, badgeKey)
+	if count, err := strconv.Atoi(data[badgeKey]); err == nil {
+		badgeCount = &count
+	}
+	return badgeCount, appData
+}
