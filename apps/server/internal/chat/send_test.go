@@ -81,3 +81,48 @@ func TestMemberOutsideTheWorkspaceCannotSend(t *testing.T) {
 
 	outsider.Post(apitest.GetMessagesPath(topic.ID), apitest.NewTextInput("Hello")).RequireError(http.StatusNotFound, "not_found")
 }
+
+func TestMarkupIsStoredAsTyped(t *testing.T) {
+	org, topic := setUpTopic(t)
+
+	org.Member.SendText(topic.ID, "<b>x</b>\n  &amp;")
+
+	require.Equal(t, "<b>x</b>\n  &amp;", *org.Manager.ListMessages(topic.ID)[0].Body)
+}
+
+func TestMessageWhoseContentContradictsItsKindIsRefused(t *testing.T) {
+	org, topic := setUpTopic(t)
+
+	for _, input := range []api.MessageInput{
+		apitest.NewTextInput(" \n "),
+		{ClientID: uuid.New(), Kind: api.MessageKindImage},
+		{ClientID: uuid.New(), Kind: api.MessageKindText, Body: new("Hello"), AttachmentID: new(org.Member.UploadPhoto().ID)},
+	} {
+		org.Member.Post(apitest.GetMessagesPath(topic.ID), input).RequireError(http.StatusBadRequest, "invalid_input")
+	}
+}
+
+func TestKindFollowsTheUploadedBytes(t *testing.T) {
+	org, topic := setUpTopic(t)
+	document := org.Member.UploadFile("Витрина 春 50%.pdf", []byte("%PDF-1.4\n"))
+
+	message := org.Member.SendMessage(topic.ID, api.MessageInput{ClientID: uuid.New(), Kind: api.MessageKindImage, AttachmentID: &document.ID})
+
+	require.Equal(t, api.MessageKindFile, message.Kind)
+	require.Equal(t, "Витрина 春 50%.pdf", message.Attachment.FileName)
+}
+
+func TestAnotherMembersUnsentUploadCannotBeAttached(t *testing.T) {
+	org, topic := setUpTopic(t)
+	input := api.MessageInput{ClientID: uuid.New(), Kind: api.MessageKindImage, AttachmentID: new(org.Manager.UploadPhoto().ID)}
+
+	org.Member.Post(apitest.GetMessagesPath(topic.ID), input).RequireError(http.StatusConflict, "attachment_missing")
+}
+
+func TestLocationOfAnotherOrganizationIsRefused(t *testing.T) {
+	org, topic := setUpTopic(t)
+	input := apitest.NewTextInput("Hello")
+	input.LocationID = new(org.Server.CreateOrg().CreateLocation("Elsewhere").ID)
+
+	org.Member.Post(apitest.GetMessagesPath(topic.ID), input).RequireError(http.StatusBadRequest, "invalid_input")
+}
