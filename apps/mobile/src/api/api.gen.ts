@@ -50,6 +50,49 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
     }),
+    listBroadcasts: build.query<ListBroadcastsApiResponse, ListBroadcastsApiArg>({
+      query: (queryArg) => ({
+        url: `/broadcasts`,
+        params: {
+          filter: queryArg.filter,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    sendBroadcast: build.mutation<SendBroadcastApiResponse, SendBroadcastApiArg>({
+      query: (queryArg) => ({ url: `/broadcasts`, method: 'POST', body: queryArg.broadcastInput }),
+    }),
+    getBroadcast: build.query<GetBroadcastApiResponse, GetBroadcastApiArg>({
+      query: (queryArg) => ({ url: `/broadcasts/${queryArg.id}` }),
+    }),
+    retractBroadcast: build.mutation<RetractBroadcastApiResponse, RetractBroadcastApiArg>({
+      query: (queryArg) => ({ url: `/broadcasts/${queryArg.id}`, method: 'DELETE' }),
+    }),
+    markBroadcastRead: build.mutation<MarkBroadcastReadApiResponse, MarkBroadcastReadApiArg>({
+      query: (queryArg) => ({ url: `/broadcasts/${queryArg.id}/read`, method: 'PUT' }),
+    }),
+    acknowledgeBroadcast: build.mutation<AcknowledgeBroadcastApiResponse, AcknowledgeBroadcastApiArg>({
+      query: (queryArg) => ({
+        url: `/broadcasts/${queryArg.id}/acknowledge`,
+        method: 'POST',
+        body: queryArg.acknowledgementInput,
+      }),
+    }),
+    listBroadcastReceipts: build.query<ListBroadcastReceiptsApiResponse, ListBroadcastReceiptsApiArg>({
+      query: (queryArg) => ({
+        url: `/broadcasts/${queryArg.id}/receipts`,
+        params: {
+          status: queryArg.status,
+          q: queryArg.q,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    remindBroadcastRecipients: build.mutation<RemindBroadcastRecipientsApiResponse, RemindBroadcastRecipientsApiArg>({
+      query: (queryArg) => ({ url: `/broadcasts/${queryArg.id}/remind`, method: 'POST' }),
+    }),
     listWorkspaces: build.query<ListWorkspacesApiResponse, ListWorkspacesApiArg>({
       query: (queryArg) => ({
         url: `/workspaces`,
@@ -249,6 +292,52 @@ export type VerifySignInCodeApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListBroadcastsApiResponse = /** status 200 Broadcasts, newest first. */ BroadcastPage;
+export type ListBroadcastsApiArg = {
+  filter?: BroadcastFilter;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type SendBroadcastApiResponse = /** status 201 The broadcast. */ Broadcast;
+export type SendBroadcastApiArg = {
+  broadcastInput: BroadcastInput;
+};
+export type GetBroadcastApiResponse = /** status 200 The broadcast. */ Broadcast;
+export type GetBroadcastApiArg = {
+  id: string;
+};
+export type RetractBroadcastApiResponse = /** status 200 The broadcast without its content. */ Broadcast;
+export type RetractBroadcastApiArg = {
+  id: string;
+};
+export type MarkBroadcastReadApiResponse = /** status 200 The caller's receipt. */ BroadcastReceipt;
+export type MarkBroadcastReadApiArg = {
+  id: string;
+};
+export type AcknowledgeBroadcastApiResponse = /** status 200 The caller's receipt. */ BroadcastReceipt;
+export type AcknowledgeBroadcastApiArg = {
+  id: string;
+  acknowledgementInput: AcknowledgementInput;
+};
+export type ListBroadcastReceiptsApiResponse =
+  /** status 200 Pending receipts by name, or completed receipts with the latest first. */ BroadcastReceiptPage;
+export type ListBroadcastReceiptsApiArg = {
+  id: string;
+  status: ReceiptStatus;
+  /** Part of the name of a recipient or of their location. */
+  q?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type RemindBroadcastRecipientsApiResponse =
+  /** status 200 The stats, with the time from which the next reminder is allowed. */ BroadcastStats;
+export type RemindBroadcastRecipientsApiArg = {
+  id: string;
+};
 export type ListWorkspacesApiResponse = /** status 200 Workspaces in ID order. */ WorkspacePage;
 export type ListWorkspacesApiArg = {
   /** The `nextCursor` of the previous page. */
@@ -413,7 +502,7 @@ export type ErrorBody = {
 export type AccessChange = {
   id: string;
 };
-export type MessageKind = 'text' | 'voice' | 'image' | 'video' | 'file';
+export type BroadcastAudience = 'all' | 'teams';
 export type AttachmentKind = 'image' | 'video' | 'voice' | 'file';
 export type Attachment = {
   id: string;
@@ -427,6 +516,47 @@ export type Attachment = {
   durationSec?: number;
   hasThumbnail: boolean;
 };
+export type BroadcastReceipt = {
+  broadcastId: string;
+  memberId: string;
+  readAt?: string;
+  acknowledgedAt?: string;
+  version: number;
+};
+export type BroadcastStats = {
+  broadcastId: string;
+  recipientCount: number;
+  readCount: number;
+  acknowledgedCount: number;
+  pendingCount: number;
+  /** Absent before the first reminder. */
+  nextReminderAt?: string;
+  version: number;
+};
+export type Broadcast = {
+  id: string;
+  senderId: string;
+  /** Empty once retracted. */
+  title: string;
+  body: string;
+  audience: BroadcastAudience;
+  teamIds: string[];
+  isDirective: boolean;
+  attachmentIds: string[];
+  attachments: Attachment[];
+  createdAt: string;
+  retractedAt?: string;
+  version: number;
+  receipt?: BroadcastReceipt;
+  stats?: BroadcastStats;
+};
+export type ReceiptStatus = 'pending' | 'completed';
+export type ReceiptUpdate = {
+  receipt: BroadcastReceipt;
+  status: ReceiptStatus;
+  stats: BroadcastStats;
+};
+export type MessageKind = 'text' | 'voice' | 'image' | 'video' | 'file';
 export type MessageQuote = {
   id: string;
   sequence: number;
@@ -523,6 +653,31 @@ export type ServerEvent =
       data: AccessChange;
     }
   | {
+      type: 'broadcast.new';
+      sequence: number;
+      data: Broadcast;
+    }
+  | {
+      type: 'broadcast.retracted';
+      sequence: number;
+      data: Broadcast;
+    }
+  | {
+      type: 'broadcast.receipt';
+      sequence: number;
+      data: BroadcastReceipt;
+    }
+  | {
+      type: 'broadcast.stats';
+      sequence: number;
+      data: BroadcastStats;
+    }
+  | {
+      type: 'receipt.updated';
+      sequence: number;
+      data: ReceiptUpdate;
+    }
+  | {
       type: 'workspace.updated';
       sequence: number;
       data: Workspace;
@@ -612,6 +767,29 @@ export type UploadInput = {
 };
 export type SessionToken = {
   token: string;
+};
+export type BroadcastPage = {
+  items: Broadcast[];
+  nextCursor?: string;
+};
+export type BroadcastFilter = 'all' | 'to_acknowledge' | 'sent';
+export type BroadcastInput = {
+  /** Becomes the ID of the broadcast. */
+  clientId: string;
+  title: string;
+  body?: string;
+  audience: BroadcastAudience;
+  /** Ignored unless `audience` is `teams`. */
+  teamIds?: string[];
+  isDirective?: boolean;
+  attachmentIds?: string[];
+};
+export type AcknowledgementInput = {
+  clientId: string;
+};
+export type BroadcastReceiptPage = {
+  items: BroadcastReceipt[];
+  nextCursor?: string;
 };
 export type WorkspacePage = {
   items: Workspace[];
@@ -749,6 +927,14 @@ export const {
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useSignOutMutation,
+  useListBroadcastsQuery,
+  useSendBroadcastMutation,
+  useGetBroadcastQuery,
+  useRetractBroadcastMutation,
+  useMarkBroadcastReadMutation,
+  useAcknowledgeBroadcastMutation,
+  useListBroadcastReceiptsQuery,
+  useRemindBroadcastRecipientsMutation,
   useListWorkspacesQuery,
   useCreateWorkspaceMutation,
   useGetWorkspaceQuery,
