@@ -9,6 +9,37 @@ paths:
           description: The caller.
           content: { application/json: { schema: { $ref: '#/components/schemas/Me' } } }
         default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccount
+      summary: Erase the caller's e-mail address and name, and end their membership and login sessions.
+      description: 409 `last_admin` when no admin would remain.
+      x-access: user
+      x-allowed-when-expired: true
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/membership:
+    patch:
+      operationId: updateProfile
+      summary: Change the caller's display name.
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProfileChanges' } } }
+      responses:
+        '200':
+          description: The member.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: leaveOrg
+      summary: End the caller's membership.
+      description: 409 `last_admin` when no admin would remain.
+      x-access: member
+      x-allowed-when-expired: true
+      responses:
+        '204': { description: The caller has left. }
+        default: { $ref: '#/components/responses/Error' }
   /orgs:
     post:
       operationId: createOrg
@@ -23,7 +54,41 @@ paths:
           description: The organization.
           content: { application/json: { schema: { $ref: '#/components/schemas/Org' } } }
         default: { $ref: '#/components/responses/Error' }
+  /org:
+    patch:
+      operationId: updateOrg
+      summary: Change the name or currency of the caller's organization.
+      x-access: admin
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/OrgChanges' } } }
+      responses:
+        '200':
+          description: The organization.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Org' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: closeOrg
+      summary: Delete the caller's organization with all its data.
+      description: 409 `members_remain` unless the caller is the only active member.
+      x-access: admin
+      x-allowed-when-expired: true
+      responses:
+        '204': { description: The organization is deleted. }
+        default: { $ref: '#/components/responses/Error' }
   /invites:
+    get:
+      operationId: listInvites
+      summary: List the invites, including those that ended in the last 30 days.
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: Invites in descending order of creation.
+          content: { application/json: { schema: { $ref: '#/components/schemas/InvitePage' } } }
+        default: { $ref: '#/components/responses/Error' }
     post:
       operationId: createInvite
       summary: Create an invite code.
@@ -36,11 +101,38 @@ paths:
           description: The invite.
           content: { application/json: { schema: { $ref: '#/components/schemas/Invite' } } }
         default: { $ref: '#/components/responses/Error' }
+  /invites/{id}:
+    delete:
+      operationId: revokeInvite
+      summary: Delete an invite so that its code is unknown.
+      x-access: admin
+      x-allowed-when-expired: true
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '204': { description: The invite is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /invites/preview:
+    post:
+      operationId: previewInvite
+      summary: Read what an invite code leads to without using it.
+      description: Errors are those of `acceptInvite`.
+      x-access: user
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InviteCode' } } }
+      responses:
+        '200':
+          description: The organization and role.
+          content: { application/json: { schema: { $ref: '#/components/schemas/InvitePreview' } } }
+        default: { $ref: '#/components/responses/Error' }
   /invites/accept:
     post:
       operationId: acceptInvite
       summary: Join an organization with an invite code.
-      description: Errors are 404 `invite_unknown`, and 409 `invite_expired`, `invite_used` and `already_member`.
+      description: |
+        Errors are 404 `invite_unknown`, 429 `rate_limited` after 10 unknown codes in an hour, and 409 `invite_expired`,
+        `invite_used`, `already_member` and `invite_outdated` (the invite is older than the end of the caller's membership).
       x-access: user
       requestBody:
         required: true
@@ -122,6 +214,33 @@ paths:
           description: The team.
           content: { application/json: { schema: { $ref: '#/components/schemas/Team' } } }
         default: { $ref: '#/components/responses/Error' }
+  /teams/{id}:
+    patch:
+      operationId: updateTeam
+      summary: Rename a team or change its members.
+      description: 409 `duplicate_name` when another team has that name.
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TeamChanges' } } }
+      responses:
+        '200':
+          description: The team.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Team' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteTeam
+      summary: Delete a team. It stays listed with `deletedAt` so that history keeps its name.
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The deleted team.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Team' } } }
+        default: { $ref: '#/components/responses/Error' }
   /locations:
     get:
       operationId: listLocations
@@ -146,6 +265,33 @@ paths:
       responses:
         '201':
           description: The location.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Location' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /locations/{id}:
+    patch:
+      operationId: updateLocation
+      summary: Change a location's name or channel.
+      description: 409 `duplicate_name` when another location has that name.
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LocationChanges' } } }
+      responses:
+        '200':
+          description: The location.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Location' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteLocation
+      summary: Delete a location. It stays listed with `deletedAt` so that history keeps its name.
+      x-access: admin
+      parameters:
+        - $ref: '#/components/parameters/ID'
+      responses:
+        '200':
+          description: The deleted location.
           content: { application/json: { schema: { $ref: '#/components/schemas/Location' } } }
         default: { $ref: '#/components/responses/Error' }
 components:
@@ -200,6 +346,7 @@ components:
         status: { $ref: '#/components/schemas/OrgStatus' }
         trialEndsAt: { type: string, format: date-time }
         currency: { type: string, description: 'An ISO 4217 code.' }
+        upgradeContact: { type: string, description: 'The e-mail address, URL or phone number that sells upgrades.' }
         createdAt: { type: string, format: date-time }
         version: { type: integer, format: int64 }
     OrgInput:
@@ -209,6 +356,16 @@ components:
         name: { type: string, minLength: 1, maxLength: 60 }
         displayName: { type: string, minLength: 1, maxLength: 60 }
         currency: { type: string, pattern: '^[A-Z]{3}$', description: 'An ISO 4217 code, USD when absent.' }
+    OrgChanges:
+      type: object
+      properties:
+        name: { type: string, minLength: 1, maxLength: 60 }
+        currency: { type: string, pattern: '^[A-Z]{3}$', description: 'An ISO 4217 code.' }
+    ProfileChanges:
+      type: object
+      required: [displayName]
+      properties:
+        displayName: { type: string, minLength: 1, maxLength: 60 }
     Member:
       type: object
       required: [id, orgId, userId, displayName, role, teamIds, active, version]
@@ -236,15 +393,47 @@ components:
         locationId: { type: string, format: uuid, nullable: true }
     Invite:
       type: object
-      required: [code, role, expiresAt]
+      required: [id, code, role, maxUses, useCount, teamIds, workspaceIds, createdBy, createdAt, expiresAt]
       properties:
+        id: { type: string, format: uuid }
         code: { type: string }
         role: { $ref: '#/components/schemas/Role' }
+        maxUses: { type: integer }
+        useCount: { type: integer }
+        usedBy: { type: string, format: uuid, description: The member who used it last. }
+        teamIds: { type: array, items: { type: string, format: uuid } }
+        locationId: { type: string, format: uuid }
+        workspaceIds: { type: array, items: { type: string, format: uuid } }
+        createdBy: { type: string, format: uuid }
+        createdAt: { type: string, format: date-time }
         expiresAt: { type: string, format: date-time }
+    InvitePage:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invite' } }
+        nextCursor: { type: string }
     InviteInput:
       type: object
+      description: Whoever accepts the invite receives its teams, location and workspaces.
       required: [role]
       properties:
+        role: { $ref: '#/components/schemas/Role' }
+        maxUses:
+          { type: integer, minimum: 1, maximum: 2000, description: '1 when absent. Only the member role allows more.' }
+        teamIds: { type: array, maxItems: 500, items: { type: string, format: uuid } }
+        locationId: { type: string, format: uuid }
+        workspaceIds: { type: array, maxItems: 500, items: { type: string, format: uuid } }
+    InviteCode:
+      type: object
+      required: [code]
+      properties:
+        code: { type: string, minLength: 1, maxLength: 20 }
+    InvitePreview:
+      type: object
+      required: [orgName, role]
+      properties:
+        orgName: { type: string }
         role: { $ref: '#/components/schemas/Role' }
     InviteAcceptance:
       type: object
@@ -265,6 +454,13 @@ components:
       required: [name]
       properties:
         name: { type: string, minLength: 1, maxLength: 60 }
+        memberIds: { type: array, maxItems: 10000, items: { type: string, format: uuid } }
+    TeamChanges:
+      type: object
+      properties:
+        name: { type: string, minLength: 1, maxLength: 60 }
+        addMemberIds: { type: array, maxItems: 10000, items: { type: string, format: uuid } }
+        removeMemberIds: { type: array, maxItems: 10000, items: { type: string, format: uuid } }
     TeamPage:
       type: object
       required: [items]
@@ -283,6 +479,11 @@ components:
     LocationInput:
       type: object
       required: [name, channel]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 60 }
+        channel: { $ref: '#/components/schemas/Channel' }
+    LocationChanges:
+      type: object
       properties:
         name: { type: string, minLength: 1, maxLength: 60 }
         channel: { $ref: '#/components/schemas/Channel' }

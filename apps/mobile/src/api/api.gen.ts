@@ -182,11 +182,41 @@ const injectedRtkApi = api.injectEndpoints({
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: () => ({ url: `/me`, method: 'DELETE' }),
+    }),
+    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+      query: (queryArg) => ({ url: `/me/membership`, method: 'PATCH', body: queryArg.profileChanges }),
+    }),
+    leaveOrg: build.mutation<LeaveOrgApiResponse, LeaveOrgApiArg>({
+      query: () => ({ url: `/me/membership`, method: 'DELETE' }),
+    }),
     createOrg: build.mutation<CreateOrgApiResponse, CreateOrgApiArg>({
       query: (queryArg) => ({ url: `/orgs`, method: 'POST', body: queryArg.orgInput }),
     }),
+    updateOrg: build.mutation<UpdateOrgApiResponse, UpdateOrgApiArg>({
+      query: (queryArg) => ({ url: `/org`, method: 'PATCH', body: queryArg.orgChanges }),
+    }),
+    closeOrg: build.mutation<CloseOrgApiResponse, CloseOrgApiArg>({
+      query: () => ({ url: `/org`, method: 'DELETE' }),
+    }),
+    listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+      query: (queryArg) => ({
+        url: `/invites`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
       query: (queryArg) => ({ url: `/invites`, method: 'POST', body: queryArg.inviteInput }),
+    }),
+    revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
+      query: (queryArg) => ({ url: `/invites/${queryArg.id}`, method: 'DELETE' }),
+    }),
+    previewInvite: build.mutation<PreviewInviteApiResponse, PreviewInviteApiArg>({
+      query: (queryArg) => ({ url: `/invites/preview`, method: 'POST', body: queryArg.inviteCode }),
     }),
     acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
       query: (queryArg) => ({ url: `/invites/accept`, method: 'POST', body: queryArg.inviteAcceptance }),
@@ -219,6 +249,12 @@ const injectedRtkApi = api.injectEndpoints({
     createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
       query: (queryArg) => ({ url: `/teams`, method: 'POST', body: queryArg.teamInput }),
     }),
+    updateTeam: build.mutation<UpdateTeamApiResponse, UpdateTeamApiArg>({
+      query: (queryArg) => ({ url: `/teams/${queryArg.id}`, method: 'PATCH', body: queryArg.teamChanges }),
+    }),
+    deleteTeam: build.mutation<DeleteTeamApiResponse, DeleteTeamApiArg>({
+      query: (queryArg) => ({ url: `/teams/${queryArg.id}`, method: 'DELETE' }),
+    }),
     listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>({
       query: (queryArg) => ({
         url: `/locations`,
@@ -230,6 +266,12 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     createLocation: build.mutation<CreateLocationApiResponse, CreateLocationApiArg>({
       query: (queryArg) => ({ url: `/locations`, method: 'POST', body: queryArg.locationInput }),
+    }),
+    updateLocation: build.mutation<UpdateLocationApiResponse, UpdateLocationApiArg>({
+      query: (queryArg) => ({ url: `/locations/${queryArg.id}`, method: 'PATCH', body: queryArg.locationChanges }),
+    }),
+    deleteLocation: build.mutation<DeleteLocationApiResponse, DeleteLocationApiArg>({
+      query: (queryArg) => ({ url: `/locations/${queryArg.id}`, method: 'DELETE' }),
     }),
     registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
       query: (queryArg) => ({ url: `/push-token`, method: 'PUT', body: queryArg.pushTokenInput }),
@@ -432,13 +474,42 @@ export type ListUnreadApiResponse = /** status 200 One item for each such topic.
 export type ListUnreadApiArg = void;
 export type GetMeApiResponse = /** status 200 The caller. */ Me;
 export type GetMeApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 The member. */ Member;
+export type UpdateProfileApiArg = {
+  profileChanges: ProfileChanges;
+};
+export type LeaveOrgApiResponse = unknown;
+export type LeaveOrgApiArg = void;
 export type CreateOrgApiResponse = /** status 201 The organization. */ Org;
 export type CreateOrgApiArg = {
   orgInput: OrgInput;
 };
+export type UpdateOrgApiResponse = /** status 200 The organization. */ Org;
+export type UpdateOrgApiArg = {
+  orgChanges: OrgChanges;
+};
+export type CloseOrgApiResponse = unknown;
+export type CloseOrgApiArg = void;
+export type ListInvitesApiResponse = /** status 200 Invites in descending order of creation. */ InvitePage;
+export type ListInvitesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
 export type CreateInviteApiResponse = /** status 201 The invite. */ Invite;
 export type CreateInviteApiArg = {
   inviteInput: InviteInput;
+};
+export type RevokeInviteApiResponse = unknown;
+export type RevokeInviteApiArg = {
+  id: string;
+};
+export type PreviewInviteApiResponse = /** status 200 The organization and role. */ InvitePreview;
+export type PreviewInviteApiArg = {
+  inviteCode: InviteCode;
 };
 export type AcceptInviteApiResponse = /** status 201 The membership. */ Member;
 export type AcceptInviteApiArg = {
@@ -473,6 +544,15 @@ export type CreateTeamApiResponse = /** status 201 The team. */ Team;
 export type CreateTeamApiArg = {
   teamInput: TeamInput;
 };
+export type UpdateTeamApiResponse = /** status 200 The team. */ Team;
+export type UpdateTeamApiArg = {
+  id: string;
+  teamChanges: TeamChanges;
+};
+export type DeleteTeamApiResponse = /** status 200 The deleted team. */ Team;
+export type DeleteTeamApiArg = {
+  id: string;
+};
 export type ListLocationsApiResponse = /** status 200 Locations in ID order. */ LocationPage;
 export type ListLocationsApiArg = {
   /** The `nextCursor` of the previous page. */
@@ -483,6 +563,15 @@ export type ListLocationsApiArg = {
 export type CreateLocationApiResponse = /** status 201 The location. */ Location;
 export type CreateLocationApiArg = {
   locationInput: LocationInput;
+};
+export type UpdateLocationApiResponse = /** status 200 The location. */ Location;
+export type UpdateLocationApiArg = {
+  id: string;
+  locationChanges: LocationChanges;
+};
+export type DeleteLocationApiResponse = /** status 200 The deleted location. */ Location;
+export type DeleteLocationApiArg = {
+  id: string;
 };
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
@@ -617,6 +706,8 @@ export type Org = {
   trialEndsAt: string;
   /** An ISO 4217 code. */
   currency: string;
+  /** The e-mail address, URL or phone number that sells upgrades. */
+  upgradeContact?: string;
   createdAt: string;
   version: number;
 };
@@ -866,19 +957,53 @@ export type Me = {
   /** A later-expiring token that replaces the one in use. */
   renewedToken?: string;
 };
+export type ProfileChanges = {
+  displayName: string;
+};
 export type OrgInput = {
   name: string;
   displayName: string;
   /** An ISO 4217 code, USD when absent. */
   currency?: string;
 };
+export type OrgChanges = {
+  name?: string;
+  /** An ISO 4217 code. */
+  currency?: string;
+};
 export type Invite = {
+  id: string;
   code: string;
   role: Role;
+  maxUses: number;
+  useCount: number;
+  /** The member who used it last. */
+  usedBy?: string;
+  teamIds: string[];
+  locationId?: string;
+  workspaceIds: string[];
+  createdBy: string;
+  createdAt: string;
   expiresAt: string;
+};
+export type InvitePage = {
+  items: Invite[];
+  nextCursor?: string;
 };
 export type InviteInput = {
   role: Role;
+  /** 1 when absent. Only the member role allows more. */
+  maxUses?: number;
+  teamIds?: string[];
+  locationId?: string;
+  workspaceIds?: string[];
+};
+export type InvitePreview = {
+  orgName: string;
+  role: Role;
+};
+export type InviteCode = {
+  code: string;
 };
 export type InviteAcceptance = {
   code: string;
@@ -899,6 +1024,12 @@ export type TeamPage = {
 };
 export type TeamInput = {
   name: string;
+  memberIds?: string[];
+};
+export type TeamChanges = {
+  name?: string;
+  addMemberIds?: string[];
+  removeMemberIds?: string[];
 };
 export type LocationPage = {
   items: Location[];
@@ -907,6 +1038,10 @@ export type LocationPage = {
 export type LocationInput = {
   name: string;
   channel: Channel;
+};
+export type LocationChanges = {
+  name?: string;
+  channel?: Channel;
 };
 export type PushPlatform = 'ios' | 'android';
 export type PushTokenInput = {
@@ -953,16 +1088,28 @@ export const {
   useMarkTopicReadMutation,
   useListUnreadQuery,
   useGetMeQuery,
+  useDeleteAccountMutation,
+  useUpdateProfileMutation,
+  useLeaveOrgMutation,
   useCreateOrgMutation,
+  useUpdateOrgMutation,
+  useCloseOrgMutation,
+  useListInvitesQuery,
   useCreateInviteMutation,
+  useRevokeInviteMutation,
+  usePreviewInviteMutation,
   useAcceptInviteMutation,
   useListMembersQuery,
   useUpdateMemberMutation,
   useRemoveMemberMutation,
   useListTeamsQuery,
   useCreateTeamMutation,
+  useUpdateTeamMutation,
+  useDeleteTeamMutation,
   useListLocationsQuery,
   useCreateLocationMutation,
+  useUpdateLocationMutation,
+  useDeleteLocationMutation,
   useRegisterPushTokenMutation,
   useUnregisterPushTokenMutation,
 } = injectedRtkApi;

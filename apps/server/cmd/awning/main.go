@@ -12,14 +12,19 @@ import (
 	"github.com/caarlos0/env/v11"
 	"gorm.io/gorm"
 
+	"awning/internal/clock"
 	"awning/internal/config"
 	"awning/internal/database"
+	"awning/internal/org"
 	"awning/internal/server"
 )
 
 const usage = `usage:
-  awning serve      migrate the database, then serve the API
-  awning migrate    migrate the database`
+  awning serve                                 migrate the database, then serve the API
+  awning migrate                               migrate the database
+  awning org list                              list the organizations with their IDs
+  awning org activate <org-id>                 lift the trial restriction for good
+  awning org extend-trial <org-id> --days N    add N days to a trial, counted from now when it has ended`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -40,6 +45,10 @@ func runCommand(ctx context.Context, args []string) error {
 		return runServe(ctx)
 	case "migrate":
 		return withDatabase(func(db *gorm.DB) error { return server.Migrate(ctx, db) })
+	case "org":
+		return withDatabase(func(db *gorm.DB) error {
+			return runOrgCommand(ctx, org.NewOperator(db, clock.System{}), args[1:], os.Stdout)
+		})
 	default:
 		return errors.New(usage)
 	}

@@ -2,12 +2,7 @@ package org
 
 import (
 	"context"
-	"crypto/rand"
-	"errors"
-	"net/http"
-	"strings"
 	"time"
-	"unicode"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,86 +10,102 @@ import (
 	"awning/internal/access"
 	"awning/internal/api"
 	"awning/internal/apperror"
-	"awning/internal/database"
 	"awning/internal/event"
+	"awning/internal/pagination"
 )
 
 const (
-	inviteLifetime   = 7 * 24 * time.Hour
-	inviteCodeLength = 8
-	// inviteAlphabet has 32 characters and omits the look-alikes 0, O, 1 and I.
-	inviteAlphabet = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789"
+	inviteLifetime = 7 * day
+	// inviteRetention is how long after its expiry a code is still reported as expired or used, instead of unknown.
+	inviteRetention = 30 * day
 )
 
-// CreateInvite returns a single-use code for the caller's organization.
+// ListInvites returns one page of the caller's organization, newest first.
+func (s *Service) ListInvites(ctx context.Context, principal access.Principal, params pagination.Params) (api.InvitePage, error) {
+	invites, nextCursor, err := pagination.FindNewestFirst(s.DB.WithContext(ctx).Where("org_id = ?", principal.OrgID), params, "created_at", "id",
+		func(invite Invite) pagination.Key { return pagination.Key{Time: invite.CreatedAt, ID: invite.ID} })
+	page := api.InvitePage{Items: make([]api.Invite, len(invites)), NextCursor: nextCursor}
+	for index, invite := range invites {
+		page.Items[index] = presentInvite(invite)
+	}
+	return page, err
+}
+
+// CreateInvite returns a new code for the caller's organization.
 func (s *Service) CreateInvite(ctx context.Context, principal access.Principal, input api.InviteInput) (api.Invite, error) {
-	invite := Invite{Code: generateInviteCode(), OrgID: principal.OrgID, Role: input.Role, ExpiresAt: s.Clock.Now().Add(inviteLifetime)}
-	err := s.DB.WithContext(ctx).Create(&invite).Error
-	return api.Invite{Code: invite.Code, Role: invite.Role, ExpiresAt: invite.ExpiresAt}, err
-}
-
-// AcceptInvite makes the caller a member. It returns 404 invite_unknown, 403 trial_expired, and 409
-// invite_expired, invite_used or already_member.
-func (s *Service) AcceptInvite(ctx context.Context, principal access.Principal, input api.InviteAcceptance) (api.Member, error) {
-	db := s.DB.WithContext(ctx)
-	var invite Invite
-	err := db.Take(&invite, "code = ?", normalizeInviteCode(input.Code)).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return api.Member{}, apperror.New(http.StatusNotFound, "invite_unknown", "code matches no invite")
+	now := s.Clock.Now()
+	invite := Invite{
+		ID:           uuid.New(),
+		Code:         generateInviteCode(),
+		OrgID:        principal.OrgID,
+		Role:         input.Role,
+		MaxUses:      1,
+		TeamIDs:      getIDs(input.TeamIDs),
+		LocationID:   input.LocationID,
+		WorkspaceIDs: getIDs(input.WorkspaceIDs),
+		CreatedBy:    principal.MemberID,
+		CreatedAt:    now,
+		ExpiresAt:    now.Add(inviteLifetime),
 	}
-	if err != nil {
-		return api.Member{}, err
+	if input.MaxUses != nil {
+		invite.MaxUses = *input.MaxUses
 	}
-
-	var memberID uuid.UUID
-	err = s.Events.Transact(ctx, invite.OrgID, func(tx *event.Tx) error {
-		if err := tx.Clauses(database.ForUpdate).Take(&invite).Error; err != nil {
+	err := s.transactWithOrgLock(ctx, invite.OrgID, func(tx *event.Tx) error {
+		if err := s.checkInvite(tx.DB, invite); err != nil {
 			return err
 		}
-		if err := s.checkInviteUsable(tx.DB, invite); err != nil {
-			return err
-		}
-		if memberID, err = s.addMember(tx, invite.OrgID, principal.UserID, input.DisplayName, invite.Role); err != nil {
-			return err
-		}
-		return tx.Model(&invite).Update("used_by", memberID).Error
+		return tx.Create(&invite).Error
 	})
-	if err != nil {
-		return api.Member{}, err
-	}
-	return getMember(db, invite.OrgID, memberID)
+	return presentInvite(invite), err
 }
 
-func (s *Service) checkInviteUsable(db *gorm.DB, invite Invite) error {
-	org, err := s.getOrg(db, invite.OrgID)
-	switch {
-	case err != nil:
-		return err
-	case invite.UsedBy != nil:
-		return apperror.Conflict("invite_used", "the invite has been used")
-	case !s.Clock.Now().Before(invite.ExpiresAt):
-		return apperror.Conflict("invite_expired", "the invite expired at %s", invite.ExpiresAt.Format(time.RFC3339))
-	case org.Status == api.OrgStatusExpired:
-		return access.ErrTrialExpired
+func (s *Service) checkInvite(db *gorm.DB, invite Invite) error {
+	if invite.MaxUses > 1 && invite.Role != api.RoleMember {
+		return apperror.InvalidField("maxUses", "must be 1 unless role is member")
 	}
-	return nil
-}
-
-func generateInviteCode() string {
-	code := make([]byte, inviteCodeLength)
-	_, _ = rand.Read(code) // crypto/rand.Read never returns an error.
-	for index, randomByte := range code {
-		code[index] = inviteAlphabet[int(randomByte)%len(inviteAlphabet)]
-	}
-	return string(code)
-}
-
-// normalizeInviteCode accepts lower case, spaces and dashes.
-func normalizeInviteCode(typedCode string) string {
-	return strings.Map(func(character rune) rune {
-		if unicode.IsLetter(character) || unicode.IsDigit(character) {
-			return unicode.ToUpper(character)
+	if invite.LocationID != nil {
+		if err := checkAssignableLocation(db, invite.OrgID, *invite.LocationID); err != nil {
+			return err
 		}
-		return -1
-	}, typedCode)
+	}
+	if err := CheckTeams(db, invite.OrgID, invite.TeamIDs); err != nil {
+		return err
+	}
+	return s.workspaces.CheckWorkspaces(db, invite.OrgID, invite.WorkspaceIDs)
+}
+
+// RevokeInvite deletes an invite of the caller's organization. Those who joined with it stay.
+func (s *Service) RevokeInvite(ctx context.Context, principal access.Principal, inviteID uuid.UUID) error {
+	return s.transactWithOrgLock(ctx, principal.OrgID, func(tx *event.Tx) error {
+		result := tx.Delete(&Invite{}, "org_id = ? AND id = ?", principal.OrgID, inviteID)
+		if result.Error == nil && result.RowsAffected == 0 {
+			return apperror.NotFound("invite")
+		}
+		return result.Error
+	})
+}
+
+func (s *Service) deleteOldInvites(ctx context.Context) error {
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	if err := db.Delete(&InviteFailure{}, "created_at <= ?", now.Add(-time.Hour)).Error; err != nil {
+		return err
+	}
+	return db.Delete(&Invite{}, "expires_at <= ?", now.Add(-inviteRetention)).Error
+}
+
+func presentInvite(invite Invite) api.Invite {
+	return api.Invite{
+		ID:           invite.ID,
+		Code:         invite.Code,
+		Role:         invite.Role,
+		MaxUses:      invite.MaxUses,
+		UseCount:     invite.UseCount,
+		UsedBy:       invite.UsedBy,
+		TeamIDs:      invite.TeamIDs,
+		LocationID:   invite.LocationID,
+		WorkspaceIDs: invite.WorkspaceIDs,
+		CreatedBy:    invite.CreatedBy,
+		CreatedAt:    invite.CreatedAt,
+		ExpiresAt:    invite.ExpiresAt,
+	}
 }

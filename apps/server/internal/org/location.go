@@ -17,7 +17,12 @@ import (
 // CheckLocation returns 400 invalid_input unless locationID belongs to orgID.
 // A deleted location passes, so that a photo queued before the deletion still arrives.
 func CheckLocation(db *gorm.DB, orgID, locationID uuid.UUID) error {
-	return checkIDsExist(db.Model(&Location{}).Where("org_id = ?", orgID), "locationId", []uuid.UUID{locationID}, "is not a location of this organization")
+	return CheckIDsExist(db.Model(&Location{}).Where("org_id = ?", orgID), "locationId", []uuid.UUID{locationID}, "is not a location of this organization")
+}
+
+// checkAssignableLocation is CheckLocation without deleted locations.
+func checkAssignableLocation(db *gorm.DB, orgID, locationID uuid.UUID) error {
+	return CheckLocation(db.Where("deleted_at IS NULL"), orgID, locationID)
 }
 
 // ListLocations returns one page of the caller's organization.
@@ -38,9 +43,45 @@ func (s *Service) CreateLocation(ctx context.Context, principal access.Principal
 		return api.Location{}, err
 	}
 	location := Location{ID: uuid.New(), OrgID: principal.OrgID, Name: name, Channel: input.Channel, Version: 1}
-	err = s.Events.Transact(ctx, location.OrgID, func(tx *event.Tx) error {
+	err = s.transactWithOrgLock(ctx, location.OrgID, func(tx *event.Tx) error {
 		tx.Emit(eventLocationUpdated, location.ID, audience.ForOrg(location.OrgID))
 		return convertDuplicateName(tx.Create(&location).Error)
+	})
+	return presentLocation(location), err
+}
+
+// UpdateLocation returns 409 duplicate_name when another location has the name.
+func (s *Service) UpdateLocation(ctx context.Context, principal access.Principal, locationID uuid.UUID, changes api.LocationChanges) (api.Location, error) {
+	return s.changeLocation(ctx, principal.OrgID, locationID, func(_ *event.Tx, location *Location) error {
+		if changes.Channel != nil {
+			location.Channel = *changes.Channel
+		}
+		return applyName(&location.Name, changes.Name)
+	})
+}
+
+// DeleteLocation frees a location's name and leaves its members without a location.
+func (s *Service) DeleteLocation(ctx context.Context, principal access.Principal, locationID uuid.UUID) (api.Location, error) {
+	return s.changeLocation(ctx, principal.OrgID, locationID, func(tx *event.Tx, location *Location) error {
+		location.DeletedAt = new(s.Clock.Now())
+		return changeMembersBySQL(tx, location.OrgID,
+			"UPDATE members SET location_id = NULL WHERE org_id = ? AND location_id = ? RETURNING id", location.OrgID, location.ID)
+	})
+}
+
+// changeLocation stores what change does to a location that is not deleted.
+func (s *Service) changeLocation(ctx context.Context, orgID, locationID uuid.UUID, change func(tx *event.Tx, location *Location) error) (api.Location, error) {
+	var location Location
+	err := s.transactWithOrgLock(ctx, orgID, func(tx *event.Tx) error {
+		if err := restrictToLive(tx.DB, orgID).Take(&location, "id = ?", locationID).Error; err != nil {
+			return err
+		}
+		if err := change(tx, &location); err != nil {
+			return err
+		}
+		location.Version++
+		tx.Emit(eventLocationUpdated, location.ID, audience.ForOrg(orgID))
+		return convertDuplicateName(tx.Select("*").Updates(&location).Error)
 	})
 	return presentLocation(location), err
 }

@@ -29,7 +29,9 @@ type Member struct {
 	Role        api.Role   `gorm:"not null"`
 	LocationID  *uuid.UUID `gorm:"type:uuid"`
 	Active      bool       `gorm:"not null"`
-	Version     int64      `gorm:"not null"`
+	// EndedAt is when the membership last ended. Only an invite created since then reactivates it.
+	EndedAt *time.Time
+	Version int64 `gorm:"not null"`
 }
 
 // TeamMember is one element of a member's teamIds.
@@ -58,14 +60,36 @@ type Location struct {
 	Version   int64 `gorm:"not null"`
 }
 
-// Invite lets one person join an organization.
+// Invite lets up to MaxUses people join an organization with its role, teams, location and workspaces.
 type Invite struct {
-	Code      string     `gorm:"primaryKey"`
-	OrgID     uuid.UUID  `gorm:"type:uuid;not null;index"`
-	Role      api.Role   `gorm:"not null"`
-	ExpiresAt time.Time  `gorm:"not null"`
-	UsedBy    *uuid.UUID `gorm:"type:uuid"`
+	ID           uuid.UUID   `gorm:"type:uuid;primaryKey"`
+	Code         string      `gorm:"not null;uniqueIndex"`
+	OrgID        uuid.UUID   `gorm:"type:uuid;not null;index:invites_by_org,priority:1"`
+	Role         api.Role    `gorm:"not null"`
+	MaxUses      int         `gorm:"not null"`
+	UseCount     int         `gorm:"not null"`
+	UsedBy       *uuid.UUID  `gorm:"type:uuid"`
+	TeamIDs      []uuid.UUID `gorm:"type:jsonb;serializer:json;not null"`
+	LocationID   *uuid.UUID  `gorm:"type:uuid"`
+	WorkspaceIDs []uuid.UUID `gorm:"type:jsonb;serializer:json;not null"`
+	CreatedBy    uuid.UUID   `gorm:"type:uuid;not null"`
+	CreatedAt    time.Time   `gorm:"not null;index:invites_by_org,priority:2"`
+	ExpiresAt    time.Time   `gorm:"not null"`
+}
+
+// InviteFailure is one unknown code that a user entered. The rows count the rate limit.
+type InviteFailure struct {
+	UserID    uuid.UUID `gorm:"type:uuid;not null;index"`
+	CreatedAt time.Time `gorm:"not null"`
+}
+
+// TrialReminder records that an admin was e-mailed at one threshold. An extended trial has a new TrialEndsAt.
+type TrialReminder struct {
+	MemberID      uuid.UUID `gorm:"type:uuid;primaryKey"`
+	TrialEndsAt   time.Time `gorm:"primaryKey"`
+	ThresholdDays int       `gorm:"primaryKey;autoIncrement:false"`
+	OrgID         uuid.UUID `gorm:"type:uuid;not null"`
 }
 
 // Models lists the tables of this package.
-var Models = []any{&Org{}, &Member{}, &TeamMember{}, &Team{}, &Location{}, &Invite{}}
+var Models = []any{&Org{}, &Member{}, &TeamMember{}, &Team{}, &Location{}, &Invite{}, &InviteFailure{}, &TrialReminder{}}

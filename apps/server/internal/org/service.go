@@ -7,16 +7,13 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"awning/internal/access"
 	"awning/internal/api"
 	"awning/internal/auth"
+	"awning/internal/database"
 	"awning/internal/event"
+	"awning/internal/job"
 	"awning/internal/platform"
-	"awning/internal/text"
 )
-
-// TrialDuration is the length of the free trial.
-const TrialDuration = 30 * 24 * time.Hour
 
 const (
 	eventOrgUpdated      event.Type = "org.updated"
@@ -28,7 +25,16 @@ const (
 // Service holds the rules of organizations.
 type Service struct {
 	*platform.Platform
-	sessions *auth.Service
+	sessions   *auth.Service
+	workspaces Workspaces
+}
+
+// Workspaces is what invites need from chat, which imports this package.
+type Workspaces interface {
+	// CheckWorkspaces returns 400 invalid_input unless each of workspaceIDs belongs to orgID.
+	CheckWorkspaces(db *gorm.DB, orgID uuid.UUID, workspaceIDs []uuid.UUID) error
+	// JoinWorkspaces adds memberID to each of workspaceIDs.
+	JoinWorkspaces(tx *event.Tx, orgID, memberID uuid.UUID, workspaceIDs []uuid.UUID) error
 }
 
 // Setup registers the feature on platform and returns its service.
@@ -38,49 +44,24 @@ func Setup(platform *platform.Platform, sessions *auth.Service) *Service {
 	event.RegisterResolver(s.Events, eventMemberUpdated, event.ResolveRows(presentMembers, func(member api.Member) uuid.UUID { return member.ID }))
 	event.RegisterResolver(s.Events, eventTeamUpdated, event.ResolveRows(presentTeams, func(team api.Team) uuid.UUID { return team.ID }))
 	event.RegisterResolver(s.Events, eventLocationUpdated, event.ResolveRows(presentLocations, func(location api.Location) uuid.UUID { return location.ID }))
+
+	s.Jobs.Register(job.Job{Name: "expire-trials", Interval: time.Minute, Run: s.expireTrials})
+	s.Jobs.Register(job.Job{Name: "send-trial-reminders", Interval: 5 * time.Minute, Run: s.sendTrialReminders})
+	s.Jobs.Register(job.Job{Name: "delete-old-invites", Interval: time.Hour, Run: s.deleteOldInvites})
+	s.Jobs.Register(job.Job{Name: "purge-closed-orgs", Interval: time.Hour, Run: s.purgeClosedOrgs})
 	return s
 }
 
-// CreateOrg starts a trial with the caller as admin. It returns 409 already_member.
-func (s *Service) CreateOrg(ctx context.Context, principal access.Principal, input api.OrgInput) (api.Org, error) {
-	name, err := text.CleanName("name", input.Name)
-	if err != nil {
-		return api.Org{}, err
-	}
-	now := s.Clock.Now()
-	org := Org{ID: uuid.New(), Name: name, Currency: "USD", Status: api.OrgStatusTrial, TrialEndsAt: now.Add(TrialDuration), CreatedAt: now, Version: 1}
-	if input.Currency != nil {
-		org.Currency = *input.Currency
-	}
-	err = s.Events.Transact(ctx, org.ID, func(tx *event.Tx) error {
-		if err := tx.Create(&org).Error; err != nil {
+// SetWorkspaces completes Setup, which runs before chat exists.
+func (s *Service) SetWorkspaces(workspaces Workspaces) { s.workspaces = workspaces }
+
+// transactWithOrgLock runs the changes to one organization's members, teams, locations and invites one at a time.
+// That keeps the last admin and the use limit of an invite under concurrent requests. Other writes do not wait for it.
+func (s *Service) transactWithOrgLock(ctx context.Context, orgID uuid.UUID, write func(tx *event.Tx) error) error {
+	return s.Events.Transact(ctx, orgID, func(tx *event.Tx) error {
+		if err := tx.Clauses(database.ForUpdate).Take(&Org{}, "id = ?", orgID).Error; err != nil {
 			return err
 		}
-		_, err := s.addMember(tx, org.ID, principal.UserID, input.DisplayName, api.RoleAdmin)
-		return err
+		return write(tx)
 	})
-	return s.presentOrg(org), err
-}
-
-func (s *Service) getOrg(db *gorm.DB, orgID uuid.UUID) (api.Org, error) {
-	var org Org
-	err := db.Take(&org, "id = ?", orgID).Error
-	return s.presentOrg(org), err
-}
-
-func (s *Service) resolveOrg(db *gorm.DB, orgID uuid.UUID, _ []uuid.UUID) (map[uuid.UUID]api.Org, error) {
-	org, err := s.getOrg(db, orgID)
-	return map[uuid.UUID]api.Org{orgID: org}, err
-}
-
-func (s *Service) presentOrg(org Org) api.Org {
-	return api.Org{
-		ID:          org.ID,
-		Name:        org.Name,
-		Currency:    org.Currency,
-		Status:      access.GetOrgStatus(org.Status, org.TrialEndsAt, s.Clock.Now()),
-		TrialEndsAt: org.TrialEndsAt,
-		CreatedAt:   org.CreatedAt,
-		Version:     org.Version,
-	}
 }

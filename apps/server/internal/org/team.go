@@ -8,9 +8,7 @@ import (
 
 	"awning/internal/access"
 	"awning/internal/api"
-	"awning/internal/apperror"
 	"awning/internal/audience"
-	"awning/internal/database"
 	"awning/internal/event"
 	"awning/internal/pagination"
 	"awning/internal/text"
@@ -18,7 +16,7 @@ import (
 
 // CheckTeams returns 400 invalid_input unless each of teamIDs is a team of orgID that is not deleted.
 func CheckTeams(db *gorm.DB, orgID uuid.UUID, teamIDs []uuid.UUID) error {
-	return checkIDsExist(db.Model(&Team{}).Where("org_id = ? AND deleted_at IS NULL", orgID), "teamIds", teamIDs, "is not a team of this organization")
+	return CheckIDsExist(restrictToLive(db.Model(&Team{}), orgID), "teamIds", teamIDs, "is not a team of this organization")
 }
 
 // ListTeams returns one page of the caller's organization.
@@ -39,29 +37,52 @@ func (s *Service) CreateTeam(ctx context.Context, principal access.Principal, in
 		return api.Team{}, err
 	}
 	team := Team{ID: uuid.New(), OrgID: principal.OrgID, Name: name, Version: 1}
-	err = s.Events.Transact(ctx, team.OrgID, func(tx *event.Tx) error {
+	err = s.transactWithOrgLock(ctx, team.OrgID, func(tx *event.Tx) error {
+		if err := tx.Create(&team).Error; err != nil {
+			return convertDuplicateName(err)
+		}
 		tx.Emit(eventTeamUpdated, team.ID, audience.ForOrg(team.OrgID))
-		return convertDuplicateName(tx.Create(&team).Error)
+		return addTeamMembers(tx, team, getIDs(input.MemberIDs))
 	})
 	return presentTeam(team), err
 }
 
-func convertDuplicateName(err error) error {
-	if apperror.IsUniqueViolation(err) {
-		return apperror.Conflict("duplicate_name", "name is already in use")
-	}
-	return err
+// UpdateTeam returns 409 duplicate_name when another team has the name.
+func (s *Service) UpdateTeam(ctx context.Context, principal access.Principal, teamID uuid.UUID, changes api.TeamChanges) (api.Team, error) {
+	return s.changeTeam(ctx, principal.OrgID, teamID, func(tx *event.Tx, team *Team) error {
+		if err := applyName(&team.Name, changes.Name); err != nil {
+			return err
+		}
+		if err := removeTeamMembers(tx, *team, getIDs(changes.RemoveMemberIDs)); err != nil {
+			return err
+		}
+		return addTeamMembers(tx, *team, getIDs(changes.AddMemberIDs))
+	})
 }
 
-func replaceTeams(tx *event.Tx, member Member, teamIDs []uuid.UUID) error {
-	if err := CheckTeams(tx.DB, member.OrgID, teamIDs); err != nil {
-		return err
-	}
-	if err := tx.Delete(&TeamMember{}, "member_id = ?", member.ID).Error; err != nil {
-		return err
-	}
-	return tx.Exec("INSERT INTO team_members (member_id, org_id, team_id) SELECT ?, ?, unnest(?::uuid[])",
-		member.ID, member.OrgID, database.UUIDArray(database.DeduplicateIDs(teamIDs))).Error
+// DeleteTeam empties a team and frees its name.
+func (s *Service) DeleteTeam(ctx context.Context, principal access.Principal, teamID uuid.UUID) (api.Team, error) {
+	return s.changeTeam(ctx, principal.OrgID, teamID, func(tx *event.Tx, team *Team) error {
+		team.DeletedAt = new(s.Clock.Now())
+		return changeMembersBySQL(tx, team.OrgID, "DELETE FROM team_members WHERE team_id = ? RETURNING member_id", team.ID)
+	})
+}
+
+// changeTeam stores what change does to a team that is not deleted.
+func (s *Service) changeTeam(ctx context.Context, orgID, teamID uuid.UUID, change func(tx *event.Tx, team *Team) error) (api.Team, error) {
+	var team Team
+	err := s.transactWithOrgLock(ctx, orgID, func(tx *event.Tx) error {
+		if err := restrictToLive(tx.DB, orgID).Take(&team, "id = ?", teamID).Error; err != nil {
+			return err
+		}
+		if err := change(tx, &team); err != nil {
+			return err
+		}
+		team.Version++
+		tx.Emit(eventTeamUpdated, team.ID, audience.ForOrg(orgID))
+		return convertDuplicateName(tx.Select("*").Updates(&team).Error)
+	})
+	return presentTeam(team), err
 }
 
 func presentTeam(team Team) api.Team {

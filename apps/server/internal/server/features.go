@@ -62,6 +62,7 @@ func setUpServices(platform *platform.Platform, pushSender push.Sender) Services
 	s.Attachments = attachment.Setup(platform)
 	s.Chat = chat.Setup(platform, s.Attachments)
 	s.Chat.RegisterNotifications(s.Push)
+	s.Chat.RegisterMembershipHooks(s.Orgs)
 	s.Tasks = task.Setup(platform, s.Attachments, s.Push)
 	s.Broadcasts = broadcast.Setup(platform, s.Attachments, s.Push)
 	s.Forms = form.Setup(platform, s.Attachments, s.Push)

@@ -15,9 +15,40 @@ func init() {
 		"listMembers":    useFixedRequest("GET", "/members", nil),
 		"createTeam":     useFixedRequest("POST", "/teams", apitest.Object{"name": "East"}),
 		"createLocation": useFixedRequest("POST", "/locations", apitest.Object{"name": "Downtown", "channel": "retail"}),
+		"deleteAccount":  useFixedRequest("DELETE", "/me", nil),
+		"updateProfile":  useFixedRequest("PATCH", "/me/membership", apitest.Object{"displayName": "Mia Moreau"}),
+		"leaveOrg":       useFixedRequest("DELETE", "/me/membership", nil),
+		"updateOrg":      useFixedRequest("PATCH", "/org", apitest.Object{"name": "Northshop"}),
+		"closeOrg": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			org.RemoveMember(org.Manager)
+			org.RemoveMember(org.Member)
+			return newRequest("DELETE", "/org", nil)
+		},
+		"listInvites": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			org.CreateInvite(api.InviteInput{Role: api.RoleMember})
+			return newRequest("GET", "/invites", nil)
+		},
+		"revokeInvite": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			return newRequest("DELETE", "/invites/"+org.CreateInvite(api.InviteInput{Role: api.RoleMember}).ID.String(), nil)
+		},
+		"previewInvite": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			return newRequest("POST", "/invites/preview", api.InviteCode{Code: org.CreateInvite(api.InviteInput{Role: api.RoleMember}).Code})
+		},
 		"acceptInvite": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
-			invite := apitest.Decode[api.Invite](org.Admin.Post("/invites", apitest.Object{"role": "member"}))
-			return newRequest("POST", "/invites/accept", apitest.Object{"code": invite.Code, "displayName": "New Member"})
+			invite := org.CreateInvite(api.InviteInput{Role: api.RoleMember})
+			return newRequest("POST", "/invites/accept", api.InviteAcceptance{Code: invite.Code, DisplayName: "New Member"})
+		},
+		"updateTeam": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			return newRequest("PATCH", "/teams/"+org.CreateTeam("East").ID.String(), apitest.Object{"name": "North"})
+		},
+		"deleteTeam": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			return newRequest("DELETE", "/teams/"+org.CreateTeam("East").ID.String(), nil)
+		},
+		"updateLocation": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			return newRequest("PATCH", "/locations/"+org.CreateLocation("Downtown").ID.String(), apitest.Object{"channel": "popup"})
+		},
+		"deleteLocation": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			return newRequest("DELETE", "/locations/"+org.CreateLocation("Downtown").ID.String(), nil)
 		},
 		"updateMember": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
 			return newRequest("PATCH", "/members/"+org.Member.MemberID.String(), apitest.Object{"role": "manager"})
