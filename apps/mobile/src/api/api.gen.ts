@@ -179,6 +179,62 @@ const injectedRtkApi = api.injectEndpoints({
     listUnread: build.query<ListUnreadApiResponse, ListUnreadApiArg>({
       query: () => ({ url: `/unread` }),
     }),
+    listFormTemplates: build.query<ListFormTemplatesApiResponse, ListFormTemplatesApiArg>({
+      query: () => ({ url: `/form-templates` }),
+    }),
+    createFormTemplate: build.mutation<CreateFormTemplateApiResponse, CreateFormTemplateApiArg>({
+      query: (queryArg) => ({ url: `/form-templates`, method: 'POST', body: queryArg.formTemplateInput }),
+    }),
+    saveFormDraft: build.mutation<SaveFormDraftApiResponse, SaveFormDraftApiArg>({
+      query: (queryArg) => ({
+        url: `/form-templates/${queryArg.id}/draft`,
+        method: 'PUT',
+        body: queryArg.formDefinition,
+      }),
+    }),
+    discardFormDraft: build.mutation<DiscardFormDraftApiResponse, DiscardFormDraftApiArg>({
+      query: (queryArg) => ({ url: `/form-templates/${queryArg.id}/draft`, method: 'DELETE' }),
+    }),
+    publishFormTemplate: build.mutation<PublishFormTemplateApiResponse, PublishFormTemplateApiArg>({
+      query: (queryArg) => ({ url: `/form-templates/${queryArg.id}/publish`, method: 'POST' }),
+    }),
+    retireFormTemplate: build.mutation<RetireFormTemplateApiResponse, RetireFormTemplateApiArg>({
+      query: (queryArg) => ({ url: `/form-templates/${queryArg.id}/retire`, method: 'POST' }),
+    }),
+    exportSubmissions: build.query<ExportSubmissionsApiResponse, ExportSubmissionsApiArg>({
+      query: (queryArg) => ({
+        url: `/form-templates/${queryArg.id}/export`,
+        params: {
+          decimalComma: queryArg.decimalComma,
+        },
+      }),
+    }),
+    listSubmissions: build.query<ListSubmissionsApiResponse, ListSubmissionsApiArg>({
+      query: (queryArg) => ({
+        url: `/form-submissions`,
+        params: {
+          scope: queryArg.scope,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createSubmission: build.mutation<CreateSubmissionApiResponse, CreateSubmissionApiArg>({
+      query: (queryArg) => ({ url: `/form-submissions`, method: 'POST', body: queryArg.submissionInput }),
+    }),
+    getSubmission: build.query<GetSubmissionApiResponse, GetSubmissionApiArg>({
+      query: (queryArg) => ({ url: `/form-submissions/${queryArg.id}` }),
+    }),
+    setSubmissionStatus: build.mutation<SetSubmissionStatusApiResponse, SetSubmissionStatusApiArg>({
+      query: (queryArg) => ({
+        url: `/form-submissions/${queryArg.id}/status`,
+        method: 'POST',
+        body: queryArg.submissionStatusInput,
+      }),
+    }),
+    markSubmissionSeen: build.mutation<MarkSubmissionSeenApiResponse, MarkSubmissionSeenApiArg>({
+      query: (queryArg) => ({ url: `/form-submissions/${queryArg.id}/seen-marker`, method: 'PUT' }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -472,6 +528,61 @@ export type MarkTopicReadApiArg = {
 };
 export type ListUnreadApiResponse = /** status 200 One item for each such topic. */ TopicUnreadList;
 export type ListUnreadApiArg = void;
+export type ListFormTemplatesApiResponse =
+  /** status 200 The built-in templates, then the others by name. */ FormTemplateList;
+export type ListFormTemplatesApiArg = void;
+export type CreateFormTemplateApiResponse = /** status 201 The template. */ FormTemplate;
+export type CreateFormTemplateApiArg = {
+  formTemplateInput: FormTemplateInput;
+};
+export type SaveFormDraftApiResponse = /** status 200 The template. */ FormTemplate;
+export type SaveFormDraftApiArg = {
+  id: string;
+  formDefinition: FormDefinition;
+};
+export type DiscardFormDraftApiResponse = unknown;
+export type DiscardFormDraftApiArg = {
+  id: string;
+};
+export type PublishFormTemplateApiResponse = /** status 200 The template. */ FormTemplate;
+export type PublishFormTemplateApiArg = {
+  id: string;
+};
+export type RetireFormTemplateApiResponse = /** status 200 The template. */ FormTemplate;
+export type RetireFormTemplateApiArg = {
+  id: string;
+};
+export type ExportSubmissionsApiResponse = /** status 200 UTF-8 CSV with a byte order mark. */ string;
+export type ExportSubmissionsApiArg = {
+  id: string;
+  /** Write decimal commas and separate cells with semicolons, as spreadsheets in such locales expect. */
+  decimalComma?: boolean;
+};
+export type ListSubmissionsApiResponse = /** status 200 One page. */ SubmissionPage;
+export type ListSubmissionsApiArg = {
+  scope: SubmissionScope;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type CreateSubmissionApiResponse = /** status 201 The submission. */ Submission;
+export type CreateSubmissionApiArg = {
+  submissionInput: SubmissionInput;
+};
+export type GetSubmissionApiResponse = /** status 200 The submission. */ Submission;
+export type GetSubmissionApiArg = {
+  id: string;
+};
+export type SetSubmissionStatusApiResponse = /** status 200 The submission. */ Submission;
+export type SetSubmissionStatusApiArg = {
+  id: string;
+  submissionStatusInput: SubmissionStatusInput;
+};
+export type MarkSubmissionSeenApiResponse = /** status 200 The submission. */ Submission;
+export type MarkSubmissionSeenApiArg = {
+  id: string;
+};
 export type GetMeApiResponse = /** status 200 The caller. */ Me;
 export type GetMeApiArg = void;
 export type DeleteAccountApiResponse = unknown;
@@ -698,6 +809,60 @@ export type Topic = {
 export type TopicRead = {
   id: string;
 };
+export type FormTemplateChange = {
+  id: string;
+};
+export type BuiltInForm = 'leave' | 'travel' | 'expense';
+export type FormFieldType = 'text' | 'number' | 'money' | 'date' | 'date_range' | 'choice' | 'photo' | 'line_items';
+export type FormField = {
+  /** Unique in its template. */
+  key: string;
+  type: FormFieldType;
+  label: string;
+  required: boolean;
+  options?: string[];
+};
+export type ApproverRole = 'manager' | 'admin';
+export type FormDateRange = {
+  start: string;
+  end: string;
+};
+export type FormLineItem = {
+  description: string;
+  /** In the currency's minor unit. */
+  amount: number;
+};
+export type FormValue = string | number | FormDateRange | string[] | FormLineItem[];
+export type FormValues = {
+  [key: string]: FormValue;
+};
+export type SubmissionStatus = 'submitted' | 'approved' | 'rejected' | 'withdrawn';
+export type Submission = {
+  id: string;
+  templateId: string;
+  templateVersion: number;
+  templateName: string;
+  builtIn?: BuiltInForm;
+  /** The fields of `templateVersion`, without their options. */
+  fields: FormField[];
+  approverRole: ApproverRole;
+  submitterId: string;
+  values: FormValues;
+  attachments: Attachment[];
+  /** The organization's currency at submission. */
+  currency: string;
+  /** The sum of all line items. Absent without any. */
+  total?: number;
+  status: SubmissionStatus;
+  reviewerId?: string;
+  reviewNote?: string;
+  /** True from a decision until the submitter has seen it. */
+  hasUnseenDecision: boolean;
+  createdAt: string;
+  /** The time of the decision or withdrawal. */
+  closedAt?: string;
+  version: number;
+};
 export type OrgStatus = 'trial' | 'active' | 'expired';
 export type Org = {
   id: string;
@@ -792,6 +957,16 @@ export type ServerEvent =
       type: 'topic.read';
       sequence: number;
       data: TopicRead;
+    }
+  | {
+      type: 'template.updated';
+      sequence: number;
+      data: FormTemplateChange;
+    }
+  | {
+      type: 'submission.updated';
+      sequence: number;
+      data: Submission;
     }
   | {
       type: 'org.updated';
@@ -940,6 +1115,48 @@ export type ReadMarkerInput = {
 export type TopicUnreadList = {
   items: TopicUnread[];
 };
+export type FormDefinition = {
+  name: string;
+  fields: FormField[];
+  approverRole: ApproverRole;
+};
+export type FormTemplateStatus = 'draft' | 'published' | 'retired';
+export type FormTemplate = FormDefinition & {
+  id: string;
+  /** Absent from a built-in template that was never changed. */
+  orgId?: string;
+  builtIn?: BuiltInForm;
+  status: FormTemplateStatus;
+  /** The `templateVersion` of a new submission. Counts from 1. */
+  version: number;
+  draft?: FormDefinition;
+};
+export type FormTemplateList = {
+  items: FormTemplate[];
+};
+export type FormTemplateInput = FormDefinition & {
+  /** Chosen by the client so that a repeat saves the same draft. */
+  id?: string;
+};
+export type SubmissionPage = {
+  items: Submission[];
+  nextCursor?: string;
+};
+export type SubmissionScope = 'mine' | 'pending' | 'closed';
+export type SubmissionInput = {
+  /** Becomes the ID of the submission. */
+  clientId: string;
+  templateId: string;
+  templateVersion: number;
+  values: FormValues;
+  /** The currency in which the amounts were entered. */
+  currency?: string;
+};
+export type SubmissionStatusInput = {
+  status: 'approved' | 'rejected' | 'withdrawn';
+  /** Required for a rejection. */
+  reviewNote?: string;
+};
 export type User = {
   id: string;
   email: string;
@@ -1087,6 +1304,18 @@ export const {
   useDeleteMessageMutation,
   useMarkTopicReadMutation,
   useListUnreadQuery,
+  useListFormTemplatesQuery,
+  useCreateFormTemplateMutation,
+  useSaveFormDraftMutation,
+  useDiscardFormDraftMutation,
+  usePublishFormTemplateMutation,
+  useRetireFormTemplateMutation,
+  useExportSubmissionsQuery,
+  useListSubmissionsQuery,
+  useCreateSubmissionMutation,
+  useGetSubmissionQuery,
+  useSetSubmissionStatusMutation,
+  useMarkSubmissionSeenMutation,
   useGetMeQuery,
   useDeleteAccountMutation,
   useUpdateProfileMutation,
