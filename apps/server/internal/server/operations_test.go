@@ -33,7 +33,7 @@ var writesAllowedWhenExpired = []string{
 }
 
 // operationsForNewUsers succeed only for a caller without a membership.
-var operationsForNewUsers = []string{"createOrg", "acceptInvite"}
+var operationsForNewUsers = []string{"createOrg", "previewInvite", "acceptInvite"}
 
 type operationFixture struct {
 	org     *apitest.Org
