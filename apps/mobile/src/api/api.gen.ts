@@ -335,6 +335,53 @@ const injectedRtkApi = api.injectEndpoints({
     unregisterPushToken: build.mutation<UnregisterPushTokenApiResponse, UnregisterPushTokenApiArg>({
       query: () => ({ url: `/push-token`, method: 'DELETE' }),
     }),
+    listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks`,
+        params: {
+          role: queryArg.role,
+          filter: queryArg.filter,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createTask: build.mutation<CreateTaskApiResponse, CreateTaskApiArg>({
+      query: (queryArg) => ({ url: `/tasks`, method: 'POST', body: queryArg.taskInput }),
+    }),
+    getTask: build.query<GetTaskApiResponse, GetTaskApiArg>({
+      query: (queryArg) => ({ url: `/tasks/${queryArg.id}` }),
+    }),
+    updateTask: build.mutation<UpdateTaskApiResponse, UpdateTaskApiArg>({
+      query: (queryArg) => ({ url: `/tasks/${queryArg.id}`, method: 'PATCH', body: queryArg.taskChanges }),
+    }),
+    changeTaskStatus: build.mutation<ChangeTaskStatusApiResponse, ChangeTaskStatusApiArg>({
+      query: (queryArg) => ({ url: `/tasks/${queryArg.id}/status`, method: 'POST', body: queryArg.taskStatusInput }),
+    }),
+    addTaskComment: build.mutation<AddTaskCommentApiResponse, AddTaskCommentApiArg>({
+      query: (queryArg) => ({ url: `/tasks/${queryArg.id}/comments`, method: 'POST', body: queryArg.taskCommentInput }),
+    }),
+    listTaskActivity: build.query<ListTaskActivityApiResponse, ListTaskActivityApiArg>({
+      query: (queryArg) => ({
+        url: `/tasks/${queryArg.id}/activity`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listTopicTasks: build.query<ListTopicTasksApiResponse, ListTopicTasksApiArg>({
+      query: (queryArg) => ({
+        url: `/topics/${queryArg.id}/tasks`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    markTasksSeen: build.mutation<MarkTasksSeenApiResponse, MarkTasksSeenApiArg>({
+      query: (queryArg) => ({ url: `/task-seen-markers`, method: 'PUT', body: queryArg.taskSeenInput }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -690,6 +737,61 @@ export type RegisterPushTokenApiArg = {
 };
 export type UnregisterPushTokenApiResponse = unknown;
 export type UnregisterPushTokenApiArg = void;
+export type ListTasksApiResponse =
+  /** status 200 Active tasks by due time, those without one last. Other tasks newest first. */ TaskPage;
+export type ListTasksApiArg = {
+  /** `assignee` when absent. */
+  role?: TaskRole;
+  /** `active` when absent. */
+  filter?: TaskFilter;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type CreateTaskApiResponse = /** status 201 The task. */ Task;
+export type CreateTaskApiArg = {
+  taskInput: TaskInput;
+};
+export type GetTaskApiResponse = /** status 200 The task. */ Task;
+export type GetTaskApiArg = {
+  id: string;
+};
+export type UpdateTaskApiResponse = /** status 200 The task. */ Task;
+export type UpdateTaskApiArg = {
+  id: string;
+  taskChanges: TaskChanges;
+};
+export type ChangeTaskStatusApiResponse = /** status 200 The task. */ Task;
+export type ChangeTaskStatusApiArg = {
+  id: string;
+  taskStatusInput: TaskStatusInput;
+};
+export type AddTaskCommentApiResponse = /** status 201 The comment. */ TaskActivity;
+export type AddTaskCommentApiArg = {
+  id: string;
+  taskCommentInput: TaskCommentInput;
+};
+export type ListTaskActivityApiResponse = /** status 200 Entries newest first. */ TaskActivityPage;
+export type ListTaskActivityApiArg = {
+  id: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type ListTopicTasksApiResponse = /** status 200 Tasks newest first. */ TaskPage;
+export type ListTopicTasksApiArg = {
+  id: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type MarkTasksSeenApiResponse = /** status 200 The tasks that the request changed. */ TaskPage;
+export type MarkTasksSeenApiArg = {
+  taskSeenInput: TaskSeenInput;
+};
 export type ErrorBody = {
   /** A stable machine code. */
   code: string;
@@ -902,6 +1004,44 @@ export type Location = {
   deletedAt?: string;
   version: number;
 };
+export type TaskStatus = 'open' | 'in_progress' | 'done' | 'cancelled';
+export type Task = {
+  id: string;
+  title: string;
+  description: string;
+  creatorId: string;
+  assigneeId: string;
+  dueAt?: string;
+  status: TaskStatus;
+  statusChangedAt: string;
+  sourceMessageId?: string;
+  /** A reader of the task may lack access to it. */
+  sourceTopicId?: string;
+  sourceSequence?: number;
+  attachments: Attachment[];
+  proof?: Attachment;
+  /** The participants who have not opened the task since the other one changed it. */
+  unseenBy: string[];
+  createdAt: string;
+  updatedAt: string;
+  version: number;
+};
+export type TaskActivityKind = 'created' | 'edited' | 'reassigned' | 'status' | 'comment';
+export type TaskActivity = {
+  /** The `clientId` of the write. */
+  id: string;
+  taskId: string;
+  authorId: string;
+  kind: TaskActivityKind;
+  status?: TaskStatus;
+  /** Present for `created` and `reassigned`. */
+  assigneeId?: string;
+  body?: string;
+  attachment?: Attachment;
+  createdAt: string;
+  /** The version that the write gave the task. */
+  version: number;
+};
 export type ServerEvent =
   | {
       type: 'access.changed';
@@ -987,6 +1127,16 @@ export type ServerEvent =
       type: 'location.updated';
       sequence: number;
       data: Location;
+    }
+  | {
+      type: 'task.updated';
+      sequence: number;
+      data: Task;
+    }
+  | {
+      type: 'task.activity';
+      sequence: number;
+      data: TaskActivity;
     };
 export type EventPage = {
   items: ServerEvent[];
@@ -1266,6 +1416,50 @@ export type PushTokenInput = {
   token: string;
   platform: PushPlatform;
 };
+export type TaskPage = {
+  items: Task[];
+  nextCursor?: string;
+};
+export type TaskRole = 'assignee' | 'creator';
+export type TaskFilter = 'active' | 'done' | 'cancelled' | 'unseen';
+export type TaskInput = {
+  /** Becomes the ID of the task. */
+  clientId: string;
+  title: string;
+  description?: string;
+  assigneeId: string;
+  dueAt?: string;
+  sourceMessageId?: string;
+  attachmentIds?: string[];
+};
+export type TaskChanges = {
+  clientId: string;
+  title?: string;
+  description?: string;
+  assigneeId?: string;
+  dueAt?: string | null;
+  attachmentIds?: string[];
+};
+export type TaskStatusInput = {
+  clientId: string;
+  status: TaskStatus;
+};
+export type TaskCommentInput = {
+  clientId: string;
+  body?: string;
+  attachmentId?: string;
+};
+export type TaskActivityPage = {
+  items: TaskActivity[];
+  nextCursor?: string;
+};
+export type TaskSeenMarker = {
+  taskId: string;
+  version: number;
+};
+export type TaskSeenInput = {
+  items: TaskSeenMarker[];
+};
 export const {
   useGetHealthQuery,
   useListEventsQuery,
@@ -1341,4 +1535,13 @@ export const {
   useDeleteLocationMutation,
   useRegisterPushTokenMutation,
   useUnregisterPushTokenMutation,
+  useListTasksQuery,
+  useCreateTaskMutation,
+  useGetTaskQuery,
+  useUpdateTaskMutation,
+  useChangeTaskStatusMutation,
+  useAddTaskCommentMutation,
+  useListTaskActivityQuery,
+  useListTopicTasksQuery,
+  useMarkTasksSeenMutation,
 } = injectedRtkApi;
