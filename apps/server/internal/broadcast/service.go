@@ -51,6 +51,7 @@ func Setup(platform *platform.Platform, attachments *attachment.Service, notific
 
 	notifications.RegisterComposer(eventBroadcastNew, s.composeNotification)
 	notifications.RegisterComposer(eventBroadcastReminder, s.composeNotification)
+	s.RegisterRemovalHook(removeRecipient)
 	s.BadgeCounters["broadcasts"] = s.countPending
 	return s
 }
