@@ -121,6 +121,7 @@ paths:
       operationId: uploadChunk
       summary: Append bytes at the stored offset.
       description: 409 `offset_mismatch` carries the stored offset in `Upload-Offset`.
+        408 `upload_interrupted` when the body stalls or breaks off.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -152,7 +153,8 @@ paths:
     post:
       operationId: completeUpload
       summary: Join and validate the chunks. A repeat returns the same attachment.
-      description: 409 `upload_incomplete` while bytes are missing.
+      description: 409 `upload_incomplete` while bytes are missing. 413
+        `video_too_long` above 60 s and `voice_too_long` above 300 s.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -211,6 +213,26 @@ paths:
           description: The ETag matches.
         "416":
           description: The range is outside the file.
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: uploadPoster
+      summary: Set the image that becomes the thumbnail of a video.
+      description: Takes up to 2 MiB. It changes nothing once the upload has a poster
+        or is complete.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      responses:
+        "204":
+          description: The poster is stored.
         default:
           $ref: "#/components/responses/Error"
   /auth/code:
@@ -2112,6 +2134,14 @@ components:
           type: string
         message:
           type: string
+    Waveform:
+      type: array
+      description: The loudness of a voice note at equal intervals, in percent.
+      maxItems: 64
+      items:
+        type: integer
+        minimum: 0
+        maximum: 100
     AttachmentKind:
       type: string
       enum:
@@ -2148,6 +2178,8 @@ components:
           type: integer
         durationSec:
           type: integer
+        waveform:
+          $ref: "#/components/schemas/Waveform"
         hasThumbnail:
           type: boolean
     UploadInput:
@@ -2172,6 +2204,12 @@ components:
           type: integer
           format: int64
           minimum: 1
+        waveform:
+          $ref: "#/components/schemas/Waveform"
+        asFile:
+          type: boolean
+          description: Keep the content as a plain file. It is not played inline, so no
+            duration limit applies.
     Upload:
       type: object
       required:

@@ -41,6 +41,9 @@ const injectedRtkApi = api.injectEndpoints({
     downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
       query: (queryArg) => ({ url: `/attachments/${queryArg.id}/thumbnail` }),
     }),
+    uploadPoster: build.mutation<UploadPosterApiResponse, UploadPosterApiArg>({
+      query: (queryArg) => ({ url: `/attachments/${queryArg.id}/thumbnail`, method: 'PUT', body: queryArg.body }),
+    }),
     requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
       query: (queryArg) => ({ url: `/auth/code`, method: 'POST', body: queryArg.body }),
     }),
@@ -421,6 +424,11 @@ export type DownloadAttachmentApiArg = {
 export type DownloadThumbnailApiResponse = /** status 200 The bytes. */ Blob;
 export type DownloadThumbnailApiArg = {
   id: string;
+};
+export type UploadPosterApiResponse = unknown;
+export type UploadPosterApiArg = {
+  id: string;
+  body: Blob;
 };
 export type RequestSignInCodeApiResponse = unknown;
 export type RequestSignInCodeApiArg = {
@@ -806,6 +814,7 @@ export type AccessChange = {
 };
 export type BroadcastAudience = 'all' | 'teams';
 export type AttachmentKind = 'image' | 'video' | 'voice' | 'file';
+export type Waveform = number[];
 export type Attachment = {
   id: string;
   kind: AttachmentKind;
@@ -816,6 +825,7 @@ export type Attachment = {
   width?: number;
   height?: number;
   durationSec?: number;
+  waveform?: Waveform;
   hasThumbnail: boolean;
 };
 export type BroadcastReceipt = {
@@ -1180,6 +1190,9 @@ export type UploadInput = {
   fileName: string;
   mime: string;
   bytes: number;
+  waveform?: Waveform;
+  /** Keep the content as a plain file. It is not played inline, so no duration limit applies. */
+  asFile?: boolean;
 };
 export type SessionToken = {
   token: string;
@@ -1470,6 +1483,7 @@ export const {
   useCompleteUploadMutation,
   useDownloadAttachmentQuery,
   useDownloadThumbnailQuery,
+  useUploadPosterMutation,
   useRequestSignInCodeMutation,
   useVerifySignInCodeMutation,
   useSignOutMutation,

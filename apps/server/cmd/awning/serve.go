@@ -10,7 +10,6 @@ import (
 	"github.com/caarlos0/env/v11"
 	"gorm.io/gorm"
 
-	"awning/internal/blob"
 	"awning/internal/clock"
 	"awning/internal/config"
 	"awning/internal/mail"
@@ -26,7 +25,7 @@ func runServe(ctx context.Context) error {
 	if dependencies.Mailer, err = mail.NewSMTPMailer(settings.SMTPURL, settings.MailFrom); err != nil {
 		return err
 	}
-	if dependencies.Blobs, err = blob.NewDiskStore(settings.StorageDirectory); err != nil {
+	if dependencies.Blobs, err = openBlobStore(ctx, settings); err != nil {
 		return err
 	}
 

@@ -33,6 +33,10 @@ func (h Handler) UploadChunk(ctx context.Context, request api.UploadChunkRequest
 	return api.UploadChunk204Response{Headers: api.UploadChunk204ResponseHeaders{UploadOffset: offset}}, err
 }
 
+func (h Handler) UploadPoster(ctx context.Context, request api.UploadPosterRequestObject) (api.UploadPosterResponseObject, error) {
+	return api.UploadPoster204Response{}, h.Service.SetPoster(ctx, access.GetPrincipal(ctx), request.ID, request.Body)
+}
+
 func (h Handler) CompleteUpload(ctx context.Context, request api.CompleteUploadRequestObject) (api.CompleteUploadResponseObject, error) {
 	attachment, err := h.Service.CompleteUpload(ctx, access.GetPrincipal(ctx), request.ID)
 	return api.CompleteUpload200JSONResponse(attachment), err

@@ -25,8 +25,13 @@ type Attachment struct {
 	Width         *int
 	Height        *int
 	DurationSec   *int
-	CreatedAt     time.Time `gorm:"not null"`
+	Waveform      api.Waveform `gorm:"type:jsonb;serializer:json"`
+	AsFile        bool         `gorm:"not null;default:false"`
+	CreatedAt     time.Time    `gorm:"not null"`
 	CompletedAt   *time.Time
+	// ExpiresAt is when cleanup deletes the attachment, unless a record links it. A trigger moves it into the past
+	// whenever one of its links is deleted.
+	ExpiresAt *time.Time `gorm:"index:attachments_by_expiry,where:expires_at IS NOT NULL"`
 }
 
 // Chunk is one stored part of an upload.
@@ -51,5 +56,12 @@ type Link struct {
 // TableName implements schema.Tabler.
 func (Link) TableName() string { return "attachment_links" }
 
+// UnreferencedBlob is a blob that no attachment or chunk refers to, yet or any more. Every stored key is either
+// referenced or in this table, so no failure can leak a blob.
+type UnreferencedBlob struct {
+	StorageKey string    `gorm:"primaryKey"`
+	ExpiresAt  time.Time `gorm:"not null;index"`
+}
+
 // Models lists the tables of this package.
-var Models = []any{&Attachment{}, &Chunk{}, &Link{}}
+var Models = []any{&Attachment{}, &Chunk{}, &Link{}, &UnreferencedBlob{}}

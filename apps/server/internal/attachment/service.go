@@ -7,6 +7,7 @@ import (
 	"awning/internal/access"
 	"awning/internal/api"
 	"awning/internal/database"
+	"awning/internal/job"
 	"awning/internal/platform"
 )
 
@@ -15,8 +16,12 @@ type Service struct {
 	*platform.Platform
 }
 
-// Setup returns the service.
-func Setup(platform *platform.Platform) *Service { return &Service{Platform: platform} }
+// Setup returns the service and registers the cleanup job.
+func Setup(platform *platform.Platform) *Service {
+	s := &Service{Platform: platform}
+	s.Jobs.Register(job.Job{Name: CleanupJobName, Interval: cleanupInterval, Run: s.runCleanup})
+	return s
+}
 
 // restrictToReadable limits a query to the completed attachments that the caller uploaded or can read through a link.
 func (s *Service) restrictToReadable(db *gorm.DB, principal access.Principal) *gorm.DB {
@@ -40,7 +45,7 @@ func LoadByID(db *gorm.DB, attachmentIDs []uuid.UUID) (map[uuid.UUID]*api.Attach
 }
 
 func presentAttachment(attachment Attachment) api.Attachment {
-	return api.Attachment{
+	item := api.Attachment{
 		ID:           attachment.ID,
 		Kind:         attachment.Kind,
 		FileName:     attachment.FileName,
@@ -51,4 +56,8 @@ func presentAttachment(attachment Attachment) api.Attachment {
 		DurationSec:  attachment.DurationSec,
 		HasThumbnail: attachment.ThumbnailKey != nil,
 	}
+	if attachment.Kind == api.AttachmentKindVoice && len(attachment.Waveform) > 0 {
+		item.Waveform = &attachment.Waveform
+	}
+	return item
 }

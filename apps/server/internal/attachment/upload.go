@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"os"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -18,6 +20,9 @@ import (
 
 // MaxFileBytes is the size limit of every attachment.
 const MaxFileBytes = 100 << 20
+
+// unlinkedUploadLifetime is how long an upload that was never linked is kept after its last chunk.
+const unlinkedUploadLifetime = 7 * 24 * time.Hour
 
 // OffsetMismatchError refuses a chunk that does not start at the stored offset.
 type OffsetMismatchError struct {
@@ -42,7 +47,12 @@ func (s *Service) StartUpload(ctx context.Context, principal access.Principal, i
 		FileName:   input.FileName,
 		Mime:       input.Mime,
 		Bytes:      input.Bytes,
+		AsFile:     input.AsFile != nil && *input.AsFile,
 		CreatedAt:  s.Clock.Now(),
+		ExpiresAt:  new(s.Clock.Now().Add(unlinkedUploadLifetime)),
+	}
+	if input.Waveform != nil {
+		attachment.Waveform = *input.Waveform
 	}
 	if input.ID != nil {
 		attachment.ID = *input.ID
@@ -65,6 +75,7 @@ func (s *Service) GetUploadOffset(ctx context.Context, principal access.Principa
 }
 
 // AppendChunk stores the bytes of contentRange and returns the new offset, or an *OffsetMismatchError.
+// It returns 408 upload_interrupted.
 func (s *Service) AppendChunk(ctx context.Context, principal access.Principal, attachmentID uuid.UUID, contentRange string, content io.Reader) (int64, error) {
 	db := s.DB.WithContext(ctx)
 	attachment, err := findUpload(db, principal, attachmentID)
@@ -79,13 +90,9 @@ func (s *Service) AppendChunk(ctx context.Context, principal access.Principal, a
 		return 0, &OffsetMismatchError{RequestedOffset: first, StoredOffset: attachment.UploadedBytes}
 	}
 
-	chunk := Chunk{AttachmentID: attachmentID, StartOffset: first, StorageKey: uuid.NewString()}
-	err = s.Blobs.Put(ctx, chunk.StorageKey, content, last-first+1)
-	if errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF) {
-		return 0, apperror.InvalidField("Content-Range", "names more bytes than the body has")
-	}
+	storageKey, err := s.storeChunk(ctx, content, last-first+1)
 	if err != nil {
-		return 0, fmt.Errorf("store chunk: %w", err)
+		return 0, err
 	}
 	err = db.Transaction(func(tx *gorm.DB) error {
 		// Compare again under the row lock: a concurrent request may have stored the same range.
@@ -96,12 +103,44 @@ func (s *Service) AppendChunk(ctx context.Context, principal access.Principal, a
 		if first != attachment.UploadedBytes {
 			return &OffsetMismatchError{RequestedOffset: first, StoredOffset: attachment.UploadedBytes}
 		}
-		if err := tx.Create(&chunk).Error; err != nil {
+		if err := claimBlob(tx, storageKey); err != nil {
 			return err
 		}
-		return tx.Model(&attachment).Update("uploaded_bytes", last+1).Error
+		if err := tx.Create(&Chunk{AttachmentID: attachmentID, StartOffset: first, StorageKey: storageKey}).Error; err != nil {
+			return err
+		}
+		return tx.Model(&attachment).Updates(Attachment{UploadedBytes: last + 1, ExpiresAt: new(s.Clock.Now().Add(unlinkedUploadLifetime))}).Error
 	})
 	return last + 1, err
+}
+
+// storeChunk receives the whole body first, so that a slow client holds no connection to the blob store.
+func (s *Service) storeChunk(ctx context.Context, content io.Reader, size int64) (storageKey string, err error) {
+	err = withTemporaryFile(func(file *os.File) error {
+		receivedBytes, err := io.Copy(file, io.LimitReader(requestBody{content}, size+1))
+		if err != nil {
+			return err
+		}
+		if receivedBytes != size {
+			return apperror.InvalidField("Content-Range", fmt.Sprintf("names %d bytes, which is not the length of the body", size))
+		}
+		storageKey, err = s.storeBlob(ctx, io.NewSectionReader(file, 0, size))
+		return err
+	})
+	return storageKey, err
+}
+
+// requestBody reports a stalled or broken connection as 408, which clients retry, instead of as a server failure.
+type requestBody struct {
+	content io.Reader
+}
+
+func (b requestBody) Read(buffer []byte) (int, error) {
+	count, err := b.content.Read(buffer)
+	if err != nil && !errors.Is(err, io.EOF) {
+		err = apperror.New(http.StatusRequestTimeout, "upload_interrupted", "the request body stalled or broke off")
+	}
+	return count, err
 }
 
 func findUpload(db *gorm.DB, principal access.Principal, attachmentID uuid.UUID) (Attachment, error) {

@@ -24,7 +24,7 @@ func NewDiskStore(rootDirectory string) (*DiskStore, error) {
 }
 
 // Put implements Store.
-func (s *DiskStore) Put(_ context.Context, key string, content io.Reader, size int64) error {
+func (s *DiskStore) Put(_ context.Context, key string, content io.ReadSeeker, size int64) error {
 	path := s.getPath(key)
 	if err := os.MkdirAll(filepath.Dir(path), 0o700); err != nil {
 		return err
@@ -37,7 +37,16 @@ func (s *DiskStore) Put(_ context.Context, key string, content io.Reader, size i
 	if err = errors.Join(err, file.Sync(), file.Close()); err != nil {
 		return errors.Join(err, os.Remove(path))
 	}
-	return nil
+	// A new file, and a new shard directory, survive a power failure only once their parents are synced.
+	return errors.Join(syncDirectory(filepath.Dir(path)), syncDirectory(s.rootDirectory))
+}
+
+func syncDirectory(path string) error {
+	directory, err := os.Open(path)
+	if err != nil {
+		return err
+	}
+	return errors.Join(directory.Sync(), directory.Close())
 }
 
 // Open implements Store.

@@ -4,6 +4,7 @@ package media
 import (
 	"context"
 	"io"
+	"time"
 
 	"github.com/gabriel-vasile/mimetype"
 
@@ -16,18 +17,27 @@ type Info struct {
 	Mime      string
 	Width     *int
 	Height    *int
+	Duration  time.Duration
 	Thumbnail []byte
 }
 
-// Inspect detects the type of file, and makes the thumbnail of an image.
-func Inspect(ctx context.Context, file *io.SectionReader) (Info, error) {
+// InspectAsFile detects only the MIME type of file.
+func InspectAsFile(file *io.SectionReader) (Info, error) {
 	mime, err := mimetype.DetectReader(rewindFile(file))
+	return Info{Kind: api.AttachmentKindFile, Mime: mime.String()}, err
+}
+
+// Inspect detects the type of file, reads the dimensions and duration of media, and makes the thumbnail of an image.
+func Inspect(ctx context.Context, file *io.SectionReader) (Info, error) {
+	info, err := InspectAsFile(file)
 	if err != nil {
 		return Info{}, err
 	}
-	info := Info{Kind: api.AttachmentKindFile, Mime: mime.String()}
-	if mimetype.EqualsAny(info.Mime, "image/jpeg", "image/png", "image/gif", "image/webp") {
+	switch info.Mime {
+	case "image/jpeg", "image/png", "image/gif", "image/webp":
 		err = inspectImage(ctx, file, &info)
+	case "video/mp4", "video/quicktime", "video/x-m4v", "video/3gpp", "audio/mp4", "audio/x-m4a":
+		inspectMovie(file, &info)
 	}
 	return info, err
 }

@@ -1,6 +1,9 @@
 package server_test
 
-import "awning/test/apitest"
+import (
+	"awning/test/apitest"
+	"awning/test/mediafile"
+)
 
 func init() {
 	registerRequestBuilders(map[string]buildRequest{
@@ -10,6 +13,9 @@ func init() {
 		},
 		"uploadChunk": func(_ *apitest.Org, caller *apitest.Client) apitest.Request {
 			return apitest.NewChunkRequest(caller.StartUpload("a.txt", 1), []byte("a"), 0, 1)
+		},
+		"uploadPoster": func(_ *apitest.Org, caller *apitest.Client) apitest.Request {
+			return apitest.NewPosterRequest(caller.StartUpload("a.mp4", 1), mediafile.Read("photo.jpg"))
 		},
 		"completeUpload": func(_ *apitest.Org, caller *apitest.Client) apitest.Request {
 			upload := caller.StartUpload("a.txt", 1)

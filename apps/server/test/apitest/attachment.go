@@ -2,11 +2,15 @@ package apitest
 
 import (
 	"bytes"
+	"errors"
 	"fmt"
 	"image"
 	"image/jpeg"
+	"io"
+	"maps"
 	"net/http"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"awning/internal/api"
@@ -25,12 +29,46 @@ func NewChunkRequest(upload api.Upload, chunk []byte, offset, totalBytes int) Re
 	}}
 }
 
+// NewPosterRequest returns the request that sets the poster of upload.
+func NewPosterRequest(upload api.Upload, poster []byte) Request {
+	return Request{Method: http.MethodPut, Path: GetAttachmentPath(upload.ID) + "/thumbnail", Body: poster, Header: http.Header{"Content-Type": {"application/octet-stream"}}}
+}
+
+// GetAttachmentPath returns the path that downloads an attachment.
+func GetAttachmentPath(attachmentID uuid.UUID) string { return "/attachments/" + attachmentID.String() }
+
+// UploadContent stores content in one chunk.
+func (c *Client) UploadContent(upload api.Upload, content []byte) api.Upload {
+	c.server.t.Helper()
+	c.Send(NewChunkRequest(upload, content, 0, len(content))).RequireStatus(http.StatusNoContent)
+	return upload
+}
+
+// CompleteUpload sends the request that completes upload.
+func (c *Client) CompleteUpload(upload api.Upload) Response {
+	return c.Post(GetAttachmentPath(upload.ID)+"/complete", nil)
+}
+
 // UploadFile uploads content in one chunk and completes the upload.
 func (c *Client) UploadFile(fileName string, content []byte) api.Attachment {
 	c.server.t.Helper()
-	upload := c.StartUpload(fileName, len(content))
-	c.Send(NewChunkRequest(upload, content, 0, len(content))).RequireStatus(http.StatusNoContent)
-	return Decode[api.Attachment](c.Post("/attachments/"+upload.ID.String()+"/complete", nil))
+	return Decode[api.Attachment](c.CompleteUpload(c.UploadContent(c.StartUpload(fileName, len(content)), content)))
+}
+
+// SendStream sends request with body, and copies the response body to destination. It buffers neither, and so does
+// not validate the response. It returns the status.
+func (c *Client) SendStream(request Request, body io.Reader, destination io.Writer) int {
+	t := c.server.t
+	t.Helper()
+	httpRequest, err := http.NewRequestWithContext(t.Context(), request.Method, c.server.http.URL+request.Path, body)
+	require.NoError(t, err)
+	httpRequest.Header.Set("Authorization", "Bearer "+c.Token)
+	maps.Copy(httpRequest.Header, request.Header)
+	response, err := c.server.http.Client().Do(httpRequest)
+	require.NoError(t, err)
+	_, err = io.Copy(destination, response.Body)
+	require.NoError(t, errors.Join(err, response.Body.Close()))
+	return response.StatusCode
 }
 
 // UploadPhoto uploads a 40×30 JPEG.
