@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/netip"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -29,6 +30,8 @@ type Config struct {
 	PushGatewayURL   string         `env:"PUSH_GATEWAY_URL"`
 	UpgradeContact   string         `env:"UPGRADE_CONTACT"`
 	TrustedProxies   []netip.Prefix `env:"TRUSTED_PROXIES"`
+	// BodyIdleTimeout is how long a request body may deliver no byte. Zero disables the timeout.
+	BodyIdleTimeout time.Duration `env:"BODY_IDLE_TIMEOUT" envDefault:"60s"`
 	// MessageRateLimit is the sustained number of messages a second for one member. Zero disables the limit.
 	MessageRateLimit uint `env:"MESSAGE_RATE_LIMIT" envDefault:"20"`
 }

@@ -16,6 +16,11 @@ import (
 
 // ValidateRequest returns 400 invalid_input when the parameters or the JSON body violate the contract.
 func (o Operation) ValidateRequest(request *http.Request, pathParams map[string]string) error {
+	if !o.HasJSONBody {
+		// The validator's security step reads the whole body into memory, even with ExcludeRequestBody.
+		request = request.WithContext(request.Context())
+		request.Body = http.NoBody
+	}
 	err := openapi3filter.ValidateRequest(request.Context(), &openapi3filter.RequestValidationInput{
 		Request:    request,
 		PathParams: pathParams,

@@ -22,6 +22,7 @@ func newRouter(platform *platform.Platform, handlers api.StrictServerInterface) 
 	router.IPExtractor = newIPExtractor(platform.Config.TrustedProxies)
 	router.HTTPErrorHandler = newErrorHandler(platform.Logger)
 	router.Use(middleware.Recover())
+	router.Use(newBodyTimeoutMiddleware(platform.Config.BodyIdleTimeout))
 
 	operationMiddlewares := map[string][]echo.MiddlewareFunc{}
 	for _, operation := range platform.Contract.Operations {
