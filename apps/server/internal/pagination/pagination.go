@@ -63,11 +63,7 @@ func Find[Row, RowKey any](query *gorm.DB, params Params, startAfter func(*gorm.
 	if err := query.Limit(limit + 1).Find(&rows).Error; err != nil {
 		return nil, nil, err
 	}
-	if len(rows) <= limit {
-		return rows, nil, nil
-	}
-	nextCursor, err := EncodeCursor(getKey(rows[limit-1]))
-	return rows[:limit], &nextCursor, err
+	return CutPage(rows, limit, getKey)
 }
 
 // EncodeCursor returns key as an opaque cursor.

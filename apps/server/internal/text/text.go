@@ -3,10 +3,6 @@ package text
 
 import (
 	"strings"
-	"unicode"
-
-	"golang.org/x/text/cases"
-	"golang.org/x/text/unicode/norm"
 
 	"awning/internal/apperror"
 )
@@ -27,18 +23,4 @@ func Truncate(value string, maxLength int) string {
 		return value
 	}
 	return string(codePoints[:maxLength]) + "…"
-}
-
-var combiningDiacritics = &unicode.RangeTable{R16: []unicode.Range16{{Lo: 0x0300, Hi: 0x036f, Stride: 1}}}
-
-// NormalizeForSearch joins values and removes case, accents and width variants. Search columns and queries both use it.
-func NormalizeForSearch(values ...string) string {
-	decomposed := norm.NFKD.String(strings.Join(values, " "))
-	unaccented := strings.Map(func(codePoint rune) rune {
-		if unicode.Is(combiningDiacritics, codePoint) {
-			return -1
-		}
-		return codePoint
-	}, decomposed)
-	return strings.TrimSpace(norm.NFC.String(cases.Fold().String(unaccented)))
 }
