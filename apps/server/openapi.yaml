@@ -1060,6 +1060,86 @@ paths:
                 $ref: "#/components/schemas/Submission"
         default:
           $ref: "#/components/responses/Error"
+  /gallery:
+    get:
+      operationId: listGalleryItems
+      summary: List the images and videos of the messages and broadcasts that the
+        caller can read.
+      description: Filters combine. A broadcast has no location, channel or workspace,
+        so those filters exclude it.
+      x-access: member
+      parameters:
+        - name: locationId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: channel
+          in: query
+          schema:
+            $ref: "#/components/schemas/Channel"
+        - name: workspaceId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: from
+          in: query
+          description: Inclusive.
+          schema:
+            type: string
+            format: date-time
+        - name: to
+          in: query
+          description: Exclusive.
+          schema:
+            type: string
+            format: date-time
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Items with the newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GalleryPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /gallery/latest:
+    get:
+      operationId: listLatestImages
+      summary: List the latest image of each location, among those that the caller can
+        read.
+      x-access: member
+      responses:
+        "200":
+          description: One item for each location that has such an image, with the newest
+            first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GalleryItemList"
+        default:
+          $ref: "#/components/responses/Error"
+  /gallery/seen-marker:
+    put:
+      operationId: markGallerySeen
+      summary: Move the caller's seen marker forward. The badge counts others' items
+        after it.
+      x-access: member
+      x-allowed-when-expired: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GallerySeenInput"
+      responses:
+        "204":
+          description: The marker is at or past `seenAt`.
+        default:
+          $ref: "#/components/responses/Error"
   /me:
     get:
       operationId: getMe
@@ -1502,6 +1582,37 @@ paths:
       responses:
         "204":
           description: The session has no token.
+        default:
+          $ref: "#/components/responses/Error"
+  /search:
+    get:
+      operationId: listSearchResults
+      summary: Search the messages, file names, tasks, forms and broadcasts that the
+        caller can read.
+      description: A record matches when it contains every word of `q`, in any order,
+        ignoring case and accents.
+      x-access: member
+      parameters:
+        - name: q
+          in: query
+          required: true
+          schema:
+            type: string
+            minLength: 1
+            maxLength: 200
+        - name: type
+          in: query
+          schema:
+            $ref: "#/components/schemas/SearchType"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Results with the newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SearchPage"
         default:
           $ref: "#/components/responses/Error"
   /tasks:
@@ -1984,6 +2095,21 @@ components:
               format: int64
             data:
               $ref: "#/components/schemas/Submission"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - gallery.seen
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/GallerySeen"
         - type: object
           required:
             - type
@@ -3128,6 +3254,91 @@ components:
           type: string
           maxLength: 4000
           description: Required for a rejection.
+    GallerySource:
+      type: string
+      enum:
+        - message
+        - broadcast
+    GalleryItem:
+      type: object
+      description: An image or a video. `sourceId` and the attachment's ID together
+        identify it.
+      required:
+        - source
+        - sourceId
+        - senderId
+        - createdAt
+        - attachment
+      properties:
+        source:
+          $ref: "#/components/schemas/GallerySource"
+        sourceId:
+          type: string
+          format: uuid
+          description: The ID of the message or the broadcast.
+        senderId:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        attachment:
+          $ref: "#/components/schemas/Attachment"
+        caption:
+          type: string
+          description: The body of the message, or the title of the broadcast.
+        locationId:
+          type: string
+          format: uuid
+        workspaceId:
+          type: string
+          format: uuid
+        topicId:
+          type: string
+          format: uuid
+        sequence:
+          type: integer
+          format: int64
+          description: The sequence of the message in its topic.
+    GalleryPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/GalleryItem"
+        nextCursor:
+          type: string
+    GalleryItemList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/GalleryItem"
+    GallerySeenInput:
+      type: object
+      required:
+        - seenAt
+      properties:
+        seenAt:
+          type: string
+          format: date-time
+          description: The `createdAt` of the newest item shown.
+    GallerySeen:
+      type: object
+      description: The caller's seen marker moved, on any of their devices.
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the member.
     Role:
       type: string
       enum:
@@ -3568,6 +3779,95 @@ components:
           pattern: ^[!-~]+$
         platform:
           $ref: "#/components/schemas/PushPlatform"
+    SearchType:
+      type: string
+      enum:
+        - message
+        - file
+        - task
+        - form
+        - broadcast
+    SearchSource:
+      type: string
+      enum:
+        - message
+        - task
+        - formTemplate
+        - formSubmission
+        - broadcast
+    SearchResult:
+      type: object
+      required:
+        - id
+        - type
+        - source
+        - sourceId
+        - createdAt
+        - title
+        - excerpt
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the record, or of the attachment of a task or a broadcast.
+        type:
+          $ref: "#/components/schemas/SearchType"
+        source:
+          $ref: "#/components/schemas/SearchSource"
+        sourceId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          description: Absent for a form template.
+        createdAt:
+          type: string
+          format: date-time
+        title:
+          description: The title of the record, or the name of the file. Empty for any
+            other message.
+          type: array
+          items:
+            $ref: "#/components/schemas/TextSegment"
+        excerpt:
+          description: The part of the body around the first match. Empty when the record
+            has no body.
+          type: array
+          items:
+            $ref: "#/components/schemas/TextSegment"
+        topicId:
+          type: string
+          format: uuid
+        topicTitle:
+          type: string
+        sequence:
+          type: integer
+          format: int64
+          description: The sequence of the message in its topic.
+        attachment:
+          $ref: "#/components/schemas/Attachment"
+    TextSegment:
+      type: object
+      required:
+        - text
+        - isMatch
+      properties:
+        text:
+          type: string
+        isMatch:
+          type: boolean
+    SearchPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SearchResult"
+        nextCursor:
+          type: string
     TaskStatus:
       type: string
       enum:

@@ -5,3 +5,5 @@ CREATE INDEX messages_media_by_workspace ON messages (workspace_id, created_at, 
     WHERE kind IN ('image', 'video') AND deleted_at IS NULL;
 CREATE INDEX messages_media_by_location ON messages (workspace_id, location_id, created_at, id) INCLUDE (kind)
     WHERE kind IN ('image', 'video') AND deleted_at IS NULL AND location_id IS NOT NULL;
+
+CREATE INDEX broadcasts_by_time ON broadcasts (org_id, created_at, id);

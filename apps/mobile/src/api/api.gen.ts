@@ -238,6 +238,26 @@ const injectedRtkApi = api.injectEndpoints({
     markSubmissionSeen: build.mutation<MarkSubmissionSeenApiResponse, MarkSubmissionSeenApiArg>({
       query: (queryArg) => ({ url: `/form-submissions/${queryArg.id}/seen-marker`, method: 'PUT' }),
     }),
+    listGalleryItems: build.query<ListGalleryItemsApiResponse, ListGalleryItemsApiArg>({
+      query: (queryArg) => ({
+        url: `/gallery`,
+        params: {
+          locationId: queryArg.locationId,
+          channel: queryArg.channel,
+          workspaceId: queryArg.workspaceId,
+          from: queryArg['from'],
+          to: queryArg.to,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listLatestImages: build.query<ListLatestImagesApiResponse, ListLatestImagesApiArg>({
+      query: () => ({ url: `/gallery/latest` }),
+    }),
+    markGallerySeen: build.mutation<MarkGallerySeenApiResponse, MarkGallerySeenApiArg>({
+      query: (queryArg) => ({ url: `/gallery/seen-marker`, method: 'PUT', body: queryArg.gallerySeenInput }),
+    }),
     getMe: build.query<GetMeApiResponse, GetMeApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -337,6 +357,17 @@ const injectedRtkApi = api.injectEndpoints({
     }),
     unregisterPushToken: build.mutation<UnregisterPushTokenApiResponse, UnregisterPushTokenApiArg>({
       query: () => ({ url: `/push-token`, method: 'DELETE' }),
+    }),
+    listSearchResults: build.query<ListSearchResultsApiResponse, ListSearchResultsApiArg>({
+      query: (queryArg) => ({
+        url: `/search`,
+        params: {
+          q: queryArg.q,
+          type: queryArg['type'],
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
     }),
     listTasks: build.query<ListTasksApiResponse, ListTasksApiArg>({
       query: (queryArg) => ({
@@ -638,6 +669,27 @@ export type MarkSubmissionSeenApiResponse = /** status 200 The submission. */ Su
 export type MarkSubmissionSeenApiArg = {
   id: string;
 };
+export type ListGalleryItemsApiResponse = /** status 200 Items with the newest first. */ GalleryPage;
+export type ListGalleryItemsApiArg = {
+  locationId?: string;
+  channel?: Channel;
+  workspaceId?: string;
+  /** Inclusive. */
+  from?: string;
+  /** Exclusive. */
+  to?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type ListLatestImagesApiResponse =
+  /** status 200 One item for each location that has such an image, with the newest first. */ GalleryItemList;
+export type ListLatestImagesApiArg = void;
+export type MarkGallerySeenApiResponse = unknown;
+export type MarkGallerySeenApiArg = {
+  gallerySeenInput: GallerySeenInput;
+};
 export type GetMeApiResponse = /** status 200 The caller. */ Me;
 export type GetMeApiArg = void;
 export type DeleteAccountApiResponse = unknown;
@@ -745,6 +797,15 @@ export type RegisterPushTokenApiArg = {
 };
 export type UnregisterPushTokenApiResponse = unknown;
 export type UnregisterPushTokenApiArg = void;
+export type ListSearchResultsApiResponse = /** status 200 Results with the newest first. */ SearchPage;
+export type ListSearchResultsApiArg = {
+  q: string;
+  type?: SearchType;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
 export type ListTasksApiResponse =
   /** status 200 Active tasks by due time, those without one last. Other tasks newest first. */ TaskPage;
 export type ListTasksApiArg = {
@@ -975,6 +1036,10 @@ export type Submission = {
   closedAt?: string;
   version: number;
 };
+export type GallerySeen = {
+  /** The ID of the member. */
+  id: string;
+};
 export type OrgStatus = 'trial' | 'active' | 'expired';
 export type Org = {
   id: string;
@@ -1117,6 +1182,11 @@ export type ServerEvent =
       type: 'submission.updated';
       sequence: number;
       data: Submission;
+    }
+  | {
+      type: 'gallery.seen';
+      sequence: number;
+      data: GallerySeen;
     }
   | {
       type: 'org.updated';
@@ -1320,6 +1390,33 @@ export type SubmissionStatusInput = {
   /** Required for a rejection. */
   reviewNote?: string;
 };
+export type GallerySource = 'message' | 'broadcast';
+export type GalleryItem = {
+  source: GallerySource;
+  /** The ID of the message or the broadcast. */
+  sourceId: string;
+  senderId: string;
+  createdAt: string;
+  attachment: Attachment;
+  /** The body of the message, or the title of the broadcast. */
+  caption?: string;
+  locationId?: string;
+  workspaceId?: string;
+  topicId?: string;
+  /** The sequence of the message in its topic. */
+  sequence?: number;
+};
+export type GalleryPage = {
+  items: GalleryItem[];
+  nextCursor?: string;
+};
+export type GalleryItemList = {
+  items: GalleryItem[];
+};
+export type GallerySeenInput = {
+  /** The `createdAt` of the newest item shown. */
+  seenAt: string;
+};
 export type User = {
   id: string;
   email: string;
@@ -1429,6 +1526,35 @@ export type PushTokenInput = {
   token: string;
   platform: PushPlatform;
 };
+export type SearchType = 'message' | 'file' | 'task' | 'form' | 'broadcast';
+export type SearchSource = 'message' | 'task' | 'formTemplate' | 'formSubmission' | 'broadcast';
+export type TextSegment = {
+  text: string;
+  isMatch: boolean;
+};
+export type SearchResult = {
+  /** The ID of the record, or of the attachment of a task or a broadcast. */
+  id: string;
+  type: SearchType;
+  source: SearchSource;
+  sourceId: string;
+  /** Absent for a form template. */
+  authorId?: string;
+  createdAt: string;
+  /** The title of the record, or the name of the file. Empty for any other message. */
+  title: TextSegment[];
+  /** The part of the body around the first match. Empty when the record has no body. */
+  excerpt: TextSegment[];
+  topicId?: string;
+  topicTitle?: string;
+  /** The sequence of the message in its topic. */
+  sequence?: number;
+  attachment?: Attachment;
+};
+export type SearchPage = {
+  items: SearchResult[];
+  nextCursor?: string;
+};
 export type TaskPage = {
   items: Task[];
   nextCursor?: string;
@@ -1524,6 +1650,9 @@ export const {
   useGetSubmissionQuery,
   useSetSubmissionStatusMutation,
   useMarkSubmissionSeenMutation,
+  useListGalleryItemsQuery,
+  useListLatestImagesQuery,
+  useMarkGallerySeenMutation,
   useGetMeQuery,
   useDeleteAccountMutation,
   useUpdateProfileMutation,
@@ -1549,6 +1678,7 @@ export const {
   useDeleteLocationMutation,
   useRegisterPushTokenMutation,
   useUnregisterPushTokenMutation,
+  useListSearchResultsQuery,
   useListTasksQuery,
   useCreateTaskMutation,
   useGetTaskQuery,

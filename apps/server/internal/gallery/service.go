@@ -27,7 +27,7 @@ type source interface {
 	countUnseen(db *gorm.DB, principal access.Principal, seenAt time.Time) (int, error)
 }
 
-var sources = []source{messageSource{}}
+var sources = []source{messageSource{}, broadcastSource{}}
 
 // pageQuery is the filters and the position of one page.
 type pageQuery struct {
@@ -58,9 +58,7 @@ func (s *Service) ListItems(ctx context.Context, principal access.Principal, par
 		return api.GalleryPage{}, err
 	}
 	db, limit := s.DB.WithContext(ctx), pagination.GetLimit(params.Limit)
-	items, err := mergeSources(func(source source) ([]item, error) {
-		return source.listItems(db, principal, pageQuery{ListGalleryItemsParams: params, After: after, RowLimit: limit + 1})
-	})
+	items, err := mergeSources(db, principal, pageQuery{ListGalleryItemsParams: params, After: after, RowLimit: limit + 1})
 	if err != nil {
 		return api.GalleryPage{}, err
 	}
@@ -75,10 +73,15 @@ func (s *Service) ListItems(ctx context.Context, principal access.Principal, par
 // ListLatestImages returns the newest image that the caller can read of each location.
 func (s *Service) ListLatestImages(ctx context.Context, principal access.Principal) (api.GalleryItemList, error) {
 	db := s.DB.WithContext(ctx)
-	items, err := mergeSources(func(source source) ([]item, error) { return source.listLatestImages(db, principal) })
-	if err != nil {
-		return api.GalleryItemList{}, err
+	var items []item
+	for _, source := range sources {
+		sourceItems, err := source.listLatestImages(db, principal)
+		if err != nil {
+			return api.GalleryItemList{}, err
+		}
+		items = append(items, sourceItems...)
 	}
+	slices.SortFunc(items, compareItems)
 	var latestItems []item
 	hasItem := map[uuid.UUID]bool{}
 	for _, item := range items {
@@ -91,17 +94,20 @@ func (s *Service) ListLatestImages(ctx context.Context, principal access.Princip
 	return api.GalleryItemList{Items: presentedItems}, err
 }
 
-// mergeSources returns what list returns for every source, with the newest first.
-func mergeSources(list func(source) ([]item, error)) ([]item, error) {
+func mergeSources(db *gorm.DB, principal access.Principal, query pageQuery) ([]item, error) {
 	var items []item
 	for _, source := range sources {
-		sourceItems, err := list(source)
+		sourceItems, err := source.listItems(db, principal, query)
 		if err != nil {
 			return nil, err
 		}
 		items = append(items, sourceItems...)
+		slices.SortFunc(items, compareItems)
+		// Once the page is full, the remaining sources need not read anything older than its last item.
+		if len(items) >= query.RowLimit {
+			query.From = new(items[query.RowLimit-1].CreatedAt)
+		}
 	}
-	slices.SortFunc(items, compareItems)
 	return items, nil
 }
 

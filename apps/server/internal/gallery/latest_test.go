@@ -1,0 +1,44 @@
+package gallery_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"awning/internal/api"
+	"awning/test/apitest"
+)
+
+func listLatestIDs(client *apitest.Client) []uuid.UUID {
+	return getSourceIDs(apitest.Decode[api.GalleryItemList](client.Get("/gallery/latest")).Items)
+}
+
+func TestEachLocationHasItsNewestImageAcrossWorkspaces(t *testing.T) {
+	f := setUpFixture(t)
+	riverside, otherTopic := new(f.CreateLocation("Riverside").ID), f.CreateSharedTopic()
+	f.sendPhoto(f.topic, f.downtown)
+	f.sendPhoto(f.topic, riverside)
+	atRiverside, atDowntown := f.sendPhoto(f.topic, riverside), f.sendPhoto(otherTopic, f.downtown)
+	f.sendPhoto(f.topic, nil)
+
+	require.Equal(t, []uuid.UUID{atDowntown.ID, atRiverside.ID}, listLatestIDs(f.Member))
+}
+
+func TestLatestImageFallsBackAfterADeletion(t *testing.T) {
+	f := setUpFixture(t)
+	previous, latest := f.sendPhoto(f.topic, f.downtown), f.sendPhoto(f.topic, f.downtown)
+
+	f.Manager.Delete("/messages/" + latest.ID.String()).RequireStatus(http.StatusOK)
+
+	require.Equal(t, []uuid.UUID{previous.ID}, listLatestIDs(f.Member))
+}
+
+func TestLatestImageSkipsAnUnreadableOne(t *testing.T) {
+	f := setUpFixture(t)
+	readable := f.sendPhoto(f.topic, f.downtown)
+	f.sendPhoto(f.createTopicWithoutMember(), f.downtown)
+
+	require.Equal(t, []uuid.UUID{readable.ID}, listLatestIDs(f.Member))
+}
