@@ -4058,10 +4058,12 @@ components:
           format: uuid
     TaskActivityKind:
       type: string
+      description: The author of `assignee_removed` is the assignee whose membership ended.
       enum:
         - created
         - edited
         - reassigned
+        - assignee_removed
         - status
         - comment
     TaskActivity:

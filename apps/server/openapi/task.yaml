@@ -244,7 +244,10 @@ components:
         clientId: { type: string, format: uuid }
         body: { type: string, maxLength: 4000 }
         attachmentId: { type: string, format: uuid }
-    TaskActivityKind: { type: string, enum: [created, edited, reassigned, status, comment] }
+    TaskActivityKind:
+      type: string
+      description: The author of `assignee_removed` is the assignee whose membership ended.
+      enum: [created, edited, reassigned, assignee_removed, status, comment]
     TaskActivity:
       type: object
       required: [id, taskId, authorId, kind, createdAt, version]

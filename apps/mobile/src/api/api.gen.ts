@@ -1101,7 +1101,7 @@ export type Task = {
   updatedAt: string;
   version: number;
 };
-export type TaskActivityKind = 'created' | 'edited' | 'reassigned' | 'status' | 'comment';
+export type TaskActivityKind = 'created' | 'edited' | 'reassigned' | 'assignee_removed' | 'status' | 'comment';
 export type TaskActivity = {
   /** The `clientId` of the write. */
   id: string;

@@ -33,13 +33,33 @@ func (s *Service) changeTask(ctx context.Context, principal access.Principal, ta
 		if err := change(tx, &task, &activity); err != nil {
 			return err
 		}
-		advanceVersion(&task, activity)
-		if err := tx.Select("*").Updates(&task).Error; err != nil {
-			return err
-		}
-		return appendActivity(tx, task, activity)
+		return storeChange(tx, task, activity)
 	})
 	return err
+}
+
+// recordAssigneeRemoval makes each active task of a removed member unseen for its creator, who has to reassign it.
+func (s *Service) recordAssigneeRemoval(tx *event.Tx, orgID, memberID uuid.UUID) error {
+	var tasks []Task
+	err := lockRows(tx.DB).Where(activeCondition).Order("id").Find(&tasks, "org_id = ? AND assignee_id = ?", orgID, memberID).Error
+	if err != nil {
+		return err
+	}
+	for _, task := range tasks {
+		activity := Activity{ID: uuid.New(), AuthorID: memberID, Kind: api.TaskActivityKindAssigneeRemoved, CreatedAt: s.Clock.Now()}
+		if err := storeChange(tx, task, activity); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func storeChange(tx *event.Tx, task Task, activity Activity) error {
+	advanceVersion(&task, activity)
+	if err := tx.Select("*").Updates(&task).Error; err != nil {
+		return err
+	}
+	return appendActivity(tx, task, activity)
 }
 
 // lockRows returns a reusable session whose queries lock the rows that they select.

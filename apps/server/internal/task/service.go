@@ -52,6 +52,7 @@ func Setup(platform *platform.Platform, attachments *attachment.Service, notific
 	notifications.RegisterComposer(eventTaskActivity, s.composeActivityNotification)
 	notifications.RegisterComposer(eventTaskOverdue, s.composeOverdueNotification)
 	s.Jobs.Register(job.Job{Name: OverdueJobName, Interval: time.Minute, Run: s.emitOverdueEvents})
+	s.RegisterRemovalHook(s.recordAssigneeRemoval)
 	s.BadgeCounters["tasks"] = s.countUnseen
 	return s
 }
