@@ -18,7 +18,7 @@ linters:
             - { pkg: awning/test, desc: production code imports nothing from test/ }
         platform-packages:
           files:
-            - '**/internal/{access,apperror,audience,blob,clock,config,contract,database,event,idempotency,job,mail,media,pagination,platform,realtime,text}/*.go'
+            - '**/internal/{access,apperror,audience,blob,clock,config,contract,database,event,idempotency,job,mail,media,pagination,platform,realtime,spreadsheet,text}/*.go'
             - '!$test'
           deny:
             - { pkg: awning/internal/attachment, desc: &reason platform packages import no feature }
