@@ -89,6 +89,20 @@ func (s *seeder) seedOrgs() {
 		}
 		requireValue(s.Orgs.UpdateMember(s.ctx, admin, s.members[getMemberKey(person.name)].MemberID, changes))
 	}
+	s.seedInvites()
+}
+
+// seedInvites adds an expired invite and two open ones to those that the members used.
+func (s *seeder) seedInvites() {
+	admin := s.members["elin"]
+	s.setAge(9 * day)
+	requireValue(s.Orgs.CreateInvite(s.ctx, admin, api.InviteInput{Role: api.RoleMember, LocationID: new(s.locations["Airport"])}))
+	s.setAge(2 * day)
+	requireValue(s.Orgs.CreateInvite(s.ctx, admin, api.InviteInput{
+		Role: api.RoleMember, MaxUses: new(20), LocationID: new(s.locations["Harbour pop-up"]), TeamIDs: &[]uuid.UUID{s.teams["West"]},
+	}))
+	s.setAge(day)
+	requireValue(s.Orgs.CreateInvite(s.ctx, admin, api.InviteInput{Role: api.RoleManager, TeamIDs: &[]uuid.UUID{s.teams["Wholesale"]}}))
 }
 
 // createOrg makes the first of people the founder, and invites the others.
