@@ -29,6 +29,8 @@ type Attachment struct {
 	AsFile        bool         `gorm:"not null;default:false"`
 	CreatedAt     time.Time    `gorm:"not null"`
 	CompletedAt   *time.Time
+	// SearchText is the file name after text.NormalizeForSearch.
+	SearchText string `gorm:"not null;default:''"`
 	// ExpiresAt is when cleanup deletes the attachment, unless a record links it. A trigger moves it into the past
 	// whenever one of its links is deleted.
 	ExpiresAt *time.Time `gorm:"index:attachments_by_expiry,where:expires_at IS NOT NULL"`

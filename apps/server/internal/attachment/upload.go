@@ -16,6 +16,7 @@ import (
 	"awning/internal/api"
 	"awning/internal/apperror"
 	"awning/internal/database"
+	"awning/internal/text"
 )
 
 // MaxFileBytes is the size limit of every attachment.
@@ -45,6 +46,7 @@ func (s *Service) StartUpload(ctx context.Context, principal access.Principal, i
 		UploaderID: principal.MemberID,
 		Kind:       api.AttachmentKindFile,
 		FileName:   input.FileName,
+		SearchText: text.NormalizeForSearch(input.FileName),
 		Mime:       input.Mime,
 		Bytes:      input.Bytes,
 		AsFile:     input.AsFile != nil && *input.AsFile,

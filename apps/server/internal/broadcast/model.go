@@ -17,7 +17,7 @@ type Broadcast struct {
 	Body        string                `gorm:"not null"`
 	Audience    api.BroadcastAudience `gorm:"not null"`
 	IsDirective bool                  `gorm:"not null"`
-	// SearchText is the title, the body and the file names after text.NormalizeForSearch.
+	// SearchText is the title and the body after text.NormalizeForSearch.
 	SearchText  string `gorm:"not null"`
 	RetractedAt *time.Time
 	CreatedAt   time.Time `gorm:"not null"`

@@ -57,15 +57,8 @@ func (s *Service) createBroadcast(db *gorm.DB, principal access.Principal, input
 	if err != nil {
 		return Broadcast{}, err
 	}
-	attachments, err := s.attachments.Link(db, principal, getAttachmentRecord(input.ClientID), input.AttachmentIDs)
-	if err != nil {
+	if _, err := s.attachments.Link(db, principal, getAttachmentRecord(input.ClientID), input.AttachmentIDs); err != nil {
 		return Broadcast{}, err
-	}
-	searchValues := []string{title, input.Body}
-	for _, attachment := range attachments {
-		if attachment.Kind == api.AttachmentKindFile {
-			searchValues = append(searchValues, attachment.FileName)
-		}
 	}
 	broadcast := Broadcast{
 		ID:          input.ClientID,
@@ -75,7 +68,7 @@ func (s *Service) createBroadcast(db *gorm.DB, principal access.Principal, input
 		Body:        strings.TrimSpace(input.Body),
 		Audience:    input.Audience,
 		IsDirective: input.IsDirective,
-		SearchText:  text.NormalizeForSearch(searchValues...),
+		SearchText:  text.NormalizeForSearch(title, input.Body),
 		CreatedAt:   s.Clock.Now(),
 		Version:     1,
 	}

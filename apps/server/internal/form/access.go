@@ -12,7 +12,7 @@ import (
 
 const audienceSubmission audience.Kind = "submission"
 
-// submissionReadersSQL lists the submitter and the holders of the approver role, as restrictToReadable does.
+// submissionReadersSQL lists the submitter and the holders of the approver role, as RestrictToReadable does.
 const submissionReadersSQL = `
 	SELECT form_submissions.id AS audience_id, members.id AS member_id
 	FROM form_submissions JOIN members ON members.org_id = form_submissions.org_id AND members.active
@@ -38,7 +38,8 @@ func buildApproverCondition(principal access.Principal) string {
 	}
 }
 
-func restrictToReadable(db *gorm.DB, principal access.Principal) *gorm.DB {
+// RestrictToReadable limits a query on the submissions table to those that the caller filed or may review.
+func RestrictToReadable(db *gorm.DB, principal access.Principal) *gorm.DB {
 	return db.Where("org_id = ? AND (submitter_id = ? OR "+buildApproverCondition(principal)+")", principal.OrgID, principal.MemberID)
 }
 

@@ -31,7 +31,7 @@ func (s *Service) ExportSubmissions(ctx context.Context, principal access.Princi
 		return err
 	}
 	// A version published since listDefinitions has no columns in this table.
-	query := restrictToReadable(db, principal).Where("template_id = ? AND template_version <= ?", templateID, len(definitions))
+	query := RestrictToReadable(db, principal).Where("template_id = ? AND template_version <= ?", templateID, len(definitions))
 	return writeTable(query, newExportTable(definitions, members), spreadsheet.NewWriter(output, dialect))
 }
 

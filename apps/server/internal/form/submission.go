@@ -53,7 +53,7 @@ func (s *Service) countBadge(ctx context.Context, principal access.Principal) (i
 
 func findSubmission(db *gorm.DB, principal access.Principal, submissionID uuid.UUID) (Submission, error) {
 	var submission Submission
-	err := restrictToReadable(db, principal).Take(&submission, "id = ?", submissionID).Error
+	err := RestrictToReadable(db, principal).Take(&submission, "id = ?", submissionID).Error
 	return submission, err
 }
 

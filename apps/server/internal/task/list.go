@@ -81,7 +81,7 @@ func (s *Service) ListTopicTasks(ctx context.Context, principal access.Principal
 	if err := chat.RestrictToReadable(db, principal, "workspace_id").Take(&chat.Topic{}, "id = ?", topicID).Error; err != nil {
 		return api.TaskPage{}, err
 	}
-	tasks, nextCursor, err := pagination.FindNewestFirst(restrictToReadable(db, principal).Where("source_topic_id = ?", topicID), params, "created_at", "id",
+	tasks, nextCursor, err := pagination.FindNewestFirst(RestrictToReadable(db, principal).Where("source_topic_id = ?", topicID), params, "created_at", "id",
 		func(task Task) pagination.Key { return pagination.Key{Time: task.CreatedAt, ID: task.ID} })
 	if err != nil {
 		return api.TaskPage{}, err

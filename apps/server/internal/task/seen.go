@@ -27,7 +27,7 @@ func (s *Service) MarkSeen(ctx context.Context, principal access.Principal, mark
 		// Lock in ID order, so that two requests for the same tasks cannot deadlock.
 		var tasks []Task
 		taskIDs := database.UUIDArray(slices.Collect(maps.Keys(seenVersions)))
-		if err := restrictToReadable(lockRows(tx.DB), principal).Order("id").Find(&tasks, "id = ANY(?)", taskIDs).Error; err != nil {
+		if err := RestrictToReadable(lockRows(tx.DB), principal).Order("id").Find(&tasks, "id = ANY(?)", taskIDs).Error; err != nil {
 			return err
 		}
 		for _, task := range tasks {

@@ -57,7 +57,8 @@ func Setup(platform *platform.Platform, attachments *attachment.Service, notific
 	return s
 }
 
-func restrictToReadable(db *gorm.DB, principal access.Principal) *gorm.DB {
+// RestrictToReadable limits a query on the tasks table to those that the caller created or is assigned.
+func RestrictToReadable(db *gorm.DB, principal access.Principal) *gorm.DB {
 	return db.Where("org_id = ? AND (creator_id = ? OR assignee_id = ?)", principal.OrgID, principal.MemberID, principal.MemberID)
 }
 
@@ -65,7 +66,7 @@ func restrictToReadable(db *gorm.DB, principal access.Principal) *gorm.DB {
 // why a queued write failed.
 func findTask(db *gorm.DB, principal access.Principal, taskID uuid.UUID) (Task, error) {
 	var task Task
-	err := restrictToReadable(db, principal).Take(&task, "id = ?", taskID).Error
+	err := RestrictToReadable(db, principal).Take(&task, "id = ?", taskID).Error
 	if !errors.Is(err, gorm.ErrRecordNotFound) {
 		return task, err
 	}
