@@ -74,7 +74,7 @@ func serve(ctx context.Context, databaseURL, blobDirectory string) (err error) {
 			MessageRateLimit: 20,
 		},
 		Clock:  clock.System{},
-		Logger: slog.Default(),
+		Logger: slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Mailer: mailer,
 	}
 	if dependencies.Blobs, err = blob.NewDiskStore(blobDirectory); err != nil {

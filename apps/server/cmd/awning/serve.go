@@ -13,6 +13,7 @@ import (
 	"awning/internal/clock"
 	"awning/internal/config"
 	"awning/internal/mail"
+	"awning/internal/push"
 	"awning/internal/server"
 )
 
@@ -21,7 +22,8 @@ func runServe(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	dependencies := server.Dependencies{Config: settings, Clock: clock.System{}, Logger: slog.New(slog.NewJSONHandler(os.Stderr, nil))}
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	dependencies := server.Dependencies{Config: settings, Clock: clock.System{}, Logger: logger}
 	if dependencies.Mailer, err = mail.NewSMTPMailer(settings.SMTPURL, settings.MailFrom); err != nil {
 		return err
 	}
@@ -34,6 +36,11 @@ func runServe(ctx context.Context) error {
 			return err
 		}
 		dependencies.DB = db
+		if settings.PushGatewayURL == "" {
+			logger.Warn("push notifications are off, because PUSH_GATEWAY_URL is not set")
+		} else {
+			dependencies.PushSender = push.GatewaySender{DB: db, URL: settings.PushGatewayURL, IOSBundleID: settings.PushIOSBundleID}
+		}
 		instance, err := server.New(dependencies)
 		if err != nil {
 			return err
@@ -43,7 +50,7 @@ func runServe(ctx context.Context) error {
 		if err != nil {
 			return fmt.Errorf("LISTEN_ADDRESS: %w", err)
 		}
-		dependencies.Logger.Info("listening", "address", listener.Addr().String())
+		logger.Info("listening", "address", listener.Addr().String())
 		return instance.Serve(ctx, listener)
 	})
 }

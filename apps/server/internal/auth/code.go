@@ -24,6 +24,7 @@ import (
 
 const (
 	codeLifetime          = 10 * time.Minute
+	dailyLimitWindow      = 24 * time.Hour
 	maxCodeAttempts       = 5
 	maxHourlyCodesByEmail = 5
 	maxDailyCodesByEmail  = 15
@@ -68,8 +69,11 @@ func (s *Service) SendCode(ctx context.Context, typedEmail, clientIP string) err
 }
 
 func insertCodeWithinLimits(tx *gorm.DB, record *SignInCode) error {
-	if err := database.LockName(tx, "sign-in:"+record.Email); err != nil {
-		return err
+	// Concurrent requests count one at a time. The fixed lock order prevents a deadlock.
+	for _, lockName := range []string{"sign-in-email:" + record.Email, "sign-in-ip:" + record.ClientIP} {
+		if err := database.LockName(tx, lockName); err != nil {
+			return err
+		}
 	}
 	var counts struct{ HourlyByEmail, DailyByEmail, HourlyByIP int }
 	err := tx.Raw(`
@@ -78,7 +82,7 @@ func insertCodeWithinLimits(tx *gorm.DB, record *SignInCode) error {
 			count(*) FILTER (WHERE client_ip = @ip AND created_at > @hourAgo) AS hourly_by_ip
 		FROM sign_in_codes WHERE (email = @email OR client_ip = @ip) AND created_at > @dayAgo`,
 		sql.Named("email", record.Email), sql.Named("ip", record.ClientIP),
-		sql.Named("hourAgo", record.CreatedAt.Add(-time.Hour)), sql.Named("dayAgo", record.CreatedAt.Add(-24*time.Hour)),
+		sql.Named("hourAgo", record.CreatedAt.Add(-time.Hour)), sql.Named("dayAgo", record.CreatedAt.Add(-dailyLimitWindow)),
 	).Scan(&counts).Error
 	switch {
 	case err != nil:

@@ -11,6 +11,7 @@ import (
 	"awning/internal/audience"
 	"awning/internal/database"
 	"awning/internal/event"
+	"awning/internal/job"
 	"awning/internal/platform"
 )
 
@@ -25,8 +26,13 @@ type Service struct {
 	*platform.Platform
 }
 
-// Setup returns the service.
-func Setup(platform *platform.Platform) *Service { return &Service{Platform: platform} }
+// Setup registers the cleanup jobs on platform and returns the service.
+func Setup(platform *platform.Platform) *Service {
+	s := &Service{Platform: platform}
+	s.Jobs.Register(job.Job{Name: "delete-old-sign-in-codes", Interval: time.Hour, Run: s.deleteOldCodes})
+	s.Jobs.Register(job.Job{Name: "delete-expired-sessions", Interval: time.Hour, Run: s.deleteExpiredSessions})
+	return s
+}
 
 // CreateSession signs in the owner of a verified, normalized email, and creates the user when missing.
 func (s *Service) CreateSession(db *gorm.DB, email string) (token string, err error) {

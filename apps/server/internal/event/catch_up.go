@@ -46,6 +46,14 @@ func (l *Log) ListForMember(ctx context.Context, principal access.Principal, aft
 	if err := visibleEvents.Limit(limit + 1).Find(&events).Error; err != nil {
 		return api.EventPage{}, err
 	}
+	// Check again: cleanup may have deleted part of this page since the counter was read.
+	latestCounter, err := l.GetCounter(ctx, principal.OrgID)
+	if err != nil {
+		return api.EventPage{}, err
+	}
+	if after < latestCounter.PrunedSequence {
+		return api.EventPage{}, errCursorExpired
+	}
 	page := api.EventPage{Items: []api.ServerEvent{}, LastSequence: counter.Sequence, HasMore: len(events) > limit}
 	if page.HasMore {
 		events = events[:limit]

@@ -5,6 +5,8 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/robfig/cron/v3"
@@ -20,8 +22,9 @@ type Job struct {
 
 // Scheduler holds the jobs of every feature.
 type Scheduler struct {
-	logger *slog.Logger
-	jobs   map[string]Job
+	logger       *slog.Logger
+	jobs         map[string]Job
+	runListeners []func(name string, err error)
 }
 
 // NewScheduler returns a scheduler without jobs.
@@ -32,13 +35,25 @@ func NewScheduler(logger *slog.Logger) *Scheduler {
 // Register adds job. Call it during setup only.
 func (s *Scheduler) Register(job Job) { s.jobs[job.Name] = job }
 
+// AddRunListener calls listener with the result of each run. Call it during setup only.
+func (s *Scheduler) AddRunListener(listener func(name string, err error)) {
+	s.runListeners = append(s.runListeners, listener)
+}
+
+// ListJobNames returns the name of every job, sorted.
+func (s *Scheduler) ListJobNames() []string { return slices.Sorted(maps.Keys(s.jobs)) }
+
 // RunJob runs the named job once, now.
 func (s *Scheduler) RunJob(ctx context.Context, name string) error {
 	job, ok := s.jobs[name]
 	if !ok {
 		return fmt.Errorf("job %q is not registered", name)
 	}
-	return job.Run(ctx)
+	err := job.Run(ctx)
+	for _, listener := range s.runListeners {
+		listener(name, err)
+	}
+	return err
 }
 
 // Run runs each job at its interval until ctx ends, then waits for the running ones.
@@ -48,7 +63,7 @@ func (s *Scheduler) Run(ctx context.Context) {
 	runner := cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger), cron.Recover(panicLogger)))
 	for _, job := range s.jobs {
 		runner.Schedule(cron.Every(job.Interval), cron.FuncJob(func() {
-			if err := job.Run(ctx); err != nil && ctx.Err() == nil {
+			if err := s.RunJob(ctx, job.Name); err != nil && ctx.Err() == nil {
 				s.logger.Error("run job", "job", job.Name, "error", err)
 			}
 		}))

@@ -37,7 +37,8 @@ func NewSMTPMailer(smtpURL, from string) (*SMTPMailer, error) {
 	port, authType := gomail.DefaultPortTLS, gomail.SMTPAuthAutoDiscover
 	switch {
 	case address.Scheme == "smtps":
-		port = gomail.DefaultPortSSL
+		// go-mail takes a custom dialer's connection for unencrypted, so its discovery would refuse PLAIN.
+		port, authType = gomail.DefaultPortSSL, gomail.SMTPAuthPlain
 		mailer.dial = (&tls.Dialer{}).DialContext
 		mailer.options = append(mailer.options, gomail.WithSSL())
 	case address.Query().Get("tls") == "none":
@@ -51,6 +52,9 @@ func NewSMTPMailer(smtpURL, from string) (*SMTPMailer, error) {
 	if password, ok := address.User.Password(); ok {
 		mailer.options = append(mailer.options,
 			gomail.WithSMTPAuth(authType), gomail.WithUsername(address.User.Username()), gomail.WithPassword(password))
+	}
+	if _, err := gomail.NewClient(mailer.host, mailer.options...); err != nil {
+		return nil, fmt.Errorf("SMTP_URL: %w", err)
 	}
 	return mailer, nil
 }

@@ -72,3 +72,10 @@ func (s *Service) saveProgress(ctx context.Context, delivery Delivery, delay tim
 func getRetryDelay(attemptCount int) time.Duration {
 	return min(initialRetryDelay<<min(attemptCount-1, 10), maxRetryDelay)
 }
+
+// CountQueued returns the number of deliveries that are waiting or being sent, on all instances.
+func (s *Service) CountQueued(ctx context.Context) (int64, error) {
+	var queuedCount int64
+	err := s.DB.WithContext(ctx).Model(&Delivery{}).Count(&queuedCount).Error
+	return queuedCount, err
+}

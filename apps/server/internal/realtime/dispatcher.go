@@ -78,7 +78,8 @@ func (d *dispatcher) run(ctx context.Context) {
 }
 
 // dispatchBatch finishes every query before it sends, so that a batch that failed can be repeated.
-func (d *dispatcher) dispatchBatch(ctx context.Context) error {
+func (d *dispatcher) dispatchBatch(ctx context.Context) (err error) {
+	defer convertPanic(&err)
 	events, err := d.hub.Events.ListAfter(ctx, d.orgID, d.sequence.Load(), dispatchBatchSize)
 	if err != nil || len(events) == 0 {
 		return err
@@ -126,8 +127,8 @@ func (d *dispatcher) closeRevokedSockets(ctx context.Context, events []event.Eve
 		memberID := socket.principal.MemberID
 		if isAffected[memberID] {
 			_, err := d.hub.Authenticator.ReloadMember(ctx, socket.principal)
-			if errors.Is(err, access.ErrUnauthenticated) || errors.Is(err, access.ErrNoMembership) {
-				socket.closeWithCode(CloseAccessEnded)
+			if isAccessEnded(err) {
+				d.hub.closeSocket(socket, CloseAccessEnded)
 				continue
 			}
 			if err != nil {
@@ -137,6 +138,10 @@ func (d *dispatcher) closeRevokedSockets(ctx context.Context, events []event.Eve
 		socketsByMember[memberID] = append(socketsByMember[memberID], socket)
 	}
 	return socketsByMember, nil
+}
+
+func isAccessEnded(err error) bool {
+	return errors.Is(err, access.ErrUnauthenticated) || errors.Is(err, access.ErrNoMembership)
 }
 
 func (d *dispatcher) findConnectedReaders(ctx context.Context, events []event.Event, socketsByMember map[uuid.UUID][]*socket) (map[audience.Audience][]uuid.UUID, error) {

@@ -3,7 +3,9 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 	"net/http"
+	"runtime/debug"
 	"time"
 
 	"awning/internal/access"
@@ -50,12 +52,14 @@ func (h *Hub) handleFrame(socket *socket, encodedFrame []byte) {
 	h.sendFrame(socket, "ack", ack)
 }
 
-func (h *Hub) runFrameHandler(socket *socket, request frame[json.RawMessage]) (api.FrameAck, error) {
+func (h *Hub) runFrameHandler(socket *socket, request frame[json.RawMessage]) (_ api.FrameAck, err error) {
+	defer convertPanic(&err)
 	handler := h.frameHandlers[request.Type]
 	if handler == nil {
 		return api.FrameAck{}, apperror.InvalidField("type", "is not a known frame type")
 	}
-	ctx, cancel := context.WithTimeout(h.ctx, frameTimeout)
+	// A shutdown lets the write finish, as it does for an HTTP request.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(h.ctx), frameTimeout)
 	defer cancel()
 	principal, err := h.Authenticator.ReloadMember(ctx, socket.principal)
 	if err != nil {
@@ -64,12 +68,19 @@ func (h *Hub) runFrameHandler(socket *socket, request frame[json.RawMessage]) (a
 	return handler(ctx, principal, request.Data)
 }
 
+// convertPanic, when deferred, turns a panic into *err. The hub's goroutines run outside the HTTP server's recovery.
+func convertPanic(err *error) {
+	if value := recover(); value != nil {
+		*err = fmt.Errorf("panic: %v\n%s", value, debug.Stack())
+	}
+}
+
 func (h *Hub) sendError(socket *socket, requestData json.RawMessage, err error) {
 	appErr := apperror.From(err)
 	if appErr.Status >= http.StatusInternalServerError {
 		h.Logger.Error("handle socket frame", "memberId", socket.principal.MemberID, "error", err)
 	}
-	// Malformed data leaves ClientID nil, which is the correct answer for it.
+	// Malformed data has no clientId to answer with.
 	var identity struct {
 		ClientID *string `json:"clientId"`
 	}

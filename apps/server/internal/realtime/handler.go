@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"context"
+	"errors"
 	"net/http"
 	"sync"
 
@@ -19,15 +20,13 @@ var upgrader = websocket.Upgrader{
 	WriteBufferSize: 4096,
 	WriteBufferPool: &sync.Pool{},
 	CheckOrigin:     func(*http.Request) bool { return true },
+	// The router writes the refusal, in the API's error format.
+	Error: func(http.ResponseWriter, *http.Request, int, error) {},
 }
 
 // OpenSocket serves GET /ws.
 func (h *Hub) OpenSocket(ctx context.Context, _ api.OpenSocketRequestObject) (api.OpenSocketResponseObject, error) {
-	request := access.GetRequest(ctx)
-	if !websocket.IsWebSocketUpgrade(request.HTTP) {
-		return nil, apperror.InvalidField("Upgrade", "must be websocket")
-	}
-	return upgradeResponse{hub: h, request: request}, nil
+	return upgradeResponse{hub: h, request: access.GetRequest(ctx)}, nil
 }
 
 type upgradeResponse struct {
@@ -38,6 +37,9 @@ type upgradeResponse struct {
 // VisitOpenSocketResponse returns right after the upgrade, which frees the request's buffers and stack.
 func (r upgradeResponse) VisitOpenSocketResponse(writer http.ResponseWriter) error {
 	connection, err := upgrader.Upgrade(writer, r.request.HTTP, nil)
+	if handshakeErr, ok := errors.AsType[websocket.HandshakeError](err); ok {
+		return apperror.InvalidField("Upgrade", handshakeErr.Error())
+	}
 	if err != nil {
 		return err
 	}
@@ -50,10 +52,15 @@ func (r upgradeResponse) VisitOpenSocketResponse(writer http.ResponseWriter) err
 		// Authenticate again: the dispatcher has missed a removal that committed before the subscription.
 		_, err = hub.Authenticator.ReloadMember(ctx, socket.principal)
 	}
-	if err != nil {
-		socket.close()
-		return err
+	// The connection no longer speaks HTTP, so a close code reports each failure.
+	switch {
+	case err == nil:
+		socket.send(readyFrame)
+	case isAccessEnded(err):
+		hub.closeSocket(socket, CloseAccessEnded)
+	default:
+		hub.Logger.Warn("open socket", "memberId", socket.principal.MemberID, "error", err)
+		hub.closeSocket(socket, websocket.CloseTryAgainLater)
 	}
-	socket.send(readyFrame)
 	return nil
 }

@@ -11,6 +11,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/gorilla/websocket"
 	"gorm.io/gorm"
 
 	"awning/internal/access"
@@ -59,15 +60,24 @@ func NewHub(dependencies Dependencies) *Hub {
 	return hub
 }
 
-// Close closes every socket and waits for the hub's goroutines.
+// Close closes every socket with code 1001 and waits for the frames in progress.
 func (h *Hub) Close() {
 	h.mutex.Lock()
 	h.cancel()
 	h.mutex.Unlock()
 	for _, socket := range h.listSockets() {
-		socket.close()
+		h.closeSocket(socket, websocket.CloseGoingAway)
 	}
 	h.goroutines.Wait()
+}
+
+// CountSockets returns the number of open sockets.
+func (h *Hub) CountSockets() int { return len(h.listSockets()) }
+
+// closeSocket ends delivery at once. It sends code in the background, because the client may have stopped reading.
+func (h *Hub) closeSocket(socket *socket, code int) {
+	socket.stopSending()
+	go socket.closeWithCode(code)
 }
 
 // subscribe delivers to socket every event that commits after it returns, and runs serve until the socket ends.

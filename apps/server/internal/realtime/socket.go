@@ -31,13 +31,19 @@ type socket struct {
 	queue       []json.RawMessage
 	queuedBytes int
 	isWriting   bool
+	isStopped   bool
 }
 
 // send queues frame without blocking, and closes the socket when its queue is full.
 func (s *socket) send(frame json.RawMessage) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
+	if s.isStopped {
+		return
+	}
 	if s.queuedBytes+len(frame) > maxQueuedBytes {
+		// A later, smaller frame must not follow the dropped one.
+		s.isStopped = true
 		s.close()
 		return
 	}
@@ -47,6 +53,13 @@ func (s *socket) send(frame json.RawMessage) {
 		s.isWriting = true
 		go s.writeQueuedFrames()
 	}
+}
+
+// stopSending discards the queued frames and every later one.
+func (s *socket) stopSending() {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.queue, s.queuedBytes, s.isStopped = nil, 0, true
 }
 
 func (s *socket) writeQueuedFrames() {

@@ -18,12 +18,14 @@ const maxJSONBodyBytes = 1 << 20
 func newAuthorizationMiddleware(authenticator *access.Authenticator, operation contract.Operation) echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
 		return func(c *echo.Context) (err error) {
+			c.Set(operationKey, operation.ID)
 			ctx := c.Request().Context()
 			request := access.Request{ClientIP: c.RealIP(), HTTP: c.Request()}
 			if operation.Level != contract.LevelPublic {
 				if request.Principal, err = authenticator.Authenticate(ctx, getToken(c, operation)); err != nil {
 					return err
 				}
+				c.Set(principalKey, request.Principal)
 				if err := authorizePrincipal(request.Principal, operation); err != nil {
 					return err
 				}

@@ -1,8 +1,8 @@
 package server
 
 import (
+	"compress/gzip"
 	"errors"
-	"log/slog"
 	"net"
 	"net/http"
 	"net/netip"
@@ -13,16 +13,21 @@ import (
 
 	"awning/internal/api"
 	"awning/internal/apperror"
+	"awning/internal/contract"
 	"awning/internal/platform"
 )
 
-func newRouter(platform *platform.Platform, handlers api.StrictServerInterface) http.Handler {
+// minCompressedBytes is about one packet, below which compression saves no time.
+const minCompressedBytes = 1024
+
+func newRouter(platform *platform.Platform, handlers api.StrictServerInterface, metrics *metrics) http.Handler {
 	router := echo.New()
 	router.Logger = platform.Logger
 	router.IPExtractor = newIPExtractor(platform.Config.TrustedProxies)
-	router.HTTPErrorHandler = newErrorHandler(platform.Logger)
-	router.Use(middleware.Recover())
+	router.HTTPErrorHandler = writeError
+	router.Use(newObservingMiddleware(platform.Logger, metrics), middleware.RecoverWithConfig(middleware.RecoverConfig{DisableStackAll: true}))
 	router.Use(newBodyTimeoutMiddleware(platform.Config.BodyIdleTimeout))
+	compress := middleware.GzipWithConfig(middleware.GzipConfig{Level: gzip.BestSpeed, MinLength: minCompressedBytes})
 
 	operationMiddlewares := map[string][]echo.MiddlewareFunc{}
 	for _, operation := range platform.Contract.Operations {
@@ -30,9 +35,18 @@ func newRouter(platform *platform.Platform, handlers api.StrictServerInterface) 
 			newAuthorizationMiddleware(platform.Authenticator, operation),
 			newValidationMiddleware(operation),
 		}
+		if isJSONRead(operation) {
+			operationMiddlewares[operation.ID] = append(operationMiddlewares[operation.ID], compress)
+		}
 	}
 	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handlers, nil), api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
 	return router
+}
+
+// isJSONRead selects the responses worth compressing. Writes answer with one small record, and files need their Range offsets.
+func isJSONRead(operation contract.Operation) bool {
+	response := operation.Route.Operation.Responses.Status(http.StatusOK)
+	return operation.Route.Method == http.MethodGet && response != nil && response.Value.Content["application/json"] != nil
 }
 
 // newIPExtractor believes X-Forwarded-For only from trustedProxies.
@@ -45,21 +59,16 @@ func newIPExtractor(trustedProxies []netip.Prefix) echo.IPExtractor {
 	return echo.ExtractIPFromXFFHeader(options...)
 }
 
-func newErrorHandler(logger *slog.Logger) echo.HTTPErrorHandler {
-	return func(c *echo.Context, err error) {
-		appErr := convertError(err)
-		if appErr.Status >= http.StatusInternalServerError && c.Request().Context().Err() == nil {
-			logger.Error("handle request", "method", c.Request().Method, "route", c.Path(), "error", err)
-		}
-		if response, _ := echo.UnwrapResponse(c.Response()); response != nil && response.Committed {
-			return
-		}
-		body := api.ErrorBody{Code: appErr.Code, Message: appErr.Message}
-		if appErr.Fields != nil {
-			body.Fields = &appErr.Fields
-		}
-		_ = c.JSON(appErr.Status, body) // A write fails only when the client has gone.
+func writeError(c *echo.Context, err error) {
+	if response, _ := echo.UnwrapResponse(c.Response()); response != nil && response.Committed {
+		return
 	}
+	appErr := convertError(err)
+	body := api.ErrorBody{Code: appErr.Code, Message: appErr.Message}
+	if appErr.Fields != nil {
+		body.Fields = &appErr.Fields
+	}
+	_ = c.JSON(appErr.Status, body) // A write fails only when the client has gone.
 }
 
 // convertError also covers Echo's own refusals, such as an unknown route or an undecodable parameter.

@@ -2,14 +2,10 @@
 package server
 
 import (
-	"context"
-	"errors"
 	"log/slog"
-	"net"
 	"net/http"
 	"time"
 
-	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"awning/internal/access"
@@ -25,8 +21,6 @@ import (
 	"awning/internal/push"
 	"awning/internal/realtime"
 )
-
-const shutdownTimeout = 15 * time.Second
 
 // Dependencies are what an entry point hands to the server.
 type Dependencies struct {
@@ -45,6 +39,7 @@ type Server struct {
 	Platform *platform.Platform
 	Services Services
 	Handler  http.Handler
+	metrics  *metrics
 }
 
 // New builds a server on a migrated database. Close releases it.
@@ -67,34 +62,13 @@ func New(dependencies Dependencies) (*Server, error) {
 		BadgeCounters: map[string]platform.BadgeCounter{},
 	}
 	p.Events = event.NewLog(p.DB, p.Clock, p.Audiences)
+	p.Jobs.Register(job.Job{Name: "prune-events", Interval: time.Hour, Run: p.Events.PruneExpired})
 	p.Sockets = realtime.NewHub(realtime.Dependencies{DB: p.DB, Logger: p.Logger, Events: p.Events, Audiences: p.Audiences, Authenticator: p.Authenticator})
 	services := setUpServices(p, dependencies.PushSender)
-	return &Server{Platform: p, Services: services, Handler: newRouter(p, newHandlers(p, services))}, nil
+	metrics, err := newMetrics(p, services.Push)
+	if err != nil {
+		p.Sockets.Close()
+		return nil, err
+	}
+	return &Server{Platform: p, Services: services, Handler: newRouter(p, newHandlers(p, services), metrics), metrics: metrics}, nil
 }
-
-// Serve answers on listener and runs the scheduled jobs until ctx ends, then finishes the requests in progress.
-func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
-	// There is no ReadTimeout or WriteTimeout, because either would cut a slow transfer.
-	httpServer := &http.Server{Handler: s.Handler, ReadHeaderTimeout: 20 * time.Second, IdleTimeout: 2 * time.Minute}
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error {
-		s.Platform.Jobs.Run(ctx)
-		return nil
-	})
-	group.Go(func() error {
-		if err := httpServer.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
-			return err
-		}
-		return nil
-	})
-	group.Go(func() error {
-		<-ctx.Done()
-		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
-		defer cancel()
-		return httpServer.Shutdown(shutdownCtx)
-	})
-	return group.Wait()
-}
-
-// Close closes every socket.
-func (s *Server) Close() { s.Platform.Sockets.Close() }

@@ -52,7 +52,7 @@ func NewServer(t *testing.T, options ...Option) *Server {
 		Config:     config.Config{Database: config.Database{DatabaseURL: databaseURL}, JWTSecret: "test-secret", MessageRateLimit: 20},
 		DB:         db,
 		Clock:      s.Clock,
-		Logger:     slog.New(slog.NewTextHandler(t.Output(), nil)),
+		Logger:     slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Mailer:     s.Mailer,
 		Blobs:      blobs,
 		PushSender: s.PushSender,
@@ -82,8 +82,19 @@ func (s Server) ForSubtest(t *testing.T) *Server {
 	return &s
 }
 
+// GetURL returns the base address of this instance.
+func (s *Server) GetURL() string { return s.http.URL }
+
 // RunJob runs a scheduled job once.
 func (s *Server) RunJob(name string) {
 	s.t.Helper()
 	require.NoError(s.t, s.Platform.Jobs.RunJob(s.t.Context(), name))
+}
+
+// CountRows returns the number of rows in a table.
+func (s *Server) CountRows(tableName string) int {
+	s.t.Helper()
+	var rowCount int64
+	require.NoError(s.t, s.Platform.DB.Table(tableName).Count(&rowCount).Error)
+	return int(rowCount)
 }
