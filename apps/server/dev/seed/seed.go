@@ -59,6 +59,7 @@ func SeedIfEmpty(ctx context.Context, dependencies server.Dependencies) (err err
 	}
 	s.seedOrgs()
 	s.seedChat()
+	s.seedMedia()
 	s.seedBroadcasts()
 	s.seedTasks()
 	s.seedForms()
@@ -68,12 +69,19 @@ func SeedIfEmpty(ctx context.Context, dependencies server.Dependencies) (err err
 // setAge makes the following writes happen age before now.
 func (s *seeder) setAge(age time.Duration) { s.clock.Set(s.now.Add(-age)) }
 
-func (s *seeder) uploadFile(memberKey, fileName string, content []byte) uuid.UUID {
+// startUpload stores all of content and leaves the upload incomplete.
+func (s *seeder) startUpload(memberKey string, input api.UploadInput, content []byte) uuid.UUID {
 	principal := s.members[memberKey]
-	upload := requireValue(s.Attachments.StartUpload(s.ctx, principal, api.UploadInput{FileName: fileName, Bytes: int64(len(content))}))
+	input.Bytes = int64(len(content))
+	upload := requireValue(s.Attachments.StartUpload(s.ctx, principal, input))
 	contentRange := fmt.Sprintf("bytes 0-%d/%d", len(content)-1, len(content))
 	requireValue(s.Attachments.AppendChunk(s.ctx, principal, upload.ID, contentRange, bytes.NewReader(content)))
-	return requireValue(s.Attachments.CompleteUpload(s.ctx, principal, upload.ID)).ID
+	return upload.ID
+}
+
+func (s *seeder) uploadFile(memberKey, fileName string, content []byte) uuid.UUID {
+	uploadID := s.startUpload(memberKey, api.UploadInput{FileName: fileName}, content)
+	return requireValue(s.Attachments.CompleteUpload(s.ctx, s.members[memberKey], uploadID)).ID
 }
 
 func (s *seeder) uploadIllustration(memberKey string, scene illustration.Scene, variant int) uuid.UUID {
