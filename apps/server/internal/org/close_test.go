@@ -7,6 +7,7 @@ import (
 
 	"github.com/stretchr/testify/require"
 
+	"awning/internal/attachment"
 	"awning/internal/realtime"
 	"awning/test/apitest"
 )
@@ -50,14 +51,15 @@ func TestClosingAnOrgDeletesItsRowsExceptAttachmentsAndTheLastEvent(t *testing.T
 	require.Equal(t, []string{"attachments"}, listTablesContaining(t, org.Server, org.Member.MemberID.String()))
 }
 
-func TestPurgeJobDeletesTheLastEventOfAClosedOrg(t *testing.T) {
+func TestCleanupJobsLeaveNoRowOfAClosedOrg(t *testing.T) {
 	org := createOrgWithOnlyItsAdmin(t)
 	org.Admin.Delete("/org")
 	org.Server.Clock.Advance(time.Hour)
 
+	org.Server.RunJob(attachment.CleanupJobName)
 	org.Server.RunJob("purge-closed-orgs")
 
-	require.Equal(t, []string{"attachments"}, listTablesContaining(t, org.Server, org.ID.String()))
+	require.Empty(t, listTablesContaining(t, org.Server, org.ID.String()))
 }
 
 func TestClosingAnOrgKeepsTheRowsOfAnother(t *testing.T) {
