@@ -1608,7 +1608,7 @@ paths:
         - $ref: "#/components/parameters/Limit"
       responses:
         "200":
-          description: Results with the newest first.
+          description: Form templates, then the other results with the newest first.
           content:
             application/json:
               schema:
@@ -3802,7 +3802,6 @@ components:
         - type
         - source
         - sourceId
-        - createdAt
         - title
         - excerpt
       properties:
@@ -3824,6 +3823,7 @@ components:
         createdAt:
           type: string
           format: date-time
+          description: Absent for a form template.
         title:
           description: The title of the record, or the name of the file. Empty for any
             other message.

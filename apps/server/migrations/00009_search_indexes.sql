@@ -2,6 +2,19 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS btree_gin;
 
+-- A send appends to the end of the first index and to the pending list of the second. Every search reads that whole
+-- list, so it is kept well below the default of 4 MB. workspace_id serves a member who can read few workspaces.
 CREATE INDEX messages_by_time ON messages (org_id, created_at, id);
 CREATE INDEX messages_search ON messages USING gin (workspace_id, search_text gin_trgm_ops)
     WITH (gin_pending_list_limit = 256);
+
+-- These tables are written rarely, so their entries skip the pending list.
+CREATE INDEX tasks_search ON tasks USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX broadcasts_search ON broadcasts USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);
+CREATE INDEX attachments_search ON attachments USING gin (search_text gin_trgm_ops) WITH (fastupdate = off)
+    WHERE kind = 'file' AND completed_at IS NOT NULL;
+
+CREATE INDEX tasks_by_time ON tasks (org_id, created_at, id);
+CREATE INDEX form_submissions_by_time ON form_submissions (org_id, created_at, id);
+CREATE INDEX attachments_files_by_time ON attachments (org_id, created_at, id)
+    WHERE kind = 'file' AND completed_at IS NOT NULL;

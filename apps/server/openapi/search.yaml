@@ -12,7 +12,7 @@ paths:
         - $ref: '#/components/parameters/Limit'
       responses:
         '200':
-          description: Results with the newest first.
+          description: Form templates, then the other results with the newest first.
           content: { application/json: { schema: { $ref: '#/components/schemas/SearchPage' } } }
         default: { $ref: '#/components/responses/Error' }
 components:
@@ -21,14 +21,14 @@ components:
     SearchSource: { type: string, enum: [message, task, formTemplate, formSubmission, broadcast] }
     SearchResult:
       type: object
-      required: [id, type, source, sourceId, createdAt, title, excerpt]
+      required: [id, type, source, sourceId, title, excerpt]
       properties:
         id: { type: string, format: uuid, description: 'The ID of the record, or of the attachment of a task or a broadcast.' }
         type: { $ref: '#/components/schemas/SearchType' }
         source: { $ref: '#/components/schemas/SearchSource' }
         sourceId: { type: string, format: uuid }
         authorId: { type: string, format: uuid, description: 'Absent for a form template.' }
-        createdAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time, description: 'Absent for a form template.' }
         title:
           description: The title of the record, or the name of the file. Empty for any other message.
           type: array

@@ -797,7 +797,8 @@ export type RegisterPushTokenApiArg = {
 };
 export type UnregisterPushTokenApiResponse = unknown;
 export type UnregisterPushTokenApiArg = void;
-export type ListSearchResultsApiResponse = /** status 200 Results with the newest first. */ SearchPage;
+export type ListSearchResultsApiResponse =
+  /** status 200 Form templates, then the other results with the newest first. */ SearchPage;
 export type ListSearchResultsApiArg = {
   q: string;
   type?: SearchType;
@@ -1540,7 +1541,8 @@ export type SearchResult = {
   sourceId: string;
   /** Absent for a form template. */
   authorId?: string;
-  createdAt: string;
+  /** Absent for a form template. */
+  createdAt?: string;
   /** The title of the record, or the name of the file. Empty for any other message. */
   title: TextSegment[];
   /** The part of the body around the first match. Empty when the record has no body. */

@@ -156,3 +156,14 @@ func TestFiltersCombine(t *testing.T) {
 func TestMalformedCursorIsRefused(t *testing.T) {
 	setUpFixture(t).Member.Get("/gallery?cursor=x").RequireError(http.StatusBadRequest, "invalid_input")
 }
+
+func TestPhotosOfTasksAndSubmissionsAreNotItems(t *testing.T) {
+	f := setUpFixture(t)
+	task := apitest.NewTaskInput("Restock", f.Manager)
+	task.AttachmentIDs = &[]uuid.UUID{f.Member.UploadPhoto().ID}
+	f.Member.CreateTask(task)
+	template := f.PublishTemplate(apitest.NewFormDefinition("Audit", api.FormField{Key: "photo", Type: api.FormFieldTypePhoto, Label: "Photo"}))
+	f.Member.Submit(apitest.NewSubmissionInput(template.ID, 1, apitest.Object{"photo": []uuid.UUID{f.Member.UploadPhoto().ID}}))
+
+	require.Empty(t, listItems(f.Member, ""))
+}

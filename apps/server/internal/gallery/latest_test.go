@@ -3,12 +3,14 @@ package gallery_test
 import (
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"awning/internal/api"
 	"awning/test/apitest"
+	"awning/test/mediafile"
 )
 
 func listLatestIDs(client *apitest.Client) []uuid.UUID {
@@ -41,4 +43,15 @@ func TestLatestImageSkipsAnUnreadableOne(t *testing.T) {
 	f.sendPhoto(f.createTopicWithoutMember(), f.downtown)
 
 	require.Equal(t, []uuid.UUID{readable.ID}, listLatestIDs(f.Member))
+}
+
+func TestVideoIsAnItemButNotALatestImage(t *testing.T) {
+	f := setUpFixture(t)
+	photo := f.sendPhoto(f.topic, f.downtown)
+	f.Server.Clock.Advance(time.Minute)
+	attachment := f.Manager.UploadFile("window.mp4", mediafile.Read("video.mp4"))
+	video := f.Manager.SendMessage(f.topic.ID, api.MessageInput{ClientID: uuid.New(), Kind: api.MessageKindVideo, AttachmentID: &attachment.ID, LocationID: f.downtown})
+
+	require.Equal(t, []uuid.UUID{video.ID, photo.ID}, getSourceIDs(listItems(f.Member, "")))
+	require.Equal(t, []uuid.UUID{photo.ID}, listLatestIDs(f.Member))
 }

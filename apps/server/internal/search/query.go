@@ -3,6 +3,7 @@ package search
 import (
 	"slices"
 	"strings"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -12,52 +13,63 @@ import (
 	"awning/internal/text"
 )
 
-// pageQuery is the words, the filter and the position of one page.
-type pageQuery struct {
-	// Words are as typed.
-	Words []string
-	// patterns holds the LIKE pattern of each word.
-	patterns []string
-	Type     *api.SearchType
-	// After is nil on the first page.
-	After    *pagination.Key
-	RowLimit int
-}
+const newestFirst = "created_at DESC, id DESC"
 
 var wildcardEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
 
+// pageQuery is the words, the filter and the position of one page.
+type pageQuery struct {
+	TypedWords      []string
+	NormalizedWords []string
+	Type            *api.SearchType
+	// After is nil on the first page.
+	After *pagination.Key
+	// NotBefore is set once earlier sources have filled the page, since nothing older can enter it.
+	NotBefore *time.Time
+	RowLimit  int
+}
+
 func parseQuery(params api.ListSearchResultsParams) (query pageQuery, err error) {
-	query = pageQuery{Words: strings.Fields(params.Q), Type: params.Type, RowLimit: pagination.GetLimit(params.Limit) + 1}
-	for _, word := range query.Words {
-		normalizedWord := text.NormalizeForSearch(word)
-		pattern := "%" + wildcardEscaper.Replace(normalizedWord) + "%"
-		if normalizedWord != "" && !slices.Contains(query.patterns, pattern) {
-			query.patterns = append(query.patterns, pattern)
+	query = pageQuery{TypedWords: strings.Fields(params.Q), Type: params.Type, RowLimit: pagination.GetLimit(params.Limit) + 1}
+	for _, typedWord := range query.TypedWords {
+		if word := text.NormalizeForSearch(typedWord); word != "" && !slices.Contains(query.NormalizedWords, word) {
+			query.NormalizedWords = append(query.NormalizedWords, word)
 		}
 	}
-	if len(query.patterns) == 0 {
+	if len(query.NormalizedWords) == 0 {
 		return query, apperror.InvalidField("q", "must contain a word")
 	}
 	query.After, err = pagination.DecodeOptionalCursor[pagination.Key](params.Cursor)
 	return query, err
 }
 
+// isMatch reports whether value contains every word.
+func (q pageQuery) isMatch(value string) bool {
+	searchText := text.NormalizeForSearch(value)
+	return !slices.ContainsFunc(q.NormalizedWords, func(word string) bool { return !strings.Contains(searchText, word) })
+}
+
 // restrictToMatches limits db to the rows whose search_text column contains every word.
 func (q pageQuery) restrictToMatches(db *gorm.DB) *gorm.DB {
-	for _, pattern := range q.patterns {
-		db = db.Where("search_text LIKE ?", pattern)
+	for _, word := range q.NormalizedWords {
+		db = db.Where("search_text LIKE ?", "%"+wildcardEscaper.Replace(word)+"%")
 	}
 	return db
 }
 
-// restrictToPosition limits db to the rows whose created_at and id columns follow the cursor.
-func (q pageQuery) restrictToPosition(db *gorm.DB) *gorm.DB {
-	if q.After == nil {
-		return db
+// restrictToPage orders and limits db by its created_at and id columns.
+func (q pageQuery) restrictToPage(db *gorm.DB) *gorm.DB {
+	if q.After != nil {
+		db = db.Where("(created_at, id) < (?, ?)", q.After.Time, q.After.ID)
 	}
-	return db.Where("(created_at, id) < (?, ?)", q.After.Time, q.After.ID)
+	if q.NotBefore != nil {
+		db = db.Where("created_at >= ?", q.NotBefore)
+	}
+	return db.Order(newestFirst).Limit(q.RowLimit)
 }
 
-func takeNewest(db *gorm.DB, rowLimit int) *gorm.DB {
-	return db.Order("created_at DESC, id DESC").Limit(rowLimit)
+// findPage returns the page of matches among the rows that db selects.
+func (q pageQuery) findPage(db *gorm.DB) (results []result, err error) {
+	err = q.restrictToPage(q.restrictToMatches(db)).Scan(&results).Error
+	return results, err
 }

@@ -50,12 +50,14 @@ func presentResults(db *gorm.DB, results []result, words []string) ([]api.Search
 			Source:     result.Source,
 			SourceID:   result.SourceID,
 			AuthorID:   result.AuthorID,
-			CreatedAt:  result.CreatedAt,
 			Title:      highlightText(result.Title, words),
 			Excerpt:    buildExcerpt(result.Body, words),
 			TopicID:    result.TopicID,
 			TopicTitle: result.TopicTitle,
 			Sequence:   result.Sequence,
+		}
+		if result.Source != api.SearchSourceFormTemplate {
+			item.CreatedAt = &result.CreatedAt
 		}
 		if result.AttachmentID != nil {
 			item.Attachment = attachments[*result.AttachmentID]

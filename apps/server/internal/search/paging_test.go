@@ -1,0 +1,63 @@
+package search_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
+
+	"awning/internal/api"
+	"awning/internal/form"
+	"awning/test/apitest"
+)
+
+func listAllPages(client *apitest.Client, firstPath string) (results []api.SearchResult) {
+	for path := firstPath; ; {
+		page := apitest.Decode[api.SearchPage](client.Get(path))
+		results = append(results, page.Items...)
+		if page.NextCursor == nil {
+			return results
+		}
+		path = firstPath + "&cursor=" + *page.NextCursor
+	}
+}
+
+// insertFillerMessages stores messageCount messages that match nothing, newer than every earlier one.
+func (f fixture) insertFillerMessages(t *testing.T, messageCount int) {
+	f.Server.Clock.Advance(time.Minute)
+	require.NoError(t, f.Server.Platform.DB.Exec(`
+		WITH topic AS (UPDATE topics SET last_sequence = last_sequence + ? WHERE id = ? RETURNING *)
+		INSERT INTO messages (id, org_id, workspace_id, topic_id, sequence, sender_id, kind, body, search_text, created_at, version)
+		SELECT gen_random_uuid(), org_id, workspace_id, id, last_sequence - age, created_by, 'text', 'ok', 'ok', ?, 1
+		FROM topic, generate_series(0, ?) age`, messageCount, f.topic.ID, f.Server.Clock.Now(), messageCount-1).Error)
+}
+
+func TestPagesListTemplatesAndThenEverySourceNewestFirst(t *testing.T) {
+	f := setUpFixture(t)
+	oldMessage := f.sendText("Leave the rail")
+	f.Server.Clock.Advance(time.Minute)
+	task := f.Manager.AssignTask("Leave a note", f.Member)
+	f.Server.Clock.Advance(time.Minute)
+	submission := f.Member.Submit(apitest.NewLeaveInput())
+	f.Server.Clock.Advance(time.Minute)
+	broadcast := f.Manager.SendBroadcast(apitest.NewAnnouncementInput("Leave policy"))
+	newMessage := f.sendText("Leave it")
+
+	results := listAllPages(f.Member, "/search?q=leave&limit=1")
+
+	require.Equal(t, []uuid.UUID{form.LeaveTemplateID, newMessage.ID, broadcast.ID, submission.ID, task.ID, oldMessage.ID}, getSourceIDs(results))
+}
+
+func TestMatchesAreFoundAtEveryDepthOfTheHistory(t *testing.T) {
+	f := setUpFixture(t)
+	oldest := f.sendText("Scarf XL")
+	f.insertFillerMessages(t, 21_000)
+	middle := f.sendText("Scarf XL")
+	f.insertFillerMessages(t, 1_500)
+	newest := f.sendText("Scarf XL")
+
+	for _, words := range []string{"scarf", "xl"} {
+		require.Equal(t, []uuid.UUID{newest.ID, middle.ID, oldest.ID}, getSourceIDs(listAllPages(f.Member, getSearchPath(words)+"&limit=1")))
+	}
+}
