@@ -50,14 +50,18 @@ func forEachOperation(t *testing.T, isIncluded func(contract.Operation) bool, ch
 		}
 		t.Run(operation.ID, func(t *testing.T) {
 			require.Contains(t, requestBuilders, operation.ID, "register a request builder for this operation")
-			org := server.ForSubtest(t).CreateOrg()
-			caller := getClientWithRole(org, operation.Level)
-			if slices.Contains(operationsForNewUsers, operation.ID) {
-				caller = org.Server.SignInNewUser()
-			}
-			check(t, operation, operationFixture{org: org, caller: caller, request: requestBuilders[operation.ID](org, caller)})
+			check(t, operation, createOperationFixture(server.ForSubtest(t), operation))
 		})
 	}
+}
+
+func createOperationFixture(server *apitest.Server, operation contract.Operation) operationFixture {
+	org := server.CreateOrg()
+	caller := getClientWithRole(org, operation.Level)
+	if slices.Contains(operationsForNewUsers, operation.ID) {
+		caller = server.SignInNewUser()
+	}
+	return operationFixture{org: org, caller: caller, request: requestBuilders[operation.ID](org, caller)}
 }
 
 func getClientWithRole(org *apitest.Org, level contract.Level) *apitest.Client {

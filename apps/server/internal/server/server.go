@@ -55,7 +55,7 @@ func New(dependencies Dependencies) (*Server, error) {
 		Clock:         dependencies.Clock,
 		Logger:        dependencies.Logger,
 		Mailer:        dependencies.Mailer,
-		Blobs:         dependencies.Blobs,
+		Blobs:         reportingStore{dependencies.Blobs},
 		Authenticator: &access.Authenticator{DB: dependencies.DB, Clock: dependencies.Clock, Secret: []byte(dependencies.Config.JWTSecret)},
 		Audiences:     audience.NewRegistry(),
 		Jobs:          job.NewScheduler(dependencies.Logger),
