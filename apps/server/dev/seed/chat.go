@@ -32,7 +32,8 @@ type seedMessage struct {
 	scene    illustration.Scene
 	location string
 	// isReply quotes the previous message.
-	isReply bool
+	isReply   bool
+	isDeleted bool
 }
 
 func (s *seeder) seedChat() {
@@ -70,6 +71,9 @@ func (s *seeder) sendMessages(topic seedTopic) (lastReadSequence int64) {
 			input.ReplyTo = new(previous.ID)
 		}
 		previous = requireValue(s.Chat.SendMessage(s.ctx, s.members[message.sender], s.topics[topic.title], input))
+		if message.isDeleted {
+			requireValue(s.Chat.DeleteMessage(s.ctx, s.members[message.sender], previous.ID))
+		}
 		if message.age >= unreadAge {
 			lastReadSequence = previous.Sequence
 		}

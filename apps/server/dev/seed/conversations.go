@@ -24,11 +24,13 @@ var seedWorkspaces = []seedWorkspace{
 			{age: 4 * hour, sender: "maya", body: "Winter windows go live today. The red scarf sits on the centre mannequin."},
 			{age: 95 * minute, sender: "priya", body: "Ours is in. Lights get fixed at noon.", isReply: true},
 			{age: 93 * minute, sender: "priya", body: "The electrician needs the side door open."},
+			{age: 80 * minute, sender: "jonas", body: "Wrong topic, sorry.", isDeleted: true},
 			{age: 40 * minute, sender: "sam", scene: illustration.SceneWindow, location: "Downtown"},
 			{age: 12 * minute, sender: "jonas", body: "That looks great. Did you use the tall plinth?"},
 		}},
 		{"Deliveries", []seedMessage{
 			{age: 12 * day, sender: "ines", body: "Deliveries move to Tuesday and Friday from next week."},
+			{age: 12*day - minute, sender: "ines", body: "Book your slot at https://deliveries.northshop.example/slots."},
 			{age: 3 * day, sender: "felix", scene: illustration.SceneShelves, location: "Downtown", body: "Knitwear is unpacked."},
 			{age: 27 * hour, sender: "jonas", scene: illustration.SceneShelves, location: "Riverside"},
 			{age: 24 * hour, sender: "lena", scene: illustration.SceneShelves, location: "Airport", body: "Two boxes short on SC-4471-RD."},
