@@ -1,12 +1,12 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
-CREATE EXTENSION IF NOT EXISTS btree_gin;
 
--- A send appends to the end of the first index and to the pending list of the second. Every search reads that whole
--- list, so it is kept well below the default of 4 MB. workspace_id serves a member who can read few workspaces.
 CREATE INDEX messages_by_time ON messages (org_id, created_at, id);
-CREATE INDEX messages_search ON messages USING gin (workspace_id, search_text gin_trgm_ops)
-    WITH (gin_pending_list_limit = 256);
+-- Serves a member who can read few messages. As a column of the trigram index, it would repeat each scan of that
+-- index for every workspace.
+CREATE INDEX messages_by_workspace ON messages (workspace_id);
+-- A send only appends to the pending list. Every search reads that whole list, so it is kept well below the default 4 MB.
+CREATE INDEX messages_search ON messages USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 
 -- These tables are written rarely, so their entries skip the pending list.
 CREATE INDEX tasks_search ON tasks USING gin (search_text gin_trgm_ops) WITH (fastupdate = off);

@@ -1,6 +1,7 @@
 package search
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"time"
@@ -16,6 +17,10 @@ import (
 const newestFirst = "created_at DESC, id DESC"
 
 var wildcardEscaper = strings.NewReplacer(`\`, `\\`, "%", `\%`, "_", `\_`)
+
+// trigramPattern matches a word from which pg_trgm extracts a trigram: three letters or digits in a row, or the start
+// or the end of such a run.
+var trigramPattern = regexp.MustCompile(`[\pL\pN]{2}.|[^\pL\pN][\pL\pN]`)
 
 // pageQuery is the words, the filter and the position of one page.
 type pageQuery struct {
@@ -52,7 +57,12 @@ func (q pageQuery) isMatch(value string) bool {
 // restrictToMatches limits db to the rows whose search_text column contains every word.
 func (q pageQuery) restrictToMatches(db *gorm.DB) *gorm.DB {
 	for _, word := range q.NormalizedWords {
-		db = db.Where("search_text LIKE ?", "%"+wildcardEscaper.Replace(word)+"%")
+		if trigramPattern.MatchString(word) {
+			db = db.Where("search_text LIKE ?", "%"+wildcardEscaper.Replace(word)+"%")
+		} else {
+			// LIKE could make PostgreSQL read the whole trigram index, which is slower than reading the table.
+			db = db.Where("strpos(search_text, ?) > 0", word)
+		}
 	}
 	return db
 }
