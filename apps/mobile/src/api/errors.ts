@@ -1,0 +1,52 @@
+import type { ErrorBody } from './api.gen';
+
+/** A refusal or failure. `status` is 0 when no response arrived. */
+export type ApiError = ErrorBody & { status: number };
+
+export function createNetworkError(message: string): ApiError {
+  return { status: 0, code: 'network_error', message };
+}
+
+/** Returns `error` when it is an ApiError. Anything else, such as an abort, counts as a request without a response. */
+export function toApiError(error: unknown): ApiError {
+  const isApiError = typeof error === 'object' && error !== null && 'status' in error && 'code' in error;
+  return isApiError ? (error as ApiError) : createNetworkError(String(error));
+}
+
+/** Whether the same request can succeed later without a change. */
+export function isTransientError({ status }: ApiError): boolean {
+  return status === 0 || status === 408 || status === 429 || status >= 500;
+}
+
+/** Whether the token or the membership has ended. */
+export function isSessionError({ code }: ApiError): boolean {
+  return code === 'unauthenticated' || code === 'no_membership';
+}
+
+/** Whether the record is deleted or outside the member's access. */
+export function isAccessError({ code }: ApiError): boolean {
+  return code === 'not_found' || code === 'forbidden';
+}
+
+/** What users read for each error code. */
+export type ErrorTexts = Partial<Record<string, string>>;
+
+const COMMON_ERROR_TEXTS: ErrorTexts = {
+  network_error: "We couldn't reach Awning. Check your connection and try again.",
+  rate_limited: 'Too many tries. Wait a little, then try again.',
+  trial_expired: 'The free trial has ended, so nothing new can be sent or changed.',
+  forbidden: "You don't have permission to do that.",
+  not_found: 'This is no longer available to you.',
+  invalid_input: "Some of this couldn't be accepted. Check it and try again.",
+  invalid_character: "The text contains a character that can't be saved. Retype it and try again.",
+  file_too_large: 'Files can be up to 100 MB.',
+  file_missing: 'The file is no longer on this phone.',
+  upload_failed: "The upload didn't get through.",
+  dependency_failed: "It depends on something else that wasn't sent.",
+};
+
+/** Returns the wording of `error` for users. `texts` adds the codes of one feature. */
+export function getErrorText(error: unknown, texts: ErrorTexts = {}): string {
+  const { code } = toApiError(error);
+  return texts[code] ?? COMMON_ERROR_TEXTS[code] ?? 'Something went wrong on our side. Try again in a moment.';
+}

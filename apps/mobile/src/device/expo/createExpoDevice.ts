@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { Device } from '../types';
+import { createNetInfoConnectivity } from './connectivity';
+import { expoFileStore } from './files';
+import { appStateLifecycle } from './lifecycle';
+import { expoPicker } from './picker';
+import { expoSecureStorage } from './secureStorage';
+import { expoSharing } from './sharing';
+
+export function createExpoDevice(apiUrl: string): Device {
+  return {
+    generateUuid: randomUUID,
+    storage: AsyncStorage,
+    secureStorage: expoSecureStorage,
+    files: expoFileStore,
+    connectivity: createNetInfoConnectivity(apiUrl),
+    lifecycle: appStateLifecycle,
+    picker: expoPicker,
+    sharing: expoSharing,
+  };
+}

@@ -1,0 +1,68 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import type { FileStore } from '../files';
+
+// Paths are resolved on each use, because iOS moves the app's container on an update.
+function getDirectory(parent: Directory, name: string): Directory {
+  const directory = new Directory(parent, name);
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+const getCacheDirectory = () => getDirectory(Paths.document, 'cache');
+const getCacheFile = () => new File(getCacheDirectory(), 'state.json');
+const getOutboxDirectory = () => getDirectory(Paths.document, 'outbox');
+const getOutboxFile = (fileId: string) => new File(getOutboxDirectory(), fileId);
+
+/** Holds downloaded and exported files, which the operating system may purge. */
+export const getDownloadDirectory = () => getDirectory(Paths.cache, 'downloads');
+
+export const expoFileStore: FileStore = {
+  async readCache() {
+    const file = getCacheFile();
+    return file.exists ? file.text() : undefined;
+  },
+
+  async writeCache(content) {
+    const temporaryFile = new File(getCacheDirectory(), 'state.tmp');
+    temporaryFile.write(content);
+    await temporaryFile.move(getCacheFile(), { overwrite: true });
+  },
+
+  async deleteCaches() {
+    getCacheDirectory().delete();
+    getDownloadDirectory().delete();
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+
+  async importFile(sourceUri, fileId) {
+    const file = getOutboxFile(fileId);
+    await new File(sourceUri).copy(file);
+    return file.size;
+  },
+
+  async readChunk(fileId, offset, length) {
+    const handle = getOutboxFile(fileId).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async listFileIds() {
+    return getOutboxDirectory()
+      .list()
+      .map((file) => file.name);
+  },
+
+  async deleteFile(fileId) {
+    const file = getOutboxFile(fileId);
+    if (file.exists) file.delete();
+  },
+
+  getLocalSource: async (fileId) => ({ uri: getOutboxFile(fileId).uri }),
+  getRemoteSource: async (uri, headers) => ({ uri, headers }),
+};

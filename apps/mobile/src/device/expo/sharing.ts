@@ -1,0 +1,18 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { Sharing } from '../sharing';
+import { getDownloadDirectory } from './files';
+
+export const expoSharing: Sharing = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
+  async shareTextFile(fileName, mime, content) {
+    const file = new File(getDownloadDirectory(), fileName.replace(/[/\\:]/g, '-'));
+    file.write(content);
+    await shareAsync(file.uri, { mimeType: mime });
+  },
+};

@@ -1,0 +1,17 @@
+import type { Connectivity, Lifecycle } from './connectivity';
+import type { FileStore } from './files';
+import type { Picker } from './picker';
+import type { Sharing } from './sharing';
+import type { KeyValueStorage, SecureStorage } from './storage';
+
+/** Everything that needs hardware or the operating system. An entry point hands one to App. */
+export interface Device {
+  generateUuid(): string;
+  storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  files: FileStore;
+  connectivity: Connectivity;
+  lifecycle: Lifecycle;
+  picker: Picker;
+  sharing: Sharing;
+}

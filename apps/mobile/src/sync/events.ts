@@ -1,0 +1,63 @@
+import { api, type ServerEvent } from '../api/api.gen';
+import { baseApi } from '../api/baseApi';
+import { toApiError } from '../api/errors';
+import { cacheDropped } from './actions';
+import { callEndpoint } from './callEndpoint';
+import { cursorSet, eventsApplied } from './connectionSlice';
+import type { AppThunk, EventType } from './types';
+
+const CATCH_UP_PAGE_SIZE = 500;
+
+interface EventRun {
+  type: EventType;
+  payloads: unknown[];
+}
+
+function groupConsecutiveEvents(events: ServerEvent[]): EventRun[] {
+  const runs: EventRun[] = [];
+  for (const { type, data } of events) {
+    const lastRun = runs.at(-1);
+    if (lastRun?.type === type) lastRun.payloads.push(data);
+    else runs.push({ type, payloads: [data] });
+  }
+  return runs;
+}
+
+/** Applies the events past the cursor and advances it. This is synchronous, so a persisted cache matches its cursor. */
+export function applyEvents(events: ServerEvent[], lastSequence = events.at(-1)?.sequence ?? 0): AppThunk {
+  return (dispatch, getState, { features, connection }) => {
+    const { cursor } = getState().connection;
+    if (lastSequence <= cursor) return;
+    const runs = groupConsecutiveEvents(events.filter((event) => event.sequence > cursor));
+    for (const { type, payloads } of runs) {
+      for (const feature of features) {
+        const handleEvents = feature.eventHandlers?.[type];
+        if (handleEvents) dispatch(handleEvents(payloads as never));
+        if (feature.accountEvents?.includes(type)) connection.scheduleAccountRefresh();
+      }
+    }
+    dispatch(eventsApplied({ types: runs.map((run) => run.type), cursor: lastSequence }));
+  };
+}
+
+/** Applies every event that the cache has missed, or drops the cache when the server cannot replay them. */
+export function catchUp(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    try {
+      for (let hasMore = true; hasMore;) {
+        const after = getState().connection.cursor;
+        const page = await dispatch(callEndpoint(api.endpoints.listEvents, { after, limit: CATCH_UP_PAGE_SIZE }));
+        if (signal.aborted) return;
+        dispatch(applyEvents(page.items, page.lastSequence));
+        hasMore = page.hasMore;
+      }
+    } catch (error) {
+      if (toApiError(error).code !== 'cursor_expired') throw error;
+      const { eventSequence } = await dispatch(callEndpoint(api.endpoints.getMe, undefined));
+      if (signal.aborted) return;
+      dispatch(cursorSet(eventSequence));
+      dispatch(cacheDropped());
+      dispatch(baseApi.util.resetApiState());
+    }
+  };
+}

@@ -1,0 +1,59 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectOutboxItems, type LocalAttachment, type OutboxItem } from './outboxSlice';
+import type { AppState, AppThunk } from './types';
+
+export interface OutboxRequest<Payload> {
+  payload: Payload;
+  attachments?: LocalAttachment[];
+  dependencyIds?: string[];
+  /** Generated when absent. Pass one when the queue key or a screen needs the new record's ID beforehand. */
+  clientId?: string;
+}
+
+/** One type of queued write. */
+export interface OutboxOperation<Payload> {
+  /** Stored with each item, so it never changes. */
+  name: string;
+  /** Names the topic or record whose writes must stay in order. */
+  getQueueKey(payload: Payload, clientId: string): string;
+  /** Sends the write, after its attachments, and puts the result in the cache. Rejects with an ApiError. */
+  send(item: OutboxItem<Payload>): AppThunk<Promise<unknown>>;
+  /** What the outbox screen shows: a title such as "Task comment", and the user's text for copying. */
+  describe(item: OutboxItem<Payload>): { title: string; text?: string };
+  /** Queues the reversal of a discarded item that the server may have stored. */
+  undo?(item: OutboxItem<Payload>): AppThunk<Promise<unknown>>;
+}
+
+/** Queues a write and resolves to its clientId once it is on disk. Clear the user's input only after that. */
+export function enqueue<Payload>(
+  operation: OutboxOperation<Payload>,
+  request: OutboxRequest<Payload>,
+): AppThunk<Promise<string>> {
+  return async (_dispatch, _getState, { outbox, device }) => {
+    const { payload, attachments = [], dependencyIds = [], clientId = device.generateUuid() } = request;
+    const queueKey = operation.getQueueKey(payload, clientId);
+    await outbox.add({ clientId, operation: operation.name, queueKey, payload, attachments, dependencyIds });
+    return clientId;
+  };
+}
+
+/** Queues a failed item again, with the items that failed because of it. */
+export function retryOutboxItem(clientId: string): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { outbox }) => outbox.retry(clientId);
+}
+
+/** Removes an item and cancels its upload. */
+export function discardOutboxItem(clientId: string): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { outbox }) => outbox.discard(clientId);
+}
+
+/** Returns a memoized selector of one operation's items, in order. Screens show them on top of the server's data. */
+export function createItemSelector<Payload>(
+  operation: OutboxOperation<Payload>,
+): (state: AppState) => OutboxItem<Payload>[] {
+  return createSelector(
+    [selectOutboxItems],
+    (items) => items.filter((item) => item.operation === operation.name) as OutboxItem<Payload>[],
+  );
+}

@@ -1,0 +1,71 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { AttachmentKind } from '../api/api.gen';
+import { memberUnloaded } from './actions';
+
+/** A file on the phone that is not uploaded yet. `id` names the local file, and becomes the attachment's ID. */
+export interface LocalAttachment {
+  isLocal: true;
+  id: string;
+  kind: AttachmentKind;
+  fileName: string;
+  mime: string;
+  bytes: number;
+  width?: number;
+  height?: number;
+  durationSec?: number;
+}
+
+/** A write that the server has not acknowledged. This is a stored format. */
+export interface OutboxItem<Payload = unknown> {
+  clientId: string;
+  operation: string;
+  /** Items with the same key are sent one at a time, in order. */
+  queueKey: string;
+  payload: Payload;
+  attachments: LocalAttachment[];
+  /** The clientIds of items that must be stored first. IDs that are not in the outbox are ignored. */
+  dependencyIds: string[];
+  position: number;
+  /** By the device's clock, for display only. */
+  createdAt: string;
+  hasUploaded: boolean;
+  /** Whether the server may have stored the write. */
+  wasAttempted: boolean;
+  /** Set when the item has failed and waits for the user. */
+  failureCode?: string;
+}
+
+export interface OutboxState {
+  /** In ascending position. */
+  items: OutboxItem[];
+  /** The uploaded fraction of each item whose upload has begun, by clientId. */
+  uploadProgress: Record<string, number>;
+}
+
+const initialState: OutboxState = { items: [], uploadProgress: {} };
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    itemsAdded(state, { payload }: PayloadAction<OutboxItem[]>) {
+      state.items.push(...payload);
+    },
+    itemUpdated(state, { payload }: PayloadAction<OutboxItem>) {
+      state.items = state.items.map((item) => (item.clientId === payload.clientId ? payload : item));
+    },
+    itemRemoved(state, { payload: clientId }: PayloadAction<string>) {
+      state.items = state.items.filter((item) => item.clientId !== clientId);
+      delete state.uploadProgress[clientId];
+    },
+    uploadProgressed(state, { payload }: PayloadAction<{ clientId: string; fraction: number }>) {
+      state.uploadProgress[payload.clientId] = payload.fraction;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(memberUnloaded, () => initialState),
+  selectors: { selectOutboxItems: (state) => state.items },
+});
+
+export const { itemsAdded, itemUpdated, itemRemoved, uploadProgressed } = outboxSlice.actions;
+export const { selectOutboxItems } = outboxSlice.selectors;
