@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon, type LucideIcon } from './Icon';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { radii, sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  accessibilityLabel?: string;
+  isSelected?: boolean;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  onPress: () => void;
+}
+
+/** A filter or a removable choice. */
+export function Chip({ label, accessibilityLabel, isSelected = false, icon, trailingIcon, onPress }: ChipProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'text';
+  return (
+    <Touchable label={accessibilityLabel ?? label} aria-selected={isSelected} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon icon={icon} size={15} color={color} />}
+        <Text
+          variant="secondary"
+          weight={isSelected ? 'semibold' : 'medium'}
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+        {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A line of chips that scrolls sideways. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  target: { minHeight: sizes.touchTarget, maxWidth: 280, flexShrink: 1, justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 5,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.pill,
+  },
+  selected: { borderColor: colors.primarySurface, backgroundColor: colors.primarySurface },
+  label: { flexShrink: 1 },
+}));

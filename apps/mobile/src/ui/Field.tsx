@@ -1,0 +1,73 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { radii, sizes, spacing } from './tokens';
+
+export interface FieldProps {
+  label: string;
+  isOptional?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({ label, isOptional, hint, error, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={styles.field}>
+      <Text variant="secondary" weight="semibold">
+        {label}
+        {isOptional && (
+          <Text variant="secondary" color="textMuted">
+            {' optional'}
+          </Text>
+        )}
+      </Text>
+      {children}
+      <ErrorText text={error} />
+      {!error && hint !== undefined && (
+        <Text variant="secondary" color="textMuted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** Renders nothing without `text`. */
+export function ErrorText({ text }: { text?: string }) {
+  if (!text) return null;
+  return (
+    <View role="alert" aria-live="polite" style={styles.error}>
+      <View style={styles.errorIcon}>
+        <Icon icon={CircleAlert} size={16} color="danger" />
+      </View>
+      <Text variant="secondary" color="danger" style={styles.errorText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** The outline that text fields and select fields share. */
+export const useInputBoxStyles = createStyles((colors) => ({
+  box: {
+    minHeight: sizes.input,
+    paddingHorizontal: 14,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.control,
+  },
+  focused: { borderColor: colors.primary, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
+}));
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  error: { flexDirection: 'row', gap: 6 },
+  errorIcon: { paddingTop: spacing.xs / 2 },
+  errorText: { flex: 1 },
+});
