@@ -27,10 +27,11 @@ import (
 )
 
 var (
-	listenAddress = flag.String("listen", ":8080", "the address to listen on")
-	previewOrigin = flag.String("preview-origin", "http://localhost:8082", "the origin of the browser preview")
-	isDisposable  = flag.Bool("disposable", false, "use a new database, and drop it on exit")
-	isUnseeded    = flag.Bool("unseeded", false, "leave an empty database empty")
+	listenAddress    = flag.String("listen", ":8080", "the address to listen on")
+	previewOrigin    = flag.String("preview-origin", "http://localhost:8082", "the origin of the browser preview")
+	previewDirectory = flag.String("preview-directory", "", "serve an exported browser preview from this directory")
+	isDisposable     = flag.Bool("disposable", false, "use a new database, and drop it on exit")
+	isUnseeded       = flag.Bool("unseeded", false, "leave an empty database empty")
 )
 
 func main() {
@@ -98,7 +99,7 @@ func serve(ctx context.Context, databaseURL, blobDirectory string) (err error) {
 		return err
 	}
 	defer instance.Close()
-	instance.Handler = allowOrigin(*previewOrigin, addDevRoutes(instance, mailer.InMemoryMailer))
+	instance.Handler = allowOrigin(*previewOrigin, addDevRoutes(instance, mailer.InMemoryMailer, *previewDirectory))
 	listener, err := net.Listen("tcp", *listenAddress)
 	if err != nil {
 		return err

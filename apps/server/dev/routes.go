@@ -16,7 +16,7 @@ import (
 )
 
 // addDevRoutes serves the /dev routes, which the login picker and the end-to-end tests use, beside the API.
-func addDevRoutes(instance *server.Server, mailer *fake.InMemoryMailer) http.Handler {
+func addDevRoutes(instance *server.Server, mailer *fake.InMemoryMailer, previewDirectory string) http.Handler {
 	mux := http.NewServeMux()
 	mux.Handle("/", instance.Handler)
 	mux.Handle("GET /dev/logins", serveLoopbackOnly(func(*http.Request) (any, error) { return seed.ListLogins(), nil }))
@@ -30,6 +30,11 @@ func addDevRoutes(instance *server.Server, mailer *fake.InMemoryMailer) http.Han
 	mux.Handle("POST /dev/orgs/{id}/trial", serveLoopbackOnly(func(request *http.Request) (any, error) {
 		return struct{}{}, setTrialEnd(instance, request)
 	}))
+	if previewDirectory != "" {
+		for _, pattern := range []string{"GET /{$}", "GET /_expo/", "GET /assets/"} {
+			mux.Handle(pattern, http.FileServer(http.Dir(previewDirectory)))
+		}
+	}
 	return mux
 }
 

@@ -23,7 +23,12 @@ components:
       type: object
       required: [id, type, source, sourceId, title, excerpt]
       properties:
-        id: { type: string, format: uuid, description: 'The ID of the record, or of the attachment of a task or a broadcast.' }
+        id:
+          {
+            type: string,
+            format: uuid,
+            description: 'The ID of the record, or of the attachment of a task or a broadcast.',
+          }
         type: { $ref: '#/components/schemas/SearchType' }
         source: { $ref: '#/components/schemas/SearchSource' }
         sourceId: { type: string, format: uuid }

@@ -1,0 +1,90 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+
+import { isAccessError, toApiError } from '../../api/errors';
+import { selectIsOffline } from '../../sync/connectionSlice';
+import { useAppSelector } from '../../sync/hooks';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListSkeleton } from '../../ui/Skeleton';
+import { useAppNavigation } from './feature';
+
+export interface Query<Data> {
+  currentData?: Data;
+  isError: boolean;
+  error?: unknown;
+  refetch: () => unknown;
+}
+
+interface QueryBoundaryProps<Data> {
+  query: Query<Data>;
+  skeleton?: ReactNode;
+  /** The sentence for a record that is deleted or outside the member's access. */
+  missingText?: string;
+  children: (data: Data) => ReactNode;
+}
+
+/** Repeats a failed query after each reconnection. */
+export function useRetryOnReconnect(query: Pick<Query<unknown>, 'isError' | 'refetch'>): void {
+  const catchUpCount = useAppSelector((state) => state.connection.catchUpCount);
+  const retryIfFailed = useEffectEvent(() => query.isError && query.refetch());
+  useEffect(() => {
+    retryIfFailed();
+  }, [catchUpCount]);
+}
+
+/** Shows the loading, failed, offline and no-access states of a query, and its data whenever there is any. */
+export function QueryBoundary<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  missingText = "It was removed, or you don't have access to it.",
+  children,
+}: QueryBoundaryProps<Data>) {
+  const navigation = useAppNavigation();
+  const isOffline = useAppSelector(selectIsOffline);
+  useRetryOnReconnect(query);
+
+  if (query.isError && isAccessError(toApiError(query.error))) {
+    return (
+      <EmptyState icon={EyeOff} tone="neutral" title="No longer available" text={missingText}>
+        <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+      </EmptyState>
+    );
+  }
+  if (query.currentData !== undefined) {
+    return (
+      <>
+        {query.isError && !isOffline && (
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            text="Couldn't refresh. Showing what was saved."
+            action={{ label: 'Retry', onPress: query.refetch }}
+          />
+        )}
+        {children(query.currentData)}
+      </>
+    );
+  }
+  return query.isError ? <LoadFailure isOffline={isOffline} onRetry={query.refetch} /> : skeleton;
+}
+
+export function LoadFailure({ isOffline, onRetry }: { isOffline: boolean; onRetry: () => unknown }) {
+  return (
+    <EmptyState
+      icon={isOffline ? CloudOff : CircleAlert}
+      tone={isOffline ? 'warning' : 'danger'}
+      title={isOffline ? 'No connection' : "Couldn't load this"}
+      text={
+        isOffline
+          ? "This isn't saved on your phone yet. It will load when you're back online."
+          : 'Check your connection, then try again.'
+      }
+    >
+      <Button label="Try again" variant="secondary" onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../ui/tokens';
+import { useFeatures } from '../common/feature';
+
+/** The quick action cards and notices that features add above the workspace list. */
+export function HomeHighlights({ hasCards }: { hasCards: boolean }) {
+  const features = useFeatures();
+  return (
+    <View style={styles.highlights}>
+      {hasCards && (
+        <View style={styles.cards}>{features.map(({ HomeCard }, index) => HomeCard && <HomeCard key={index} />)}</View>
+      )}
+      {features.map(({ HomeNotice }, index) => HomeNotice && <HomeNotice key={index} />)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  highlights: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: 14 },
+  cards: { flexDirection: 'row', gap: 10 },
+});

@@ -1,0 +1,76 @@
+import Camera from 'lucide-react-native/icons/camera';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, View } from 'react-native';
+
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { createStyles } from '../../ui/theme';
+import { radii, spacing } from '../../ui/tokens';
+import { Touchable } from '../../ui/Touchable';
+import { MAX_ATTACHMENT_COUNT, type AnyAttachment } from './attachment';
+import { Thumbnail } from './Thumbnail';
+
+const TILE_SIZE = 80;
+
+interface AttachmentStripProps {
+  attachments: AnyAttachment[];
+  onRemove: (attachmentId: string) => void;
+  /** Adds a dashed tile at the end, until the limit is reached. */
+  addAction?: { label: string; onPress: () => void };
+}
+
+/** The attachments of something that is being written. */
+export function AttachmentStrip({ attachments, onRemove, addAction }: AttachmentStripProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}
+    >
+      {attachments.map((attachment) => (
+        <View key={attachment.id}>
+          <Thumbnail attachment={attachment} style={styles.tile} />
+          <Touchable
+            label={`Remove ${attachment.fileName}`}
+            hitSlop={10}
+            onPress={() => onRemove(attachment.id)}
+            style={styles.remove}
+          >
+            <Icon icon={X} size={14} color="onDark" />
+          </Touchable>
+        </View>
+      ))}
+      {addAction && attachments.length < MAX_ATTACHMENT_COUNT && (
+        <Touchable onPress={addAction.onPress} style={[styles.tile, styles.add]}>
+          <Icon icon={Camera} size={22} color="textMuted" />
+          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.2}>
+            {addAction.label}
+          </Text>
+        </Touchable>
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  strip: { gap: spacing.sm },
+  tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.control },
+  add: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.inputBorder,
+  },
+  remove: {
+    position: 'absolute',
+    top: spacing.xs,
+    right: spacing.xs,
+    padding: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
+  },
+}));

@@ -1,0 +1,11 @@
+import type { Attachment } from '../../api/api.gen';
+import type { LocalAttachment } from '../../sync/outboxSlice';
+
+/** An attachment on the server, or one that is still on the phone. Either way its `id` goes into the request. */
+export type AnyAttachment = Attachment | LocalAttachment;
+
+export const MAX_ATTACHMENT_COUNT = 10;
+
+export function isLocalAttachment(attachment: AnyAttachment): attachment is LocalAttachment {
+  return 'isLocal' in attachment;
+}

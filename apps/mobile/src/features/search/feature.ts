@@ -1,0 +1,9 @@
+import type { Feature } from '../common/feature';
+
+declare module '../common/feature' {
+  interface Routes {
+    Search: undefined;
+  }
+}
+
+export const searchFeature: Feature = {};

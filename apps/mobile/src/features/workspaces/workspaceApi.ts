@@ -1,0 +1,33 @@
+import { api, type Topic, type TopicPage, type Workspace } from '../../api/api.gen';
+import { toApiError } from '../../api/errors';
+import { CURSOR_PAGING, fetchAllPages } from '../../api/paging';
+import { callEndpoint } from '../../sync/callEndpoint';
+import type { AppDispatch } from '../../sync/types';
+
+export const workspaceApi = api
+  .enhanceEndpoints({
+    addTagTypes: ['Workspace'],
+    endpoints: {
+      getWorkspace: { providesTags: (_workspace, _error, { id }) => [{ type: 'Workspace', id }] },
+      getTopic: { providesTags: (topic?: Topic) => [{ type: 'Workspace', id: topic?.workspaceId }] },
+    },
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getAllWorkspaces: build.query<Workspace[], void>({
+        queryFn: (_arg, { dispatch }) =>
+          fetchAllPages((params) => (dispatch as AppDispatch)(callEndpoint(api.endpoints.listWorkspaces, params))).then(
+            (data) => ({ data }),
+            (error: unknown) => ({ error: toApiError(error) }),
+          ),
+      }),
+      topicPages: build.infiniteQuery<TopicPage, { workspaceId: string; archived: boolean }, string | null>({
+        infiniteQueryOptions: CURSOR_PAGING,
+        query: ({ queryArg: { workspaceId, archived }, pageParam }) => ({
+          url: `/workspaces/${workspaceId}/topics`,
+          params: { archived, cursor: pageParam ?? undefined },
+        }),
+        providesTags: (_pages, _error, { workspaceId }) => [{ type: 'Workspace', id: workspaceId }],
+      }),
+    }),
+  });

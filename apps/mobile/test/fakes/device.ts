@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { InMemoryFileStore } from './files';
+
+export class InMemoryStorage {
+  entries = new Map<string, string>();
+  getItem = async (key) => this.entries.get(key) ?? null;
+  setItem = async (key, value) => void this.entries.set(key, value);
+  removeItem = async (key) => void this.entries.delete(key);
+  getAllKeys = async () => [...this.entries.keys()];
+  multiGet = async (keys) => keys.map((key) => [key, this.entries.get(key) ?? null]);
+  multiRemove = async (keys) => keys.forEach((key) => this.entries.delete(key));
+}
+
+/** A connectivity or lifecycle adapter whose changes the test emits. */
+export class FakeEmitter {
+  private listeners = new Set<(value: boolean) => void>();
+
+  subscribe(listener) {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emit(value: boolean) {
+    [...this.listeners].forEach((listener) => listener(value));
+  }
+}
+
+/** Passing the same device to a new app is a restart: storage and files remain. */
+export function createFakeDevice() {
+  return {
+    generateUuid: randomUUID,
+    storage: new InMemoryStorage(),
+    secureStorage: new InMemoryStorage(),
+    files: new InMemoryFileStore(),
+    connectivity: new FakeEmitter(),
+    lifecycle: new FakeEmitter(),
+    picker: {
+      pickPhotos: jest.fn(async () => [{ uri: 'file:///library/photo.jpg', width: 400, height: 300 }]),
+      takePhoto: jest.fn(async () => [{ uri: 'file:///camera/photo.jpg', width: 400, height: 300 }]),
+    },
+    sharing: { shareText: jest.fn(async () => undefined), shareTextFile: jest.fn(async () => undefined) },
+  };
+}

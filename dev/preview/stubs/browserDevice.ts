@@ -1,0 +1,19 @@
+import { appStateLifecycle } from '@awning/mobile/src/device/expo/lifecycle';
+import type { Device } from '@awning/mobile/src/device/types';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { stubConnectivity } from './connectivity';
+import { stubFileStore } from './files';
+import { stubPicker } from './picker';
+import { stubSharing } from './sharing';
+
+export const browserDevice: Device = {
+  generateUuid: () => crypto.randomUUID(),
+  storage: AsyncStorage,
+  secureStorage: AsyncStorage,
+  files: stubFileStore,
+  connectivity: stubConnectivity,
+  lifecycle: appStateLifecycle,
+  picker: stubPicker,
+  sharing: stubSharing,
+};

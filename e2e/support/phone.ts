@@ -1,0 +1,108 @@
+import { join } from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+
+export const PHOTO_PATH = join(__dirname, '../fixtures/window.jpg');
+
+/** The preview in one browser context. */
+export class Phone {
+  private isOnline = true;
+
+  constructor(readonly page: Page) {}
+
+  /** Opens the app, signed in when `token` is given. */
+  async launch(token?: string) {
+    // Going offline blocks the API only, so that the app's own files still load on a restart.
+    const isApiRequest = (request) => request.resourceType() === 'fetch' && request.url().startsWith('http');
+    await this.page.route('**/*', (route) =>
+      !this.isOnline && isApiRequest(route.request()) ? route.abort() : route.fallback(),
+    );
+    await this.page.addInitScript((initialToken) => {
+      if (initialToken && !sessionStorage.getItem('hasLaunched')) localStorage.setItem('token', initialToken);
+      sessionStorage.setItem('hasLaunched', 'true');
+    }, token);
+    await this.page.goto('/');
+    await this.waitForNavigator();
+  }
+
+  /** Ends the app and starts it again. Storage and files remain. */
+  async restart() {
+    await this.page.reload();
+    await this.waitForNavigator();
+  }
+
+  /** Waits until the persisted cache contains `text`, for a test that restarts offline. */
+  async waitForCache(text: string) {
+    const readCache = () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open('awning-cache');
+        opening.onsuccess = () => {
+          const reading = opening.result.transaction('entries').objectStore('entries').get('state');
+          reading.onsuccess = () => resolve(reading.result ?? '');
+        };
+      });
+    await expect.poll(() => this.page.evaluate(readCache)).toContain(text);
+  }
+
+  async setOnline(isOnline: boolean) {
+    this.isOnline = isOnline;
+    await this.page.evaluate(
+      (eventType) => window.dispatchEvent(new Event(eventType)),
+      isOnline ? 'online' : 'offline',
+    );
+  }
+
+  /** Opens a screen without the taps that lead to it. */
+  async navigate(name: string, params?) {
+    await this.page.evaluate(
+      ([screenName, screenParams]) => window.navigationRef.navigate(screenName, screenParams),
+      [name, params],
+    );
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name });
+  }
+
+  /** Ignores the screens below the top one. */
+  getText(text: string | RegExp, options?) {
+    return this.page.getByText(text, options).filter({ visible: true });
+  }
+
+  getField(label: string) {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+  }
+
+  /** Presses the button that opens a picker, and picks `files`. */
+  async pickFiles(buttonName: string | RegExp, files = [PHOTO_PATH]) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.getButton(buttonName).click()]);
+    await chooser.setFiles(files);
+  }
+
+  /** Saves screenshots/<width>/<name>-light.png and -dark.png. */
+  async captureScreen(name: string) {
+    await this.page.mouse.move(0, 0);
+    for (const colorScheme of ['dark', 'light']) {
+      await this.page.emulateMedia({ colorScheme });
+      await this.waitForStablePicture();
+      await this.page.screenshot({ path: `screenshots/${this.page.viewportSize().width}/${name}-${colorScheme}.png` });
+    }
+  }
+
+  private async waitForStablePicture() {
+    let previous = Buffer.alloc(0);
+    for (let attemptCount = 0; attemptCount < 10; attemptCount++) {
+      const current = await this.page.screenshot({ scale: 'css', type: 'jpeg' });
+      if (current.equals(previous)) return;
+      previous = current;
+    }
+  }
+
+  private async waitForNavigator() {
+    await this.page.waitForFunction(() => window.navigationRef?.isReady());
+  }
+}

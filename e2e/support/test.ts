@@ -1,0 +1,32 @@
+import { test as base, expect } from '@playwright/test';
+
+import { ApiUser, createTestOrg } from './api';
+import { Phone } from './phone';
+
+interface Fixtures {
+  /** A new organization that only this test uses. */
+  org: Awaited<ReturnType<typeof createTestOrg>>;
+  /** Opens the app on a new phone: as an ApiUser, as the seeded account with this e-mail, or signed out. */
+  openPhone: (user?: ApiUser | string) => Promise<Phone>;
+}
+
+export const test = base.extend<Fixtures>({
+  org: async ({ baseURL }, use) => use(await createTestOrg(baseURL)),
+
+  openPhone: async ({ browser, baseURL }, use) => {
+    const pages = [];
+    const uncaughtErrors = [];
+    await use(async (user) => {
+      const page = await browser.newPage();
+      pages.push(page);
+      page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+      const phone = new Phone(page);
+      await phone.launch((typeof user === 'string' ? await ApiUser.signIn(baseURL, user) : user)?.token);
+      return phone;
+    });
+    await Promise.all(pages.map((page) => page.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export { expect };

@@ -1,0 +1,38 @@
+import { execFileSync } from 'node:child_process';
+
+import { defineConfig } from '@playwright/test';
+
+const port = process.env.E2E_PORT ?? '8090';
+const baseURL = `http://localhost:${port}`;
+const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: Number(process.env.SCREEN_WIDTH ?? 390), height: 800 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: { executablePath, args: ['--disable-gpu'] },
+  },
+  projects: [
+    { name: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'screenshots', testMatch: 'screenshots/*.spec.ts', use: { deviceScaleFactor: 1.5 } },
+  ],
+  webServer: {
+    command: `go run ./dev -disposable -listen 127.0.0.1:${port} -preview-directory ../../dev/preview/dist`,
+    cwd: 'apps/server',
+    url: `${baseURL}/healthz`,
+    timeout: 600_000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },
+  },
+});
