@@ -2511,10 +2511,14 @@ components:
     BroadcastReceipt:
       type: object
       required:
+        - id
         - broadcastId
         - memberId
         - version
       properties:
+        id:
+          type: string
+          format: uuid
         broadcastId:
           type: string
           format: uuid
@@ -2545,16 +2549,17 @@ components:
       type: object
       description: What only the sender sees. Removed members are not counted.
       required:
-        - broadcastId
+        - id
         - recipientCount
         - readCount
         - acknowledgedCount
         - pendingCount
         - version
       properties:
-        broadcastId:
+        id:
           type: string
           format: uuid
+          description: The ID of the broadcast.
         recipientCount:
           type: integer
         readCount:

@@ -213,8 +213,9 @@ components:
       enum: [pending, completed]
     BroadcastReceipt:
       type: object
-      required: [broadcastId, memberId, version]
+      required: [id, broadcastId, memberId, version]
       properties:
+        id: { type: string, format: uuid }
         broadcastId: { type: string, format: uuid }
         memberId: { type: string, format: uuid }
         readAt: { type: string, format: date-time }
@@ -229,9 +230,9 @@ components:
     BroadcastStats:
       type: object
       description: What only the sender sees. Removed members are not counted.
-      required: [broadcastId, recipientCount, readCount, acknowledgedCount, pendingCount, version]
+      required: [id, recipientCount, readCount, acknowledgedCount, pendingCount, version]
       properties:
-        broadcastId: { type: string, format: uuid }
+        id: { type: string, format: uuid, description: 'The ID of the broadcast.' }
         recipientCount: { type: integer }
         readCount: { type: integer }
         acknowledgedCount: { type: integer }

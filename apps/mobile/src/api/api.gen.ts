@@ -4,9 +4,10 @@ const injectedRtkApi = api.injectEndpoints({
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/healthz` }),
     }),
-    listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+    listEvents: build.mutation<ListEventsApiResponse, ListEventsApiArg>({
       query: (queryArg) => ({
         url: `/events`,
+        method: 'GET',
         params: {
           after: queryArg.after,
           limit: queryArg.limit,
@@ -96,9 +97,10 @@ const injectedRtkApi = api.injectEndpoints({
     remindBroadcastRecipients: build.mutation<RemindBroadcastRecipientsApiResponse, RemindBroadcastRecipientsApiArg>({
       query: (queryArg) => ({ url: `/broadcasts/${queryArg.id}/remind`, method: 'POST' }),
     }),
-    listWorkspaces: build.query<ListWorkspacesApiResponse, ListWorkspacesApiArg>({
+    listWorkspaces: build.mutation<ListWorkspacesApiResponse, ListWorkspacesApiArg>({
       query: (queryArg) => ({
         url: `/workspaces`,
+        method: 'GET',
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -155,9 +157,10 @@ const injectedRtkApi = api.injectEndpoints({
     updateTopic: build.mutation<UpdateTopicApiResponse, UpdateTopicApiArg>({
       query: (queryArg) => ({ url: `/topics/${queryArg.id}`, method: 'PATCH', body: queryArg.topicChanges }),
     }),
-    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+    listMessages: build.mutation<ListMessagesApiResponse, ListMessagesApiArg>({
       query: (queryArg) => ({
         url: `/topics/${queryArg.id}/messages`,
+        method: 'GET',
         params: {
           before: queryArg.before,
           after: queryArg.after,
@@ -179,8 +182,8 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.readMarkerInput,
       }),
     }),
-    listUnread: build.query<ListUnreadApiResponse, ListUnreadApiArg>({
-      query: () => ({ url: `/unread` }),
+    listUnread: build.mutation<ListUnreadApiResponse, ListUnreadApiArg>({
+      query: () => ({ url: `/unread`, method: 'GET' }),
     }),
     listFormTemplates: build.query<ListFormTemplatesApiResponse, ListFormTemplatesApiArg>({
       query: () => ({ url: `/form-templates` }),
@@ -258,8 +261,8 @@ const injectedRtkApi = api.injectEndpoints({
     markGallerySeen: build.mutation<MarkGallerySeenApiResponse, MarkGallerySeenApiArg>({
       query: (queryArg) => ({ url: `/gallery/seen-marker`, method: 'PUT', body: queryArg.gallerySeenInput }),
     }),
-    getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-      query: () => ({ url: `/me` }),
+    getMe: build.mutation<GetMeApiResponse, GetMeApiArg>({
+      query: () => ({ url: `/me`, method: 'GET' }),
     }),
     deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
       query: () => ({ url: `/me`, method: 'DELETE' }),
@@ -300,9 +303,10 @@ const injectedRtkApi = api.injectEndpoints({
     acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
       query: (queryArg) => ({ url: `/invites/accept`, method: 'POST', body: queryArg.inviteAcceptance }),
     }),
-    listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+    listMembers: build.mutation<ListMembersApiResponse, ListMembersApiArg>({
       query: (queryArg) => ({
         url: `/members`,
+        method: 'GET',
         params: {
           includeInactive: queryArg.includeInactive,
           cursor: queryArg.cursor,
@@ -316,9 +320,10 @@ const injectedRtkApi = api.injectEndpoints({
     removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
       query: (queryArg) => ({ url: `/members/${queryArg.id}`, method: 'DELETE' }),
     }),
-    listTeams: build.query<ListTeamsApiResponse, ListTeamsApiArg>({
+    listTeams: build.mutation<ListTeamsApiResponse, ListTeamsApiArg>({
       query: (queryArg) => ({
         url: `/teams`,
+        method: 'GET',
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -334,9 +339,10 @@ const injectedRtkApi = api.injectEndpoints({
     deleteTeam: build.mutation<DeleteTeamApiResponse, DeleteTeamApiArg>({
       query: (queryArg) => ({ url: `/teams/${queryArg.id}`, method: 'DELETE' }),
     }),
-    listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>({
+    listLocations: build.mutation<ListLocationsApiResponse, ListLocationsApiArg>({
       query: (queryArg) => ({
         url: `/locations`,
+        method: 'GET',
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -891,6 +897,7 @@ export type Attachment = {
   hasThumbnail: boolean;
 };
 export type BroadcastReceipt = {
+  id: string;
   broadcastId: string;
   memberId: string;
   readAt?: string;
@@ -898,7 +905,8 @@ export type BroadcastReceipt = {
   version: number;
 };
 export type BroadcastStats = {
-  broadcastId: string;
+  /** The ID of the broadcast. */
+  id: string;
   recipientCount: number;
   readCount: number;
   acknowledgedCount: number;
@@ -1603,7 +1611,7 @@ export type TaskSeenInput = {
 };
 export const {
   useGetHealthQuery,
-  useListEventsQuery,
+  useListEventsMutation,
   useOpenSocketQuery,
   useStartUploadMutation,
   useGetUploadOffsetMutation,
@@ -1623,7 +1631,7 @@ export const {
   useAcknowledgeBroadcastMutation,
   useListBroadcastReceiptsQuery,
   useRemindBroadcastRecipientsMutation,
-  useListWorkspacesQuery,
+  useListWorkspacesMutation,
   useCreateWorkspaceMutation,
   useGetWorkspaceQuery,
   useRenameWorkspaceMutation,
@@ -1635,11 +1643,11 @@ export const {
   useCreateTopicMutation,
   useGetTopicQuery,
   useUpdateTopicMutation,
-  useListMessagesQuery,
+  useListMessagesMutation,
   useSendMessageMutation,
   useDeleteMessageMutation,
   useMarkTopicReadMutation,
-  useListUnreadQuery,
+  useListUnreadMutation,
   useListFormTemplatesQuery,
   useCreateFormTemplateMutation,
   useSaveFormDraftMutation,
@@ -1655,7 +1663,7 @@ export const {
   useListGalleryItemsQuery,
   useListLatestImagesQuery,
   useMarkGallerySeenMutation,
-  useGetMeQuery,
+  useGetMeMutation,
   useDeleteAccountMutation,
   useUpdateProfileMutation,
   useLeaveOrgMutation,
@@ -1667,14 +1675,14 @@ export const {
   useRevokeInviteMutation,
   usePreviewInviteMutation,
   useAcceptInviteMutation,
-  useListMembersQuery,
+  useListMembersMutation,
   useUpdateMemberMutation,
   useRemoveMemberMutation,
-  useListTeamsQuery,
+  useListTeamsMutation,
   useCreateTeamMutation,
   useUpdateTeamMutation,
   useDeleteTeamMutation,
-  useListLocationsQuery,
+  useListLocationsMutation,
   useCreateLocationMutation,
   useUpdateLocationMutation,
   useDeleteLocationMutation,

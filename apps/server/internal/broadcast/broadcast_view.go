@@ -65,7 +65,7 @@ func presentForCaller(db *gorm.DB, principal access.Principal, broadcasts []Broa
 			receivedIDs = append(receivedIDs, broadcast.ID)
 		}
 	}
-	statsByBroadcast, err := loadStats(db, principal.OrgID, sentIDs)
+	statsByBroadcast, err := loadStats(db, sentIDs)
 	if err != nil {
 		return nil, err
 	}

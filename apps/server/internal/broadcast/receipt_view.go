@@ -10,6 +10,7 @@ import (
 
 func presentReceipt(receipt Receipt) api.BroadcastReceipt {
 	return api.BroadcastReceipt{
+		ID:             receipt.ID,
 		BroadcastID:    receipt.BroadcastID,
 		MemberID:       receipt.MemberID,
 		ReadAt:         receipt.ReadAt,
@@ -20,7 +21,7 @@ func presentReceipt(receipt Receipt) api.BroadcastReceipt {
 
 func presentStats(stats Stats) api.BroadcastStats {
 	return api.BroadcastStats{
-		BroadcastID:       stats.ID,
+		ID:                stats.ID,
 		RecipientCount:    stats.RecipientCount,
 		ReadCount:         stats.ReadCount,
 		AcknowledgedCount: stats.AcknowledgedCount,
@@ -30,9 +31,13 @@ func presentStats(stats Stats) api.BroadcastStats {
 	}
 }
 
-func loadStats(db *gorm.DB, orgID uuid.UUID, broadcastIDs []uuid.UUID) (map[uuid.UUID]*api.BroadcastStats, error) {
+func resolveStats(db *gorm.DB, orgID uuid.UUID, broadcastIDs []uuid.UUID) (map[uuid.UUID]*api.BroadcastStats, error) {
+	return loadStats(db.Where("org_id = ?", orgID), broadcastIDs)
+}
+
+func loadStats(db *gorm.DB, broadcastIDs []uuid.UUID) (map[uuid.UUID]*api.BroadcastStats, error) {
 	var rows []Stats
-	err := restrictToIDs(db, orgID, broadcastIDs).Find(&rows).Error
+	err := db.Find(&rows, "id = ANY(?)", database.UUIDArray(broadcastIDs)).Error
 	statsByBroadcast := make(map[uuid.UUID]*api.BroadcastStats, len(rows))
 	for _, stats := range rows {
 		statsByBroadcast[stats.ID] = new(presentStats(stats))
@@ -40,40 +45,30 @@ func loadStats(db *gorm.DB, orgID uuid.UUID, broadcastIDs []uuid.UUID) (map[uuid
 	return statsByBroadcast, err
 }
 
-func resolveReceipts(db *gorm.DB, orgID uuid.UUID, receiptIDs []uuid.UUID) (map[uuid.UUID]api.BroadcastReceipt, error) {
-	var receipts []Receipt
-	err := restrictToIDs(db, orgID, receiptIDs).Find(&receipts).Error
-	payloads := make(map[uuid.UUID]api.BroadcastReceipt, len(receipts))
-	for _, receipt := range receipts {
-		payloads[receipt.ID] = presentReceipt(receipt)
+func presentReceipts(_ *gorm.DB, receipts []Receipt) ([]api.BroadcastReceipt, error) {
+	items := make([]api.BroadcastReceipt, len(receipts))
+	for index, receipt := range receipts {
+		items[index] = presentReceipt(receipt)
 	}
-	return payloads, err
+	return items, nil
 }
 
-// resolveReceiptUpdates includes the totals in each payload, so the sender's app needs no request to follow them.
-func resolveReceiptUpdates(db *gorm.DB, orgID uuid.UUID, receiptIDs []uuid.UUID) (map[uuid.UUID]api.ReceiptUpdate, error) {
-	var receipts []Receipt
-	if err := restrictToIDs(db, orgID, receiptIDs).Find(&receipts).Error; err != nil {
-		return nil, err
-	}
+// presentReceiptUpdates includes the totals in each payload, so the sender's app needs no request to follow them.
+func presentReceiptUpdates(db *gorm.DB, receipts []Receipt) ([]api.ReceiptUpdate, error) {
 	var broadcastIDs []uuid.UUID
 	for _, receipt := range receipts {
 		broadcastIDs = append(broadcastIDs, receipt.BroadcastID)
 	}
-	statsByBroadcast, err := loadStats(db, orgID, database.DeduplicateIDs(broadcastIDs))
-	payloads := make(map[uuid.UUID]api.ReceiptUpdate, len(receipts))
+	statsByBroadcast, err := loadStats(db, database.DeduplicateIDs(broadcastIDs))
+	var updates []api.ReceiptUpdate
 	for _, receipt := range receipts {
 		status := api.ReceiptStatusCompleted
 		if receipt.IsPending {
 			status = api.ReceiptStatusPending
 		}
 		if stats := statsByBroadcast[receipt.BroadcastID]; stats != nil {
-			payloads[receipt.ID] = api.ReceiptUpdate{Receipt: presentReceipt(receipt), Status: status, Stats: *stats}
+			updates = append(updates, api.ReceiptUpdate{Receipt: presentReceipt(receipt), Status: status, Stats: *stats})
 		}
 	}
-	return payloads, err
-}
-
-func restrictToIDs(db *gorm.DB, orgID uuid.UUID, ids []uuid.UUID) *gorm.DB {
-	return db.Where("org_id = ? AND id = ANY(?)", orgID, database.UUIDArray(ids))
+	return updates, err
 }

@@ -45,9 +45,9 @@ func Setup(platform *platform.Platform, attachments *attachment.Service, notific
 	resolveBroadcasts := event.ResolveRows(presentBroadcasts, func(broadcast api.Broadcast) uuid.UUID { return broadcast.ID })
 	event.RegisterResolver(s.Events, eventBroadcastNew, resolveBroadcasts)
 	event.RegisterResolver(s.Events, eventBroadcastRetracted, resolveBroadcasts)
-	event.RegisterResolver(s.Events, eventBroadcastReceipt, resolveReceipts)
-	event.RegisterResolver(s.Events, eventBroadcastStats, loadStats)
-	event.RegisterResolver(s.Events, eventReceiptUpdated, resolveReceiptUpdates)
+	event.RegisterResolver(s.Events, eventBroadcastReceipt, event.ResolveRows(presentReceipts, func(receipt api.BroadcastReceipt) uuid.UUID { return receipt.ID }))
+	event.RegisterResolver(s.Events, eventBroadcastStats, resolveStats)
+	event.RegisterResolver(s.Events, eventReceiptUpdated, event.ResolveRows(presentReceiptUpdates, func(update api.ReceiptUpdate) uuid.UUID { return update.Receipt.ID }))
 
 	notifications.RegisterComposer(eventBroadcastNew, s.composeNotification)
 	notifications.RegisterComposer(eventBroadcastReminder, s.composeNotification)
