@@ -1,10 +1,10 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
+-- A frequent word is found by reading the newest messages: of the organization, of a few workspaces, or with a file.
 CREATE INDEX messages_by_time ON messages (org_id, created_at, id);
--- Serves a member who can read few messages. As a column of the trigram index, it would repeat each scan of that
--- index for every workspace.
-CREATE INDEX messages_by_workspace ON messages (workspace_id);
+CREATE INDEX messages_by_workspace ON messages (workspace_id, created_at, id);
+CREATE INDEX messages_files_by_time ON messages (org_id, created_at, id) WHERE kind = 'file';
 -- A send only appends to the pending list. Every search reads that whole list, so it is kept well below the default 4 MB.
 CREATE INDEX messages_search ON messages USING gin (search_text gin_trgm_ops) WITH (gin_pending_list_limit = 256);
 

@@ -50,3 +50,14 @@ func TestAnotherOrganizationIsHidden(t *testing.T) {
 
 	require.Empty(t, searchFor(f.Server.CreateOrg().Admin, "scarf"))
 }
+
+func TestMemberOfManyWorkspacesFindsOnlyTheirOwn(t *testing.T) {
+	f := setUpFixture(t)
+	for range 13 {
+		f.Manager.CreateWorkspace("Store", f.Member)
+	}
+	readable := []uuid.UUID{f.sendText("Red scarf").ID, f.sendText("Blue scarf").ID}
+	f.Manager.SendText(f.Manager.CreateTopic(f.Manager.CreateWorkspace("Head office").ID, "Plans").ID, "Green scarf")
+
+	require.ElementsMatch(t, readable, getSourceIDs(listAllPages(f.Member, "/search?q=scarf&limit=1")))
+}

@@ -1,6 +1,8 @@
 package search
 
 import (
+	"strings"
+
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -11,24 +13,32 @@ import (
 )
 
 // A frequent word fills a page from the newest messages, long before the trigram index could list all its matches.
-// The first window samples the frequency, and the second one runs only when the sample predicts a full page from it.
+// A sample of them gives its frequency, and a longer scan runs only when that predicts a full page.
 const (
-	sampleRowCount = 1_000
-	windowRowCount = 20_000
+	sampleRowCount  = 500
+	maxScanRowCount = 25_000
 )
+
+// maxMergedWorkspaceCount bounds the planning time of a merge, which grows with each workspace.
+const maxMergedWorkspaceCount = 12
+
+const streamColumns = "id, created_at, workspace_id, search_text"
 
 // findMessages searches message text and the names of the files that messages carry.
 func findMessages(db *gorm.DB, principal access.Principal, query pageQuery) ([]result, error) {
 	var workspaceIDs []uuid.UUID
 	err := db.Model(&chat.WorkspaceMember{}).Where("member_id = ? AND org_id = ?", principal.MemberID, principal.OrgID).
 		Pluck("workspace_id", &workspaceIDs).Error
-	if err != nil {
+	if err != nil || len(workspaceIDs) == 0 {
 		return nil, err
 	}
 	search := messageSearch{db: db, query: query, orgID: principal.OrgID, workspaceIDs: workspaceIDs}
 	messageIDs, err := search.scanNewest(sampleRowCount)
-	if err == nil && len(messageIDs) < query.RowLimit && len(messageIDs)*windowRowCount >= query.RowLimit*sampleRowCount {
-		messageIDs, err = search.scanNewest(windowRowCount)
+	if sampledCount := len(messageIDs); sampledCount > 0 && sampledCount < query.RowLimit {
+		// Twice the predicted length allows for an unlucky sample.
+		if rowCount := 2 * sampleRowCount * query.RowLimit / sampledCount; rowCount <= maxScanRowCount {
+			messageIDs, err = search.scanNewest(rowCount)
+		}
 	}
 	if err == nil && len(messageIDs) < query.RowLimit {
 		messageIDs, err = search.scanTrigramIndex()
@@ -53,25 +63,42 @@ type messageSearch struct {
 	workspaceIDs database.UUIDArray
 }
 
-// scanNewest filters the organization's newest rowCount messages, and stops when the page is full.
+// scanNewest filters the newest rowCount messages, and stops when the page is full.
 func (s messageSearch) scanNewest(rowCount int) (messageIDs []uuid.UUID, err error) {
-	newest := s.query.restrictToPage(s.db.Table("messages").Where("org_id = ?", s.orgID)).Limit(rowCount).
-		Select("id, created_at, workspace_id, kind, search_text")
+	newest := s.query.restrictToPage(s.selectStream(rowCount)).Limit(rowCount).Select(streamColumns)
 	err = s.restrictToMatches(s.db.Table("(?) newest", newest)).Order(newestFirst).Limit(s.query.RowLimit).Pluck("id", &messageIDs).Error
 	return messageIDs, err
 }
 
-// scanTrigramIndex lists every match and then sorts. Materializing keeps PostgreSQL from walking the time index
+// selectStream selects messages that an index yields newest first. The organization's newest messages may hold few
+// that a member of few workspaces can read, so for that member PostgreSQL merges the workspaces' own index ranges.
+func (s messageSearch) selectStream(rowCount int) *gorm.DB {
+	isFileSearch := s.query.Type != nil && *s.query.Type == api.SearchTypeFile
+	if isFileSearch || len(s.workspaceIDs) > maxMergedWorkspaceCount {
+		return s.restrictToType(s.db.Table("messages").Where("org_id = ?", s.orgID))
+	}
+	branches := make([]any, len(s.workspaceIDs))
+	for index, workspaceID := range s.workspaceIDs {
+		branches[index] = s.query.restrictToPage(s.restrictToType(s.db.Table("messages"))).Limit(rowCount).
+			Select(streamColumns).Where("workspace_id = ?", workspaceID)
+	}
+	return s.db.Table("((?)"+strings.Repeat(" UNION ALL (?)", len(branches)-1)+") merged", branches...)
+}
+
+// scanTrigramIndex lists every match and then sorts. Materializing keeps PostgreSQL from walking a time index
 // instead, which reads the whole table for a word that only old messages contain.
 func (s messageSearch) scanTrigramIndex() (messageIDs []uuid.UUID, err error) {
-	matches := s.restrictToMatches(s.db.Table("messages").Select("id, created_at"))
+	matches := s.restrictToMatches(s.restrictToType(s.db.Table("messages").Select("id, created_at")))
 	page := s.query.restrictToPage(s.db.Table("matches").Select("id"))
 	err = s.db.Raw("WITH matches AS MATERIALIZED (?) ?", matches, page).Scan(&messageIDs).Error
 	return messageIDs, err
 }
 
 func (s messageSearch) restrictToMatches(db *gorm.DB) *gorm.DB {
-	db = s.query.restrictToMatches(db).Where("workspace_id = ANY(?)", s.workspaceIDs)
+	return s.query.restrictToMatches(db).Where("workspace_id = ANY(?)", s.workspaceIDs)
+}
+
+func (s messageSearch) restrictToType(db *gorm.DB) *gorm.DB {
 	switch {
 	case s.query.Type == nil:
 		return db
