@@ -13,13 +13,15 @@ import { spacing } from './tokens';
 export interface ScreenProps {
   title?: string;
   subtitle?: string;
+  /** A control that takes the position of the title. */
+  headerContent?: ReactNode;
   /** IconButtons at the right of the header. */
   actions?: ReactNode;
   children: ReactNode;
 }
 
 /** A stack screen with its header and back button. */
-export function Screen({ title, subtitle, actions, children }: ScreenProps) {
+export function Screen({ title, subtitle, headerContent, actions, children }: ScreenProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { scheme } = useTheme();
@@ -30,6 +32,7 @@ export function Screen({ title, subtitle, actions, children }: ScreenProps) {
       <View style={[styles.header, title !== undefined && styles.dividedHeader]}>
         {canGoBack && <IconButton icon={ChevronLeft} label="Back" onPress={() => navigation.goBack()} />}
         <View style={[styles.titles, !canGoBack && styles.indentedTitles]}>
+          {headerContent}
           {title !== undefined && (
             <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
               {title}

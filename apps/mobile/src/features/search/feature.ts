@@ -1,4 +1,6 @@
 import type { Feature } from '../common/feature';
+import { searchApi } from './searchApi';
+import { SearchScreen } from './SearchScreen';
 
 declare module '../common/feature' {
   interface Routes {
@@ -6,4 +8,7 @@ declare module '../common/feature' {
   }
 }
 
-export const searchFeature: Feature = {};
+export const searchFeature: Feature = {
+  screens: [{ name: 'Search', component: SearchScreen }],
+  transientEndpoints: [searchApi.endpoints.searchPages.name],
+};
