@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { stubConnectivity } from './connectivity';
 import { stubFileStore } from './files';
+import { stubLinks } from './links';
 import { stubPicker } from './picker';
 import { stubSharing } from './sharing';
 
@@ -14,6 +15,7 @@ export const browserDevice: Device = {
   files: stubFileStore,
   connectivity: stubConnectivity,
   lifecycle: appStateLifecycle,
+  links: stubLinks,
   picker: stubPicker,
   sharing: stubSharing,
 };

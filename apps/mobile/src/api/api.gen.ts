@@ -282,9 +282,10 @@ const injectedRtkApi = api.injectEndpoints({
     closeOrg: build.mutation<CloseOrgApiResponse, CloseOrgApiArg>({
       query: () => ({ url: `/org`, method: 'DELETE' }),
     }),
-    listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+    listInvites: build.mutation<ListInvitesApiResponse, ListInvitesApiArg>({
       query: (queryArg) => ({
         url: `/invites`,
+        method: 'GET',
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -1670,7 +1671,7 @@ export const {
   useCreateOrgMutation,
   useUpdateOrgMutation,
   useCloseOrgMutation,
-  useListInvitesQuery,
+  useListInvitesMutation,
   useCreateInviteMutation,
   useRevokeInviteMutation,
   usePreviewInviteMutation,

@@ -1,5 +1,6 @@
 import type { Connectivity, Lifecycle } from './connectivity';
 import type { FileStore } from './files';
+import type { Links } from './links';
 import type { Picker } from './picker';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -12,6 +13,7 @@ export interface Device {
   files: FileStore;
   connectivity: Connectivity;
   lifecycle: Lifecycle;
+  links: Links;
   picker: Picker;
   sharing: Sharing;
 }

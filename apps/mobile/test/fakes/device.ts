@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { InMemoryFileStore } from './files';
+import { FakeLinks } from './links';
 
 export class InMemoryStorage {
   entries = new Map<string, string>();
@@ -35,6 +36,7 @@ export function createFakeDevice() {
     files: new InMemoryFileStore(),
     connectivity: new FakeEmitter(),
     lifecycle: new FakeEmitter(),
+    links: new FakeLinks(),
     picker: {
       pickPhotos: jest.fn(async () => [{ uri: 'file:///library/photo.jpg', width: 400, height: 300 }]),
       takePhoto: jest.fn(async () => [{ uri: 'file:///camera/photo.jpg', width: 400, height: 300 }]),

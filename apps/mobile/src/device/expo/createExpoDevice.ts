@@ -5,6 +5,7 @@ import type { Device } from '../types';
 import { createNetInfoConnectivity } from './connectivity';
 import { expoFileStore } from './files';
 import { appStateLifecycle } from './lifecycle';
+import { expoLinks } from './links';
 import { expoPicker } from './picker';
 import { expoSecureStorage } from './secureStorage';
 import { expoSharing } from './sharing';
@@ -17,6 +18,7 @@ export function createExpoDevice(apiUrl: string): Device {
     files: expoFileStore,
     connectivity: createNetInfoConnectivity(apiUrl),
     lifecycle: appStateLifecycle,
+    links: expoLinks,
     picker: expoPicker,
     sharing: expoSharing,
   };
