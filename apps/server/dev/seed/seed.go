@@ -60,6 +60,7 @@ func SeedIfEmpty(ctx context.Context, dependencies server.Dependencies) (err err
 	s.seedOrgs()
 	s.seedChat()
 	s.seedMedia()
+	s.seedGallery()
 	s.seedBroadcasts()
 	s.seedTasks()
 	s.seedForms()
