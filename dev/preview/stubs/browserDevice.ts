@@ -5,6 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { stubConnectivity } from './connectivity';
 import { stubFileStore } from './files';
 import { stubLinks } from './links';
+import { stubNotifications } from './notifications';
 import { stubPicker } from './picker';
 import { stubSharing } from './sharing';
 
@@ -16,6 +17,7 @@ export const browserDevice: Device = {
   connectivity: stubConnectivity,
   lifecycle: appStateLifecycle,
   links: stubLinks,
+  notifications: stubNotifications,
   picker: stubPicker,
   sharing: stubSharing,
 };

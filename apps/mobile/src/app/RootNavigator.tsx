@@ -51,8 +51,10 @@ export function RootNavigator({ navigationRef }: { navigationRef?: Ref<Navigatio
             <Stack.Screen key={name} name={name} component={component} options={options} />
           ))}
         </Stack.Navigator>
-        {stage === 'member' &&
-          features.map(({ MemberEffects }, index) => MemberEffects && <MemberEffects key={index} />)}
+        {features.map((feature, index) => {
+          const Effects = stage === 'member' ? feature.MemberEffects : feature.NonMemberEffects;
+          return Effects && <Effects key={index} />;
+        })}
       </SheetHost>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
 import type { Connectivity, Lifecycle } from './connectivity';
 import type { FileStore } from './files';
 import type { Links } from './links';
+import type { Notifications } from './notifications';
 import type { Picker } from './picker';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -14,6 +15,7 @@ export interface Device {
   connectivity: Connectivity;
   lifecycle: Lifecycle;
   links: Links;
+  notifications: Notifications;
   picker: Picker;
   sharing: Sharing;
 }

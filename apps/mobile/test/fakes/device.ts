@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { InMemoryFileStore } from './files';
+import { FakeNotifications } from './notifications';
 import { FakeLinks } from './links';
 
 export class InMemoryStorage {
@@ -37,6 +38,7 @@ export function createFakeDevice() {
     connectivity: new FakeEmitter(),
     lifecycle: new FakeEmitter(),
     links: new FakeLinks(),
+    notifications: new FakeNotifications(),
     picker: {
       pickPhotos: jest.fn(async () => [{ uri: 'file:///library/photo.jpg', width: 400, height: 300 }]),
       takePhoto: jest.fn(async () => [{ uri: 'file:///camera/photo.jpg', width: 400, height: 300 }]),

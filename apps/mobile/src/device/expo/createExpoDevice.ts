@@ -6,6 +6,7 @@ import { createNetInfoConnectivity } from './connectivity';
 import { expoFileStore } from './files';
 import { appStateLifecycle } from './lifecycle';
 import { expoLinks } from './links';
+import { expoNotifications } from './notifications';
 import { expoPicker } from './picker';
 import { expoSecureStorage } from './secureStorage';
 import { expoSharing } from './sharing';
@@ -19,6 +20,7 @@ export function createExpoDevice(apiUrl: string): Device {
     connectivity: createNetInfoConnectivity(apiUrl),
     lifecycle: appStateLifecycle,
     links: expoLinks,
+    notifications: expoNotifications,
     picker: expoPicker,
     sharing: expoSharing,
   };

@@ -1,8 +1,10 @@
+import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { api } from '../../api/api.gen';
-import { callEndpoint } from '../../sync/callEndpoint';
-import { useAppDispatch } from '../../sync/hooks';
+import { useDevice } from '../../device/DeviceContext';
+import { useAppDispatch, useAppSelector } from '../../sync/hooks';
+import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/Field';
 import { FormBody } from '../../ui/FormBody';
@@ -10,20 +12,39 @@ import { FormTextField } from '../../ui/FormTextField';
 import { Screen } from '../../ui/Screen';
 import type { ScreenProps } from '../common/feature';
 import { useAction } from '../common/useAction';
-import { INVALID_EMAIL_TEXT, SIGN_IN_ERROR_TEXTS } from './errorTexts';
+import { INVALID_EMAIL_TEXT, REQUEST_ERROR_TEXTS } from './errorTexts';
 import { Intro } from './Intro';
+import { loadPendingSignIn, requestCode } from './pendingSignIn';
+
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
+
+function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const dispatch = useAppDispatch();
-  const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
+  const { storage } = useDevice();
+  const hasSessionExpired = useAppSelector((state) => state.account.notice?.reason === 'sessionExpired');
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: { email: '' } });
   const submit = useAction(
-    handleSubmit(async (values) => {
-      const email = values.email.trim().toLowerCase();
-      await dispatch(callEndpoint(api.endpoints.requestSignInCode, { body: { email } }));
-      navigation.navigate('SignInCode', { email });
+    handleSubmit(async ({ email }) => {
+      navigation.navigate('SignInCode', await dispatch(requestCode(normalizeEmail(email))));
     }),
-    { errorTexts: SIGN_IN_ERROR_TEXTS },
+    { errorTexts: REQUEST_ERROR_TEXTS },
   );
+  // A request can be refused after earlier codes were sent, or lose its answer after its own code was.
+  const enterEarlierCode = handleSubmit(({ email }) => {
+    navigation.navigate('SignInCode', { email: normalizeEmail(email), sentAt: 0 });
+  });
+
+  useEffect(() => {
+    void loadPendingSignIn(storage).then((pending) => {
+      if (!pending) return;
+      setValue('email', pending.email);
+      navigation.navigate('SignInCode', pending);
+    });
+  }, [storage, setValue, navigation]);
 
   return (
     <Screen>
@@ -31,6 +52,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <Intro title="Welcome to Awning">
           Chat, photos, tasks and forms for every place you sell. Enter your e-mail to sign in or sign up.
         </Intro>
+        {hasSessionExpired && (
+          <Banner
+            isRounded
+            tone="info"
+            icon={Info}
+            text="You've been signed out. Sign in again with the same e-mail, and anything unsent will go out."
+          />
+        )}
         <FormTextField
           control={control}
           name="email"
@@ -41,11 +70,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="go"
-          validate={(email) => (/^\s*\S+@\S+\s*$/.test(email) ? undefined : INVALID_EMAIL_TEXT)}
+          validate={(email) => (EMAIL_PATTERN.test(normalizeEmail(email)) ? undefined : INVALID_EMAIL_TEXT)}
           onSubmitEditing={() => submit.run()}
         />
         <ErrorText text={submit.errorText} />
         <Button label="Send me a code" isBusy={submit.isBusy} onPress={submit.run} />
+        {submit.errorText !== undefined && (
+          <Button label="I already have a code" variant="text" onPress={enterEarlierCode} />
+        )}
       </FormBody>
     </Screen>
   );

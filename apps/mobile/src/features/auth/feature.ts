@@ -1,11 +1,12 @@
 import type { Feature } from '../common/feature';
+import type { PendingSignIn } from './pendingSignIn';
 import { SignInCodeScreen } from './SignInCodeScreen';
 import { SignInScreen } from './SignInScreen';
 
 declare module '../common/feature' {
   interface Routes {
     SignIn: undefined;
-    SignInCode: { email: string };
+    SignInCode: PendingSignIn;
   }
 }
 

@@ -54,6 +54,8 @@ export interface Feature extends SyncFeature {
   HomeNotice?: ComponentType;
   /** Mounted inside the navigation container for as long as a member is signed in. */
   MemberEffects?: ComponentType;
+  /** Mounted while the user is signed out or belongs to no organization. */
+  NonMemberEffects?: ComponentType;
   /** Items for the long-press sheet of a stored message that is not deleted. */
   getMessageActions?: (context: { message: Message; navigation: AppNavigation; isReadOnly: boolean }) => MenuItem[];
   /** Shown under each stored message. */
