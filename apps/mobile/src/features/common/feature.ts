@@ -13,7 +13,7 @@ import type { MenuItem } from '../../ui/sheets/useSheets';
 
 /** The parameters of each screen. A feature adds its own by declaration merging. */
 export interface Routes {
-  Home: { screen: string } | undefined;
+  Home: { screen: string; params?: object } | undefined;
 }
 
 export type RouteParams = Pick<Routes, keyof Routes>;
