@@ -1,26 +1,24 @@
-import type { PickedPhoto, Picker } from '@awning/mobile/src/device/picker';
+import type { PickedFile, Picker } from '@awning/mobile/src/device/picker';
 
-function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
+function toPickedFile(file: File): PickedFile {
+  return {
+    uri: URL.createObjectURL(file),
+    fileName: file.name,
+    mime: file.type || 'application/octet-stream',
+    bytes: file.size,
+  };
+}
+
+function chooseFiles(accept: string, multiple: boolean): Promise<PickedFile[]> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file', accept, multiple });
-    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])]);
+    input.onchange = input.oncancel = () => resolve([...(input.files ?? [])].map(toPickedFile));
     input.click();
   });
 }
 
-async function encodePhoto(file: File): Promise<PickedPhoto> {
-  const bitmap = await createImageBitmap(file);
-  const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
-  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
-  return {
-    uri: URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg' })),
-    width: bitmap.width,
-    height: bitmap.height,
-  };
-}
-
-async function pickPhotos(maxCount: number): Promise<PickedPhoto[]> {
-  return Promise.all((await chooseFiles('image/*', maxCount > 1)).slice(0, maxCount).map(encodePhoto));
-}
-
-export const stubPicker: Picker = { pickPhotos, takePhoto: () => pickPhotos(1) };
+export const stubPicker: Picker = {
+  pickFromLibrary: ({ maxCount, allowsVideo }) =>
+    chooseFiles(allowsVideo ? 'image/*,video/mp4,video/quicktime' : 'image/*', maxCount > 1),
+  pickDocuments: ({ allowsMultiple }) => chooseFiles('', allowsMultiple),
+};

@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useMemo, type Ref } from 'react';
 
 import type { RouteParams, Stage } from '../features/common/feature';
+import { MediaHost } from '../features/media/MediaHost';
 import { useAppSelector } from '../sync/hooks';
 import type { AppState } from '../sync/types';
 import { SheetHost } from '../ui/sheets/SheetHost';
@@ -45,17 +46,19 @@ export function RootNavigator({ navigationRef }: { navigationRef?: Ref<Navigatio
   // The key discards the screens and sheets of the previous stage.
   return (
     <NavigationContainer key={stage} ref={navigationRef} theme={theme} documentTitle={{ enabled: false }}>
-      <SheetHost>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {screens.map(({ name, component, options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={options} />
-          ))}
-        </Stack.Navigator>
-        {features.map((feature, index) => {
-          const Effects = stage === 'member' ? feature.MemberEffects : feature.NonMemberEffects;
-          return Effects && <Effects key={index} />;
-        })}
-      </SheetHost>
+      <MediaHost>
+        <SheetHost>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {screens.map(({ name, component, options }) => (
+              <Stack.Screen key={name} name={name} component={component} options={options} />
+            ))}
+          </Stack.Navigator>
+          {features.map((feature, index) => {
+            const Effects = stage === 'member' ? feature.MemberEffects : feature.NonMemberEffects;
+            return Effects && <Effects key={index} />;
+          })}
+        </SheetHost>
+      </MediaHost>
     </NavigationContainer>
   );
 }

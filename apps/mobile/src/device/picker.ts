@@ -1,12 +1,13 @@
-/** A photo as an upright JPEG without location metadata. */
-export interface PickedPhoto {
+/** A file as a picker returned it, with its original format and metadata. */
+export interface PickedFile {
   uri: string;
-  width: number;
-  height: number;
+  fileName: string;
+  mime: string;
+  bytes?: number;
 }
 
+/** Each method resolves to no files when the user cancels. */
 export interface Picker {
-  /** Resolves to no photos when the user cancels. */
-  pickPhotos(maxCount: number): Promise<PickedPhoto[]>;
-  takePhoto(): Promise<PickedPhoto[]>;
+  pickFromLibrary(options: { maxCount: number; allowsVideo: boolean }): Promise<PickedFile[]>;
+  pickDocuments(options: { allowsMultiple: boolean }): Promise<PickedFile[]>;
 }

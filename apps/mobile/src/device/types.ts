@@ -1,8 +1,14 @@
+import type { Camera } from './camera';
 import type { Connectivity, Lifecycle } from './connectivity';
+import type { Downloads } from './downloads';
 import type { FileStore } from './files';
 import type { Links } from './links';
 import type { Notifications } from './notifications';
+import type { MediaPermissions } from './mediaPermissions';
+import type { MediaProcessor } from './mediaProcessor';
 import type { Picker } from './picker';
+import type { Players } from './players';
+import type { Recorder } from './recorder';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage, SecureStorage } from './storage';
 
@@ -16,6 +22,12 @@ export interface Device {
   lifecycle: Lifecycle;
   links: Links;
   notifications: Notifications;
+  camera: Camera;
+  downloads: Downloads;
+  mediaPermissions: MediaPermissions;
+  mediaProcessor: MediaProcessor;
   picker: Picker;
+  players: Players;
+  recorder: Recorder;
   sharing: Sharing;
 }

@@ -2,7 +2,7 @@ import { isSessionError, isTransientError, toApiError, type ApiError } from '../
 import { getBackoffDelayMs } from './backoff';
 import type { MemberStorage } from './memberStorage';
 import type { OutboxOperation } from './outboxOperation';
-import { itemRemoved, itemsAdded, itemUpdated, type OutboxItem } from './outboxSlice';
+import { itemRemoved, itemsAdded, itemUpdated, listFileIds, type OutboxItem } from './outboxSlice';
 import type { StoreApi, SyncFeature } from './types';
 import { uploadAttachments } from './upload';
 
@@ -151,7 +151,7 @@ export class Outbox {
     this.failureCounts.delete(item.clientId);
     this.store.dispatch(itemRemoved(item.clientId));
     await this.storage.remove('outbox', item.clientId);
-    await this.storage.deleteUnreferencedFiles(item.attachments.map((attachment) => attachment.id));
+    await this.storage.deleteUnreferencedFiles(item.attachments.flatMap(listFileIds));
   }
 
   private getOperation(item: OutboxItem): OutboxOperation<unknown> {

@@ -14,6 +14,13 @@ export interface LocalAttachment {
   width?: number;
   height?: number;
   durationSec?: number;
+  waveform?: number[];
+  /** Names the local file that holds the poster of a video. */
+  posterId?: string;
+}
+
+export function listFileIds({ id, posterId }: LocalAttachment): string[] {
+  return posterId ? [id, posterId] : [id];
 }
 
 /** A write that the server has not acknowledged. This is a stored format. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { InMemoryFileStore } from './files';
 import { FakeNotifications } from './notifications';
 import { FakeLinks } from './links';
+import { createFakeMediaAdapters } from './media';
 
 export class InMemoryStorage {
   entries = new Map<string, string>();
@@ -39,10 +40,7 @@ export function createFakeDevice() {
     lifecycle: new FakeEmitter(),
     links: new FakeLinks(),
     notifications: new FakeNotifications(),
-    picker: {
-      pickPhotos: jest.fn(async () => [{ uri: 'file:///library/photo.jpg', width: 400, height: 300 }]),
-      takePhoto: jest.fn(async () => [{ uri: 'file:///camera/photo.jpg', width: 400, height: 300 }]),
-    },
+    ...createFakeMediaAdapters(),
     sharing: { shareText: jest.fn(async () => undefined), shareTextFile: jest.fn(async () => undefined) },
   };
 }

@@ -44,6 +44,7 @@ export class FakeServer {
     this.on('POST /auth/sign-out', () => ({}));
     this.on('POST /attachments', ({ body }) => ({ id: body.id, target: `/attachments/${body.id}/content`, offset: 0 }));
     this.on('PUT /attachments/:id/content', () => ({}));
+    this.on('PUT /attachments/:id/thumbnail', () => ({}));
     this.on('POST /attachments/:id/complete', () => ({}));
   }
 

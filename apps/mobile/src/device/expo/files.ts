@@ -18,6 +18,16 @@ const getOutboxFile = (fileId: string) => new File(getOutboxDirectory(), fileId)
 /** Holds downloaded and exported files, which the operating system may purge. */
 export const getDownloadDirectory = () => getDirectory(Paths.cache, 'downloads');
 
+/** A file system allows 255 bytes, and a character takes up to four. */
+const MAX_FILE_NAME_LENGTH = 63;
+
+/** Keeps a name that another user chose inside its directory. A long name loses its start, which keeps the extension. */
+export function toSafeFileName(fileName: string): string {
+  const safeName = fileName.replace(/[/\\:\p{Cc}]|^\.+$/gu, '-');
+  const isTooLong = new TextEncoder().encode(safeName).length > MAX_FILE_NAME_LENGTH * 4;
+  return isTooLong ? [...safeName].slice(-MAX_FILE_NAME_LENGTH).join('') : safeName;
+}
+
 export const expoFileStore: FileStore = {
   async readCache() {
     const file = getCacheFile();

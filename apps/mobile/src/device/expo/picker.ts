@@ -1,30 +1,33 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync, UIImagePickerPreferredAssetRepresentationMode } from 'expo-image-picker';
 
-import type { PickedPhoto, Picker } from '../picker';
-
-const MAX_PHOTO_EDGE = 2560;
-const JPEG_QUALITY = 0.8;
-
-/** Re-encoding converts HEIC, applies the orientation and drops all metadata, GPS tags included. */
-async function encodePhoto({ uri, width, height }: PickedPhoto): Promise<PickedPhoto> {
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_PHOTO_EDGE) {
-    context.resize(width >= height ? { width: MAX_PHOTO_EDGE } : { height: MAX_PHOTO_EDGE });
-  }
-  const image = await context.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-}
-
-/** Encodes one photo at a time, because an old phone cannot hold several decoded photos. */
-async function encodePhotos(result: ImagePickerResult): Promise<PickedPhoto[]> {
-  const photos: PickedPhoto[] = [];
-  for (const asset of result.assets ?? []) photos.push(await encodePhoto(asset));
-  return photos;
-}
+import type { Picker } from '../picker';
 
 export const expoPicker: Picker = {
-  pickPhotos: async (maxCount) =>
-    encodePhotos(await launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit: maxCount })),
-  takePhoto: async () => encodePhotos(await launchCameraAsync()),
+  async pickFromLibrary({ maxCount, allowsVideo }) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: allowsVideo ? ['images', 'videos'] : ['images'],
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+      // iOS then converts HEVC to H.264, which old Android phones can play.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return (assets ?? []).map(({ uri, type, fileName, mimeType, fileSize }) => ({
+      uri,
+      fileName: fileName ?? (type === 'video' ? 'video.mp4' : 'photo.jpg'),
+      mime: mimeType ?? (type === 'video' ? 'video/mp4' : 'image/jpeg'),
+      bytes: fileSize,
+    }));
+  },
+
+  async pickDocuments({ allowsMultiple }) {
+    const { assets } = await getDocumentAsync({ multiple: allowsMultiple });
+    return (assets ?? []).map(({ uri, name, mimeType, size }) => ({
+      uri,
+      fileName: name,
+      mime: mimeType ?? 'application/octet-stream',
+      bytes: size,
+    }));
+  },
 };

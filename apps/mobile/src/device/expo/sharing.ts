@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
-import { getDownloadDirectory } from './files';
+import { getDownloadDirectory, toSafeFileName } from './files';
 
 export const expoSharing: Sharing = {
   async shareText(text) {
@@ -11,7 +11,7 @@ export const expoSharing: Sharing = {
   },
 
   async shareTextFile(fileName, mime, content) {
-    const file = new File(getDownloadDirectory(), fileName.replace(/[/\\:]/g, '-'));
+    const file = new File(getDownloadDirectory(), toSafeFileName(fileName));
     file.write(content);
     await shareAsync(file.uri, { mimeType: mime });
   },

@@ -8,6 +8,7 @@ import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { MAX_ATTACHMENT_COUNT, type AnyAttachment } from './attachment';
+import { PlayBadge } from './playback/PlayBadge';
 import { Thumbnail } from './Thumbnail';
 
 const TILE_SIZE = 80;
@@ -31,7 +32,21 @@ export function AttachmentStrip({ attachments, onRemove, addAction }: Attachment
     >
       {attachments.map((attachment) => (
         <View key={attachment.id}>
-          <Thumbnail attachment={attachment} style={styles.tile} />
+          <Thumbnail attachment={attachment} style={[styles.tile, attachment.kind === 'file' && styles.fileTile]} />
+          {attachment.kind === 'video' && <PlayBadge size={28} />}
+          {attachment.kind === 'file' && (
+            <Text
+              variant="caption"
+              color="textMuted"
+              align="center"
+              numberOfLines={1}
+              ellipsizeMode="middle"
+              maxFontSizeMultiplier={1.2}
+              style={styles.fileName}
+            >
+              {attachment.fileName}
+            </Text>
+          )}
           <Touchable
             label={`Remove ${attachment.fileName}`}
             hitSlop={10}
@@ -57,6 +72,8 @@ export function AttachmentStrip({ attachments, onRemove, addAction }: Attachment
 const useStyles = createStyles((colors) => ({
   strip: { gap: spacing.sm },
   tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radii.control },
+  fileTile: { width: TILE_SIZE * 1.6, paddingBottom: spacing.lg },
+  fileName: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm },
   add: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,11 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Pill } from '../../ui/Pill';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAppNavigation } from '../common/feature';
-import type { AnyAttachment } from './attachment';
+import { getAspectRatio, isPhotoOrVideo, type AnyAttachment } from './attachment';
+import { FileCard } from './FileCard';
+import { formatDuration } from './formats';
+import { PlayBadge } from './playback/PlayBadge';
 import { Thumbnail } from './Thumbnail';
+import { VoicePlayer } from './voice/VoicePlayer';
 
 const MAX_WIDTH = 270;
 const MAX_HEIGHT = 300;
@@ -20,24 +25,41 @@ interface AttachmentViewProps {
 }
 
 /** An attachment inside a message, comment or detail screen. Its space is reserved before it loads. */
-export function AttachmentView({ attachment, siblings = [attachment], overlay, onLongPress }: AttachmentViewProps) {
+export function AttachmentView(props: AttachmentViewProps) {
+  const { attachment, onLongPress } = props;
+  if (attachment.kind === 'voice') return <VoicePlayer attachment={attachment} onLongPress={onLongPress} />;
+  if (attachment.kind === 'file') return <FileCard attachment={attachment} onLongPress={onLongPress} />;
+  return <PictureView {...props} />;
+}
+
+function PictureView({ attachment, siblings = [attachment], overlay, onLongPress }: AttachmentViewProps) {
   const navigation = useAppNavigation();
-  const aspectRatio = Math.min(Math.max((attachment.width ?? 4) / (attachment.height ?? 3), 0.5), 2.5);
+  const aspectRatio = Math.min(Math.max(getAspectRatio(attachment), 0.5), 2.5);
+  const duration = attachment.kind === 'video' ? formatDuration(attachment.durationSec ?? 0) : undefined;
   return (
     <Touchable
-      label="Photo"
-      onPress={() => navigation.navigate('Viewer', { attachments: siblings, initialId: attachment.id })}
+      label={duration ? `Video, ${duration}` : 'Photo'}
+      onPress={() =>
+        navigation.navigate('Viewer', { attachments: siblings.filter(isPhotoOrVideo), initialId: attachment.id })
+      }
       onLongPress={onLongPress}
-      style={[styles.photo, { width: Math.min(MAX_WIDTH, MAX_HEIGHT * aspectRatio) }]}
+      style={[styles.picture, { width: Math.min(MAX_WIDTH, MAX_HEIGHT * aspectRatio) }]}
     >
       <Thumbnail attachment={attachment} style={[styles.thumbnail, { aspectRatio }]} />
+      {duration && <PlayBadge size={52} />}
+      {duration && (
+        <View style={styles.duration}>
+          <Pill label={duration} tone="overlay" />
+        </View>
+      )}
       <View style={styles.overlay}>{overlay}</View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { maxWidth: '100%' },
+  picture: { maxWidth: '100%' },
   thumbnail: { borderRadius: radii.control },
+  duration: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   overlay: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm, flexDirection: 'row' },
 });

@@ -1,24 +1,33 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import Film from 'lucide-react-native/icons/film';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Mic from 'lucide-react-native/icons/mic';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Icon } from '../../ui/Icon';
 import { createStyles } from '../../ui/theme';
-import type { AnyAttachment } from './attachment';
-import { useAttachmentSource } from './useAttachmentSource';
+import { hasThumbnail, type AnyAttachment } from './attachment';
+import { AttachmentImage } from './AttachmentImage';
+import { getFileAppearance } from './fileTypes';
 
-/** A picture of an attachment that fills the size in `style`. */
+const ICONS = { image: ImageOff, video: Film, voice: Mic };
+
+/** A picture of an attachment, or the icon of its type, that fills the size in `style`. */
 export function Thumbnail({ attachment, style }: { attachment: AnyAttachment; style: StyleProp<ViewStyle> }) {
-  const source = useAttachmentSource(attachment, 'thumbnail');
+  const { kind, fileName } = attachment;
+  const icon = (
+    <Icon icon={kind === 'file' ? getFileAppearance(fileName).icon : ICONS[kind]} size={24} color="textMuted" />
+  );
   return (
     <View style={[useStyles().frame, style]}>
-      <Image
-        source={source}
-        recyclingKey={attachment.id}
-        contentFit="cover"
-        accessibilityIgnoresInvertColors
-        style={StyleSheet.absoluteFill}
-      />
+      {hasThumbnail(attachment) ? (
+        <AttachmentImage attachment={attachment} rendition="thumbnail" contentFit="cover" fallback={icon} />
+      ) : (
+        icon
+      )}
     </View>
   );
 }
 
-const useStyles = createStyles((colors) => ({ frame: { overflow: 'hidden', backgroundColor: colors.surfaceVariant } }));
+const useStyles = createStyles((colors) => ({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.surfaceVariant },
+}));

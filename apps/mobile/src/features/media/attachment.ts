@@ -9,3 +9,17 @@ export const MAX_ATTACHMENT_COUNT = 10;
 export function isLocalAttachment(attachment: AnyAttachment): attachment is LocalAttachment {
   return 'isLocal' in attachment;
 }
+
+export function isPhotoOrVideo({ kind }: AnyAttachment): boolean {
+  return kind === 'image' || kind === 'video';
+}
+
+export function hasThumbnail(attachment: AnyAttachment): boolean {
+  return isLocalAttachment(attachment)
+    ? attachment.kind === 'image' || attachment.posterId !== undefined
+    : attachment.hasThumbnail;
+}
+
+export function getAspectRatio({ width = 4, height = 3 }: AnyAttachment): number {
+  return width / height;
+}

@@ -1,0 +1,43 @@
+import { getAuthorizationHeaders } from '../../api/baseApi';
+import type { DownloadRequest } from '../../device/downloads';
+import type { MediaSource } from '../../device/files';
+import type { AppThunk } from '../../sync/types';
+import { isLocalAttachment, type AnyAttachment } from './attachment';
+
+export type Rendition = 'thumbnail' | 'original';
+
+/** Returns the local file that holds `rendition`, or undefined when only the server can have it. */
+export function getLocalFileId(attachment: AnyAttachment, rendition: Rendition): string | undefined {
+  if (!isLocalAttachment(attachment)) return undefined;
+  return rendition === 'thumbnail' && attachment.kind === 'video' ? attachment.posterId : attachment.id;
+}
+
+export function resolveSource(
+  attachmentId: string,
+  localFileId: string | undefined,
+  rendition: Rendition,
+): AppThunk<Promise<MediaSource>> {
+  return async (_dispatch, getState, { device, apiUrl }) => {
+    // The local file is deleted once it is sent, which can happen while a screen still shows it.
+    if (localFileId && (await device.files.listFileIds()).includes(localFileId))
+      return device.files.getLocalSource(localFileId);
+    const url = `${apiUrl}/attachments/${attachmentId}${rendition === 'thumbnail' ? '/thumbnail' : ''}`;
+    return device.files.getRemoteSource(url, getAuthorizationHeaders(getState().account.token));
+  };
+}
+
+/** Resolves to the URI of a copy of the attachment under its own file name. */
+export function downloadAttachment(
+  attachment: AnyAttachment,
+  options?: Pick<DownloadRequest, 'signal' | 'onProgress'>,
+): AppThunk<Promise<string>> {
+  return async (dispatch, _getState, { device }) => {
+    const source = await dispatch(resolveSource(attachment.id, getLocalFileId(attachment, 'original'), 'original'));
+    return device.downloads.downloadFile({
+      cacheKey: attachment.id,
+      fileName: attachment.fileName,
+      source,
+      ...options,
+    });
+  };
+}
