@@ -1,0 +1,85 @@
+import Send from 'lucide-react-native/icons/send';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { FormBody } from '../../../ui/FormBody';
+import { SwitchRow } from '../../../ui/SwitchRow';
+import { TextField } from '../../../ui/TextField';
+import { SubmitBar } from '../../org/SubmitBar';
+import { getKindLabel } from '../labels';
+import { AttachmentsField } from './AttachmentsField';
+import { AudienceField } from './AudienceField';
+import { useBroadcastDraft, validateDraft } from './draft';
+import { useSendDraft } from './useSendDraft';
+
+export function ComposerForm() {
+  const { draft, recipientCount, updateDraft } = useBroadcastDraft();
+  const send = useSendDraft();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const titleRef = useRef<TextInput>(null);
+  const bodyRef = useRef<TextInput>(null);
+  const errors = validateDraft(draft, recipientCount);
+
+  function submitDraft() {
+    setHasSubmitted(true);
+    if (errors.audience) scrollRef.current?.scrollTo({ y: 0 });
+    else if (errors.title) titleRef.current?.focus();
+    else if (errors.body) bodyRef.current?.focus();
+    else send.run();
+  }
+
+  const sendLabel = `Send ${getKindLabel(draft).toLowerCase()}`;
+  return (
+    <FormBody
+      scrollRef={scrollRef}
+      footer={
+        <SubmitBar
+          icon={Send}
+          label={sendLabel}
+          isBusy={send.isBusy}
+          errorText={send.errorText}
+          onPress={submitDraft}
+        />
+      }
+    >
+      <AudienceField
+        value={draft}
+        recipientCount={recipientCount}
+        error={hasSubmitted ? errors.audience : undefined}
+        onChange={updateDraft}
+      />
+      <TextField
+        ref={titleRef}
+        label="Title"
+        placeholder="What is it about?"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        value={draft.title}
+        error={hasSubmitted || draft.title.trim() !== '' ? errors.title : undefined}
+        onChangeText={(title) => updateDraft({ title })}
+        onSubmitEditing={() => bodyRef.current?.focus()}
+      />
+      <TextField
+        ref={bodyRef}
+        label="Message"
+        isOptional
+        multiline
+        value={draft.body}
+        error={errors.body}
+        onChangeText={(body) => updateDraft({ body })}
+      />
+      <SwitchRow
+        label="Directive"
+        description="Everyone must acknowledge it, and you see who hasn't."
+        value={draft.isDirective}
+        onChange={(isDirective) => updateDraft({ isDirective })}
+      />
+      <AttachmentsField
+        attachments={draft.attachments}
+        onChange={(update) => updateDraft(({ attachments }) => ({ attachments: update(attachments) }))}
+      />
+    </FormBody>
+  );
+}

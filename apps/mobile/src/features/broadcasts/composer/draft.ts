@@ -1,0 +1,71 @@
+import { useMemo } from 'react';
+
+import { useDraft } from '../../../sync/drafts';
+import type { LocalAttachment } from '../../../sync/outboxSlice';
+import { MAX_BODY_LENGTH, validateText } from '../../../ui/strings';
+import { useCurrentMember } from '../../common/account';
+import { useDirectory } from '../../org/directory';
+import { listRecipients } from '../audience';
+import type { SendBroadcastPayload } from '../outboxOperations';
+
+const MAX_TITLE_LENGTH = 120;
+
+/** This is a stored format. */
+export interface BroadcastDraft extends SendBroadcastPayload {
+  attachments: LocalAttachment[];
+}
+
+const EMPTY_DRAFT: BroadcastDraft = {
+  title: '',
+  body: '',
+  audience: 'all',
+  teamIds: [],
+  isDirective: false,
+  attachments: [],
+};
+
+/** The persisted draft, without teams that were deleted since it was written, and the number of people it reaches. */
+export function useBroadcastDraft() {
+  const { draft, updateDraft, clearDraft } = useDraft('broadcast', EMPTY_DRAFT);
+  const { members, teams } = useDirectory();
+  const senderId = useCurrentMember().id;
+  const { audience } = draft;
+  const teamIds = useMemo(() => draft.teamIds.filter((teamId) => !teams[teamId]?.deletedAt), [draft.teamIds, teams]);
+  const recipientCount = useMemo(
+    () => listRecipients(members, { audience, teamIds }, senderId).length,
+    [members, audience, teamIds, senderId],
+  );
+  return { draft: { ...draft, teamIds }, recipientCount, updateDraft, clearDraft };
+}
+
+export function hasContent({ title, body, attachments }: BroadcastDraft): boolean {
+  return title !== '' || body !== '' || attachments.length > 0;
+}
+
+function validateAudience({ audience, teamIds }: BroadcastDraft, recipientCount: number): string | undefined {
+  if (recipientCount > 0) return undefined;
+  if (audience === 'all') return 'Nobody else has joined yet, so there is nobody to receive this.';
+  return teamIds.length === 0 ? 'Choose at least one team.' : 'Nobody else is in these teams. Choose others.';
+}
+
+/** Returns the error of each invalid field. */
+export function validateDraft(
+  draft: BroadcastDraft,
+  recipientCount: number,
+): Record<'audience' | 'title' | 'body', string | undefined> {
+  return {
+    audience: validateAudience(draft, recipientCount),
+    title: validateText(draft.title, MAX_TITLE_LENGTH, 'Give the broadcast a title.'),
+    body: validateText(draft.body, MAX_BODY_LENGTH),
+  };
+}
+
+export function buildPayload({ title, body, audience, teamIds, isDirective }: BroadcastDraft): SendBroadcastPayload {
+  return {
+    title: title.trim(),
+    body: body.trim(),
+    audience,
+    teamIds: audience === 'teams' ? teamIds : [],
+    isDirective,
+  };
+}

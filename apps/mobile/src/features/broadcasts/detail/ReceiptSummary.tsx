@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Broadcast, BroadcastStats } from '../../../api/api.gen';
+import { Card } from '../../../ui/Card';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { Text } from '../../../ui/Text';
+import { spacing, type ColorName } from '../../../ui/tokens';
+import { getProgress } from '../progress';
+
+function Total({ count, label, color }: { count: number; label: string; color?: ColorName }) {
+  return (
+    <View accessible role="group" aria-label={`${count.toLocaleString()} ${label.toLowerCase()}`} style={styles.total}>
+      <Text variant="display" color={color} maxFontSizeMultiplier={1.3}>
+        {count.toLocaleString()}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function ReceiptSummary({ broadcast, stats }: { broadcast: Broadcast; stats: BroadcastStats }) {
+  const { fraction, label } = getProgress(broadcast, stats);
+  return (
+    <Card isFilled>
+      <View style={styles.totals}>
+        {broadcast.isDirective && <Total count={stats.acknowledgedCount} label="Acknowledged" color="primary" />}
+        <Total count={stats.readCount} label="Read" color={broadcast.isDirective ? 'text' : 'primary'} />
+        <Total count={stats.pendingCount} label="Pending" color={stats.pendingCount > 0 ? 'warning' : 'textMuted'} />
+      </View>
+      <ProgressBar fraction={fraction} label={label} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginBottom: spacing.xs },
+  total: { flexGrow: 1 },
+});

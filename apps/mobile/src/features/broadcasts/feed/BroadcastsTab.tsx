@@ -1,0 +1,46 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { BroadcastFilter } from '../../../api/api.gen';
+import { Chip, ChipRow } from '../../../ui/Chip';
+import { Fab } from '../../../ui/Fab';
+import { spacing } from '../../../ui/tokens';
+import { useHasRole } from '../../common/account';
+import { useAppNavigation } from '../../common/feature';
+import { TabScreen } from '../../home/TabScreen';
+import { useIsReadOnly } from '../../org/trial';
+import { Feed } from './Feed';
+
+/** The filter is a route parameter, so that Home and the composer can choose it. */
+type TabParams = Record<'Broadcasts', { filter: BroadcastFilter } | undefined>;
+
+export function BroadcastsTab() {
+  const navigation = useAppNavigation();
+  const tabNavigation = useNavigation<BottomTabNavigationProp<TabParams, 'Broadcasts'>>();
+  const filter = useRoute<RouteProp<TabParams, 'Broadcasts'>>().params?.filter ?? 'all';
+  const canSend = useHasRole('manager');
+  const isReadOnly = useIsReadOnly();
+
+  const renderChip = (value: BroadcastFilter, label: string) => (
+    <Chip label={label} isSelected={filter === value} onPress={() => tabNavigation.setParams({ filter: value })} />
+  );
+
+  return (
+    <TabScreen title="Broadcasts">
+      <View style={styles.filters}>
+        <ChipRow>
+          {renderChip('all', 'All')}
+          {renderChip('to_acknowledge', 'To acknowledge')}
+          {canSend && renderChip('sent', 'Sent by me')}
+        </ChipRow>
+      </View>
+      <Feed key={filter} filter={filter} />
+      {canSend && (
+        <Fab label="New broadcast" disabled={isReadOnly} onPress={() => navigation.navigate('ComposeBroadcast')} />
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingVertical: spacing.xs } });
