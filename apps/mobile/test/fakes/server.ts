@@ -2,6 +2,10 @@ import { buildMember, buildOrg } from '../builders';
 
 export const API_URL = 'https://awning.test';
 
+function rejectOnAbort(signal) {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+}
+
 /** Returned by a route handler to refuse the request. */
 export class ErrorResponse {
   constructor(
@@ -84,7 +88,7 @@ export class FakeServer {
   }
 
   install() {
-    globalThis.fetch = (request) => this.answerFetch(request);
+    globalThis.fetch = (request) => Promise.race([this.answerFetch(request), rejectOnAbort(request.signal)]);
     globalThis.WebSocket = jest.fn(() => this.openSocket());
     return this;
   }
