@@ -1,10 +1,9 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './scripts/chromium';
 
 const port = process.env.E2E_PORT ?? '8090';
 const baseURL = `http://localhost:${port}`;
-const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,7 +21,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath, args: ['--disable-gpu'] },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },
