@@ -68,6 +68,7 @@ const config: ExpoConfig = {
       {
         icon: './assets/notification-icon.png',
         color: BRAND_COLOR,
+        defaultChannel: 'default',
         mode: isDevelopment ? 'development' : 'production',
       },
     ],
