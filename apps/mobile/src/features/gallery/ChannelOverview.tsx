@@ -1,0 +1,114 @@
+import Store from 'lucide-react-native/icons/store';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Channel } from '../../api/api.gen';
+import { Button } from '../../ui/Button';
+import { Chip, ChipRow } from '../../ui/Chip';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { usePicker } from '../../ui/sheets/usePicker';
+import { useHasRole, useServerNow } from '../common/account';
+import { useAppNavigation } from '../common/feature';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { CHANNEL_LABELS, useDirectory, useDirectoryQuery } from '../org/directory';
+import { galleryApi } from './galleryApi';
+import { LocationRow, LocationRowsSkeleton } from './LocationRow';
+import { buildOverviewRows, getFreshness, SORT_LABELS, type OverviewSort } from './overviewRows';
+import { useSeenMarker } from './useSeenMarker';
+
+const CHANNELS = Object.keys(CHANNEL_LABELS) as Channel[];
+const SORT_OPTIONS = Object.entries(SORT_LABELS).map(([id, title]) => ({ id, title }));
+
+function NoLocations() {
+  const navigation = useAppNavigation();
+  const isAdmin = useHasRole('admin');
+  const text = isAdmin
+    ? 'Add your stores, counters and stalls to see how each one looks now.'
+    : 'Once an admin adds locations, you see how each one looks here.';
+  return (
+    <EmptyState icon={Store} title="No locations yet" text={text}>
+      {isAdmin && <Button label="Add locations" onPress={() => navigation.navigate('Settings')} />}
+    </EmptyState>
+  );
+}
+
+/** One row for each location, with its latest image. */
+export function ChannelOverview() {
+  const [channel, setChannel] = useState<Channel>();
+  const [sort, setSort] = useState<OverviewSort>('newest');
+  const showPicker = usePicker();
+  const now = useServerNow();
+  const { locations } = useDirectory();
+  const directoryQuery = useDirectoryQuery();
+  const query = galleryApi.useListLatestImagesQuery();
+  const latestImages = query.currentData?.items;
+  useSeenMarker(latestImages?.[0]);
+
+  const rows = useMemo(() => {
+    const shownLocations = Object.values(locations).filter(
+      (location) => !location.deletedAt && (!channel || location.channel === channel),
+    );
+    return buildOverviewRows(shownLocations, latestImages ?? [], sort);
+  }, [locations, latestImages, channel, sort]);
+
+  const staleCount = rows.filter((row) => getFreshness(row, now) === 'stale').length;
+  const summary =
+    staleCount > 0
+      ? `${staleCount} of ${rows.length} ${staleCount === 1 ? 'needs' : 'need'} a photo`
+      : 'All up to date';
+  const pickSort = () =>
+    showPicker({
+      title: 'Sort by',
+      options: SORT_OPTIONS,
+      selectedIds: [sort],
+      onPick: ([id]) => setSort(id as OverviewSort),
+    });
+
+  const emptyState = channel ? (
+    <EmptyState icon={Store} tone="neutral" title="No matches" text="No location sells through this channel.">
+      <Button label="Show all channels" variant="secondary" onPress={() => setChannel(undefined)} />
+    </EmptyState>
+  ) : (
+    <NoLocations />
+  );
+
+  return (
+    <>
+      <ChipRow>
+        <Chip label="All" isSelected={!channel} onPress={() => setChannel(undefined)} />
+        {CHANNELS.map((option) => (
+          <Chip
+            key={option}
+            label={CHANNEL_LABELS[option]}
+            isSelected={option === channel}
+            onPress={() => setChannel(option)}
+          />
+        ))}
+      </ChipRow>
+      {/* Without the directory, an empty list would read as "No locations yet". */}
+      <QueryBoundary<unknown>
+        query={directoryQuery.currentData ? query : directoryQuery}
+        skeleton={<LocationRowsSkeleton />}
+      >
+        {() => (
+          <List
+            key={`${channel}:${sort}`}
+            query={query}
+            data={rows}
+            keyExtractor={(row) => row.location.id}
+            renderItem={({ item }) => <LocationRow row={item} now={now} />}
+            ListHeaderComponent={
+              rows.length > 0 ? <SectionHeader title={summary} action={{ label: 'Sort', onPress: pickSort }} /> : null
+            }
+            ListHeaderComponentStyle={styles.header}
+            ListEmptyComponent={emptyState}
+          />
+        )}
+      </QueryBoundary>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { marginTop: -4 } });

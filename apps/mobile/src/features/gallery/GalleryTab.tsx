@@ -1,0 +1,59 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
+import Images from 'lucide-react-native/icons/images';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { spacing } from '../../ui/tokens';
+import { TabScreen } from '../home/TabScreen';
+import { ChannelOverview } from './ChannelOverview';
+import { FilterChips } from './FilterChips';
+import { hasFilters, type GalleryFilters } from './filters';
+import { PhotoGrid } from './PhotoGrid';
+import { PostPhotoButton } from './PostPhotoActions';
+
+const VIEWS = [
+  { value: 'photos', label: 'Photos' },
+  { value: 'locations', label: 'By location' },
+] as const;
+
+export function GalleryTab() {
+  const [view, setView] = useState<(typeof VIEWS)[number]['value']>('photos');
+  const [filters, setFilters] = useState<GalleryFilters>({});
+
+  const emptyState = hasFilters(filters) ? (
+    <EmptyState icon={ImageOff} tone="neutral" title="No matches" text="No photo or video fits these filters.">
+      <Button label="Clear filters" variant="secondary" onPress={() => setFilters({})} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon={Images}
+      title="No photos yet"
+      text="Photos and videos from your chats and broadcasts appear here."
+    >
+      <PostPhotoButton />
+    </EmptyState>
+  );
+
+  return (
+    <TabScreen title="Gallery">
+      <View style={styles.views}>
+        <SegmentedControl options={VIEWS} value={view} onChange={setView} />
+      </View>
+      {view === 'photos' ? (
+        <>
+          <FilterChips filters={filters} onChange={setFilters} />
+          <PhotoGrid filters={filters} emptyState={emptyState} />
+        </>
+      ) : (
+        <ChannelOverview />
+      )}
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: 6 },
+});
