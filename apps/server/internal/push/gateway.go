@@ -22,6 +22,9 @@ const maxGatewayResponseBytes = 1 << 20
 
 var gatewayPlatforms = map[api.PushPlatform]int{api.PushPlatformIos: 1, api.PushPlatformAndroid: 2}
 
+// androidConfig names the channel that the app creates, whose importance makes a notification appear as a banner.
+var androidConfig = json.RawMessage(`{"priority":"high","notification":{"channel_id":"default"}}`)
+
 // deadTokenErrors are how APNs and FCM report a token that will never work again.
 var deadTokenErrors = []string{"Unregistered", "ExpiredToken", "BadDeviceToken", "NotRegistered", "Requested entity was not found."}
 
@@ -35,6 +38,8 @@ type gatewayNotification struct {
 	Priority string            `json:"priority"`
 	Sound    string            `json:"sound"`
 	Data     map[string]string `json:"data,omitempty"`
+	// Android is FCM's AndroidConfig.
+	Android json.RawMessage `json:"android,omitempty"`
 	// The remaining fields are for iOS only. FCM would read Topic as a broadcast topic.
 	Topic    string `json:"topic,omitempty"`
 	PushType string `json:"push_type,omitempty"`
@@ -114,6 +119,8 @@ func (g GatewaySender) buildNotification(id string, token Token, title, body str
 	if token.Platform == api.PushPlatformIos {
 		notification.Topic, notification.PushType = g.IOSBundleID, "alert"
 		notification.ThreadID, notification.Badge = appData["topicId"], badgeCount
+	} else {
+		notification.Android = androidConfig
 	}
 	return notification
 }

@@ -79,7 +79,7 @@ func TestGatewayReceivesEachDeviceInTheGorushFormat(t *testing.T) {
 	common := fmt.Sprintf(`"title": "Window displays · Stores", "message": "Max Manager: Hello", "priority": "high", "sound": "default",
 		"data": {"screen": "Chat", "topicId": %q, "sequence": "1"}`, f.topic.ID)
 	require.JSONEq(t, fmt.Sprintf(`{"notifications": [
-		{"notif_id": "0", "tokens": ["android-token"], "platform": 2, %[1]s},
+		{"notif_id": "0", "tokens": ["android-token"], "platform": 2, %[1]s, "android": {"priority": "high", "notification": {"channel_id": "default"}}},
 		{"notif_id": "1", "tokens": ["ios-token"], "platform": 1, %[1]s, "topic": "example.awning", "push_type": "alert", "thread-id": %[2]q, "badge": 1}
 	]}`, common, f.topic.ID), string(<-f.requests))
 }

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { Banner } from '../../ui/Banner';
+import { BottomBar } from '../../ui/BottomBar';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/Field';
 import { FormBody } from '../../ui/FormBody';
@@ -48,7 +49,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <Screen>
-      <FormBody>
+      <FormBody
+        footer={
+          <BottomBar>
+            <Button label="Send me a code" isBusy={submit.isBusy} onPress={submit.run} />
+          </BottomBar>
+        }
+      >
         <Intro title="Welcome to Awning">
           Chat, photos, tasks and forms for every place you sell. Enter your e-mail to sign in or sign up.
         </Intro>
@@ -74,7 +81,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           onSubmitEditing={() => submit.run()}
         />
         <ErrorText text={submit.errorText} />
-        <Button label="Send me a code" isBusy={submit.isBusy} onPress={submit.run} />
         {submit.errorText !== undefined && (
           <Button label="I already have a code" variant="text" onPress={enterEarlierCode} />
         )}

@@ -1,0 +1,11 @@
+import { expect, test } from '../support/test';
+
+for (const permission of ['askable', 'blocked']) {
+  test(`notifications ${permission}`, async ({ openPhone }) => {
+    const phone = await openPhone('sam@northshop.example');
+    await phone.page.evaluate((value) => localStorage.setItem('notificationPermission', value), permission);
+    await phone.restart();
+    await expect(phone.getButton(/^Stores/)).toBeVisible();
+    await phone.captureScreen(`notifications-${permission}`);
+  });
+}
