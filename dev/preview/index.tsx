@@ -11,6 +11,11 @@ const navigationRef = createNavigationContainerRef<RouteParams>();
 // Playwright opens a screen directly through this reference.
 Object.assign(window, { navigationRef });
 
+// A phone's multiline input grows with its text, and a browser's does so only with this rule.
+document.head.append(
+  Object.assign(document.createElement('style'), { textContent: 'textarea { field-sizing: content }' }),
+);
+
 function Preview() {
   return (
     <>
