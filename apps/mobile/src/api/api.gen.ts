@@ -129,9 +129,10 @@ const injectedRtkApi = api.injectEndpoints({
     leaveWorkspace: build.mutation<LeaveWorkspaceApiResponse, LeaveWorkspaceApiArg>({
       query: (queryArg) => ({ url: `/workspaces/${queryArg.id}/leave`, method: 'POST' }),
     }),
-    listOrgWorkspaces: build.query<ListOrgWorkspacesApiResponse, ListOrgWorkspacesApiArg>({
+    listOrgWorkspaces: build.mutation<ListOrgWorkspacesApiResponse, ListOrgWorkspacesApiArg>({
       query: (queryArg) => ({
         url: `/org-workspaces`,
+        method: 'GET',
         params: {
           cursor: queryArg.cursor,
           limit: queryArg.limit,
@@ -182,8 +183,8 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.readMarkerInput,
       }),
     }),
-    listUnread: build.mutation<ListUnreadApiResponse, ListUnreadApiArg>({
-      query: () => ({ url: `/unread`, method: 'GET' }),
+    listUnread: build.query<ListUnreadApiResponse, ListUnreadApiArg>({
+      query: () => ({ url: `/unread` }),
     }),
     listFormTemplates: build.query<ListFormTemplatesApiResponse, ListFormTemplatesApiArg>({
       query: () => ({ url: `/form-templates` }),
@@ -1639,7 +1640,7 @@ export const {
   useAddWorkspaceMembersMutation,
   useRemoveWorkspaceMemberMutation,
   useLeaveWorkspaceMutation,
-  useListOrgWorkspacesQuery,
+  useListOrgWorkspacesMutation,
   useListTopicsQuery,
   useCreateTopicMutation,
   useGetTopicQuery,
@@ -1648,7 +1649,7 @@ export const {
   useSendMessageMutation,
   useDeleteMessageMutation,
   useMarkTopicReadMutation,
-  useListUnreadMutation,
+  useListUnreadQuery,
   useListFormTemplatesQuery,
   useCreateFormTemplateMutation,
   useSaveFormDraftMutation,

@@ -21,6 +21,8 @@ export interface OutboxOperation<Payload> {
   send(item: OutboxItem<Payload>): AppThunk<Promise<unknown>>;
   /** What the outbox screen shows: a title such as "Task comment", and the user's text for copying. */
   describe(item: OutboxItem<Payload>): { title: string; text?: string };
+  /** Names where the write goes, such as its topic, for the outbox screen. */
+  selectDestination?(state: AppState, payload: Payload): string | undefined;
   /** Queues the reversal of a discarded item that the server may have stored. */
   undo?(item: OutboxItem<Payload>): AppThunk<Promise<unknown>>;
 }

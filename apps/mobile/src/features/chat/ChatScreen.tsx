@@ -1,86 +1,84 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Users from 'lucide-react-native/icons/users';
+import { useRef } from 'react';
 
-import { api, type Message } from '../../api/api.gen';
-import { callEndpoint } from '../../sync/callEndpoint';
-import { useAppDispatch, useAppSelector } from '../../sync/hooks';
-import type { OutboxItem } from '../../sync/outboxSlice';
-import { Avatar } from '../../ui/Avatar';
+import type { Topic } from '../../api/api.gen';
+import { isAccessError, toApiError } from '../../api/errors';
+import { useAppSelector } from '../../sync/hooks';
+import { IconButton } from '../../ui/IconButton';
 import { KeyboardAvoidingBody } from '../../ui/KeyboardAvoidingBody';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
-import { useCurrentMember } from '../common/account';
-import { useFeatures, type ScreenProps } from '../common/feature';
+import { useSheets } from '../../ui/sheets/useSheets';
+import { pluralize } from '../../ui/strings';
+import { useAppNavigation, type ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
-import { OutboxStatus } from '../common/OutboxStatus';
-import { AttachmentView } from '../media/AttachmentView';
-import { useMemberName } from '../org/directory';
+import { QueryBoundary, useRetryOnReconnect } from '../common/QueryBoundary';
 import { useIsReadOnly } from '../org/trial';
 import { UpgradeNotice } from '../org/UpgradeNotice';
-import { Composer } from './Composer';
-import { messagesReceived, selectTopicMessages } from './messagesSlice';
-import { selectPendingMessages, type SendMessagePayload } from './outboxOperations';
+import { selectTopic, useWorkspace } from '../workspaces/lookups';
+import { useTopicActions } from '../workspaces/useTopicActions';
+import { workspaceApi } from '../workspaces/workspaceApi';
+import { ArchivedNotice } from './ArchivedNotice';
+import { Composer, type ComposerHandle } from './Composer';
+import { Timeline, type TimelineHandle } from './Timeline';
 
-const STAY_AT_BOTTOM = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
-
-function MessageRow({ row }: { row: Message | OutboxItem<SendMessagePayload> }) {
-  const features = useFeatures();
-  const currentMember = useCurrentMember();
-  const isPending = 'payload' in row;
-  const senderName = useMemberName(isPending ? currentMember.id : row.senderId);
-  const body = isPending ? row.payload.body : row.body;
-  const attachment = isPending ? row.attachments[0] : row.attachment;
-  return (
-    <View style={styles.row}>
-      <Avatar name={senderName} />
-      <View style={styles.content}>
-        <Text weight="bold">{senderName}</Text>
-        {attachment && <AttachmentView attachment={attachment} />}
-        {!!body && <Text>{body}</Text>}
-        {isPending ? (
-          <OutboxStatus item={row} />
-        ) : (
-          features.map(({ MessageFooter }, index) => MessageFooter && <MessageFooter key={index} message={row} />)
-        )}
-      </View>
-    </View>
-  );
+function TopicMenuButton({ topic }: { topic: Topic }) {
+  const navigation = useAppNavigation();
+  const { showMenu } = useSheets();
+  const { getMenuItems } = useTopicActions();
+  const detailsItem = {
+    label: 'Workspace details',
+    icon: Users,
+    onPress: () => navigation.navigate('WorkspaceDetails', { workspaceId: topic.workspaceId }),
+  };
+  const showTopicMenu = () => showMenu({ title: topic.title, items: [detailsItem, ...getMenuItems(topic)] });
+  return <IconButton icon={Ellipsis} label="Topic options" onPress={showTopicMenu} />;
 }
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>) {
-  const { topicId } = route.params;
-  const dispatch = useAppDispatch();
-  const { data: topic } = api.useGetTopicQuery({ id: topicId });
-  const messages = useAppSelector((state) => selectTopicMessages(state, topicId));
-  const pendingItems = useAppSelector(selectPendingMessages).filter(
-    (item) => item.payload.topicId === topicId && !messages.some(({ id }) => id === item.clientId),
-  );
-  const isOnline = useAppSelector((state) => state.connection.status === 'online');
+  const { topicId, sequence } = route.params;
+  const query = workspaceApi.useGetTopicQuery({ id: topicId });
+  useRetryOnReconnect(query);
+  const topic = useAppSelector((state) => selectTopic(state, topicId));
+  const workspace = useWorkspace(topic?.workspaceId);
+  const isReadOnly = useIsReadOnly();
+  const timelineRef = useRef<TimelineHandle>(null);
+  const composerRef = useRef<ComposerHandle>(null);
 
-  useEffect(() => {
-    if (isOnline)
-      void dispatch(callEndpoint(api.endpoints.listMessages, { id: topicId })).then((page) =>
-        dispatch(messagesReceived(page.items)),
-      );
-  }, [dispatch, topicId, isOnline]);
+  if (query.isError && isAccessError(toApiError(query.error))) {
+    return (
+      <MemberScreen title="Topic">
+        <QueryBoundary query={query} missingText="You're not a member of this topic's workspace.">
+          {() => null}
+        </QueryBoundary>
+      </MemberScreen>
+    );
+  }
+
+  // The composer does not wait for the topic, so that writing works on any connection.
+  function renderFooter() {
+    if (isReadOnly) return <UpgradeNotice />;
+    if (topic?.archived) return <ArchivedNotice topic={topic} />;
+    return (
+      <Composer key={topicId} ref={composerRef} topicId={topicId} onSent={() => timelineRef.current?.showLatest()} />
+    );
+  }
 
   return (
-    <MemberScreen title={topic?.title ?? 'Topic'}>
+    <MemberScreen
+      title={topic?.title ?? 'Topic'}
+      subtitle={workspace && `${workspace.name} · ${pluralize(workspace.memberCount, 'member')}`}
+      actions={topic && <TopicMenuButton topic={topic} />}
+    >
       <KeyboardAvoidingBody>
-        <FlashList
-          data={[...messages, ...pendingItems]}
-          keyExtractor={(row) => row.clientId}
-          maintainVisibleContentPosition={STAY_AT_BOTTOM}
-          renderItem={({ item }) => <MessageRow row={item} />}
+        <Timeline
+          key={`${topicId}/${sequence}`}
+          ref={timelineRef}
+          composerRef={composerRef}
+          topicId={topicId}
+          sequence={sequence}
         />
-        {useIsReadOnly() ? <UpgradeNotice /> : <Composer topicId={topicId} />}
+        {renderFooter()}
       </KeyboardAvoidingBody>
     </MemberScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 10, paddingHorizontal: spacing.lg, paddingVertical: 6 },
-  content: { flex: 1, gap: 2 },
-});

@@ -1,79 +1,153 @@
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { View } from 'react-native';
+import { useImperativeHandle, useRef, type Ref } from 'react';
+import { View, type TextInput as NativeTextInput } from 'react-native';
 
 import { useDraft } from '../../sync/drafts';
 import { useAppDispatch } from '../../sync/hooks';
-import { enqueue } from '../../sync/outboxOperation';
-import type { LocalAttachment } from '../../sync/outboxSlice';
 import { BottomBar } from '../../ui/BottomBar';
 import { ErrorText } from '../../ui/Field';
+import { triggerHaptic } from '../../ui/haptics';
 import { IconButton } from '../../ui/IconButton';
+import { useSheets } from '../../ui/sheets/useSheets';
+import { countCharacters, MAX_BODY_LENGTH } from '../../ui/strings';
 import { TextInput } from '../../ui/TextInput';
 import { createStyles } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
 import { useCurrentMember } from '../common/account';
 import { useAction } from '../common/useAction';
+import { MAX_ATTACHMENT_COUNT } from '../media/attachment';
 import { AttachmentStrip } from '../media/AttachmentStrip';
 import { useAttachmentPicker } from '../media/useAttachmentPicker';
-import { sendMessageOperation } from './outboxOperations';
+import { VoiceRecorder } from '../media/voice/VoiceRecorder';
+import { useLocationPicker } from '../org/pickers';
+import { EMPTY_TOPIC_DRAFT, getTopicKey } from '../workspaces/topicDraft';
+import { LengthCounter, LocationTag, ReplyPreview } from './ComposerAccessories';
+import { getLocationId, sendDraft, sendVoiceNote } from './sendDraft';
 
-const EMPTY_DRAFT = { body: '', attachments: [] as LocalAttachment[] };
+const STORAGE_ERROR_TEXT = "This couldn't be saved. Check that your phone has free space.";
 
-export function Composer({ topicId }: { topicId: string }) {
+export interface ComposerHandle {
+  startReply(messageId: string): void;
+}
+
+export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; topicId: string; onSent: () => void }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { locationId } = useCurrentMember();
-  const { draft, updateDraft, clearDraft } = useDraft(`topic:${topicId}`, EMPTY_DRAFT);
+  const inputRef = useRef<NativeTextInput>(null);
+  const { showMenu } = useSheets();
+  const pickLocation = useLocationPicker();
+  const { draft, updateDraft } = useDraft(getTopicKey(topicId), EMPTY_TOPIC_DRAFT);
+  const locationId = getLocationId(draft, useCurrentMember().locationId);
+  const characterCount = countCharacters(draft.body.trim());
+  const hasAttachments = draft.attachments.length > 0;
+
   const picker = useAttachmentPicker({
     accepts: 'any',
-    maxCount: 1,
-    onPicked: (attachments) => updateDraft({ attachments }),
+    maxCount: MAX_ATTACHMENT_COUNT - draft.attachments.length,
+    onPicked: (picked) => updateDraft(({ attachments }) => ({ attachments: [...attachments, ...picked] })),
   });
+  const removeAttachment = (attachmentId: string) =>
+    updateDraft(({ attachments }) => ({ attachments: attachments.filter(({ id }) => id !== attachmentId) }));
+  const setLocation = (id?: string) => updateDraft({ locationId: id ?? null });
+  const openLocationPicker = () =>
+    pickLocation({ title: 'Tag a location', selectedId: locationId, noneLabel: 'No location', onPick: setLocation });
+  const openAttachMenu = () =>
+    showMenu({ items: [...picker.menuItems, { label: 'Tag a location', icon: MapPin, onPress: openLocationPicker }] });
 
-  const send = useAction(async () => {
-    const { body, attachments } = draft;
-    const [attachment] = attachments;
-    const content = attachment
-      ? { kind: attachment.kind, attachmentId: attachment.id, locationId }
-      : { kind: 'text' as const };
-    await dispatch(enqueue(sendMessageOperation, { payload: { topicId, body: body.trim(), ...content }, attachments }));
-    clearDraft();
-  });
+  // Queueing makes no request, so the only failure is the phone's storage.
+  const send = useAction(
+    async () => {
+      triggerHaptic();
+      await dispatch(sendDraft(topicId));
+      onSent();
+    },
+    { errorTexts: { network_error: STORAGE_ERROR_TEXT } },
+  );
+
+  useImperativeHandle(ref, () => ({
+    startReply(replyTo) {
+      updateDraft({ replyTo });
+      inputRef.current?.focus();
+    },
+  }));
 
   return (
-    <BottomBar>
-      <AttachmentStrip attachments={draft.attachments} onRemove={() => updateDraft({ attachments: [] })} />
+    <BottomBar style={styles.bar}>
+      {draft.replyTo !== undefined && (
+        <ReplyPreview
+          topicId={topicId}
+          messageId={draft.replyTo}
+          onCancel={() => updateDraft({ replyTo: undefined })}
+        />
+      )}
+      {hasAttachments && <AttachmentStrip attachments={draft.attachments} onRemove={removeAttachment} />}
+      <LocationTag
+        locationId={locationId}
+        isSuggested={hasAttachments}
+        onPress={openLocationPicker}
+        onRemove={() => setLocation()}
+      />
+      <LengthCounter characterCount={characterCount} />
       <ErrorText text={send.errorText} />
       <View style={styles.row}>
-        <IconButton icon={Plus} label="Attach" surface="surfaceVariant" onPress={picker.openMenu} />
-        <TextInput
-          accessibilityLabel="Message"
-          placeholder="Message"
-          value={draft.body}
-          onChangeText={(body) => updateDraft({ body })}
-          style={styles.input}
-        />
-        <IconButton
-          icon={SendHorizontal}
-          label="Send"
-          color="onPrimary"
-          surface="primary"
-          disabled={draft.body.trim() === '' && draft.attachments.length === 0}
-          onPress={send.run}
-        />
+        <IconButton icon={Plus} label="Attach" surface="surfaceVariant" onPress={openAttachMenu} />
+        <View style={styles.capsule}>
+          <TextInput
+            ref={inputRef}
+            multiline
+            accessibilityLabel="Message"
+            placeholder={hasAttachments ? 'Add a caption' : 'Message'}
+            value={draft.body}
+            onChangeText={(body) => updateDraft({ body })}
+            style={styles.input}
+          />
+          <IconButton
+            icon={picker.isCameraRefused ? CameraOff : Camera}
+            label="Open camera"
+            color="textMuted"
+            onPress={picker.openCamera}
+          />
+        </View>
+        {characterCount > 0 || hasAttachments ? (
+          <IconButton
+            icon={SendHorizontal}
+            label="Send"
+            color="onPrimary"
+            surface="primary"
+            disabled={characterCount > MAX_BODY_LENGTH}
+            onPress={send.run}
+          />
+        ) : (
+          <VoiceRecorder
+            draftKey={`voice/${topicId}`}
+            onRecorded={(note) => dispatch(sendVoiceNote(topicId, note)).then(onSent)}
+          />
+        )}
       </View>
     </BottomBar>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  bar: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  capsule: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.surfaceVariant,
+  },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.lg,
-    borderRadius: 22,
-    backgroundColor: colors.surfaceVariant,
+    maxHeight: 132,
+    paddingLeft: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.md,
   },
 }));

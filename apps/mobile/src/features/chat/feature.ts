@@ -1,8 +1,6 @@
-import type { Message } from '../../api/api.gen';
-import type { AppThunk } from '../../sync/types';
 import type { Feature } from '../common/feature';
 import { ChatScreen } from './ChatScreen';
-import { cachedMessages, messagesReceived } from './messagesSlice';
+import { cachedMessages, messagesDeleted, messagesReceived, workspacesDropped } from './messagesSlice';
 import { deleteMessageOperation, sendMessageOperation } from './outboxOperations';
 
 declare module '../common/feature' {
@@ -12,14 +10,17 @@ declare module '../common/feature' {
   }
 }
 
-function storeMessages(messages: Message[]): AppThunk {
-  return (dispatch) => void dispatch(messagesReceived(messages));
-}
-
 export const chatFeature: Feature = {
   screens: [{ name: 'Chat', component: ChatScreen }],
   cachedSlices: [cachedMessages],
   outboxOperations: [sendMessageOperation, deleteMessageOperation],
-  errorTexts: { topic_archived: 'This topic has been archived.' },
-  eventHandlers: { 'message.new': storeMessages, 'message.deleted': storeMessages },
+  errorTexts: {
+    topic_archived: 'This topic has been archived.',
+    message_withdrawn: 'It was discarded earlier. Copy it to send it again.',
+  },
+  eventHandlers: {
+    'message.new': (messages) => (dispatch) => void dispatch(messagesReceived(messages)),
+    'message.deleted': (messages) => (dispatch) => void dispatch(messagesDeleted(messages)),
+    'access.changed': (changes) => (dispatch) => void dispatch(workspacesDropped(changes.map(({ id }) => id))),
+  },
 };

@@ -1,17 +1,44 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Message } from '../../api/api.gen';
 import { pickNewer } from '../../api/versions';
 import type { AppState, CachedSlice } from '../../sync/types';
+import { withoutDeletedQuote } from '../workspaces/latestMessage';
 
+const MAX_PERSISTED_TOPIC_COUNT = 40;
 const MAX_PERSISTED_MESSAGE_COUNT = 50;
 
-/** The known messages of each topic in ascending sequence. A missing sequence is a range that is not loaded. */
+/**
+ * The known messages of each topic in ascending sequence. A missing sequence is a range that is not loaded.
+ * Events keep every entry current, and bring each message that follows its last one.
+ */
 type MessagesState = Record<string, Message[]>;
 
 declare module '../../sync/types' {
   interface AppState {
     messages: MessagesState;
+  }
+}
+
+function mergeMessages(cached: Message[], incoming: Message[]): Message[] {
+  const messagesBySequence = new Map(cached.map((message) => [message.sequence, message]));
+  for (const message of incoming) {
+    // At an equal version the cached object stays, so its row does not render again.
+    const known = messagesBySequence.get(message.sequence);
+    messagesBySequence.set(message.sequence, known ? pickNewer(message, known) : message);
+  }
+  const messages = [...messagesBySequence.values()].sort((a, b) => a.sequence - b.sequence);
+  const deletedIds = new Set(messages.filter(({ deletedAt }) => deletedAt).map(({ id }) => id));
+  return messages.map((message) => withoutDeletedQuote(message, deletedIds));
+}
+
+function mergeIntoTopics(state: MessagesState, messages: Message[]): void {
+  const cached = original(state) ?? state;
+  for (const topicId of new Set(messages.map((message) => message.topicId))) {
+    state[topicId] = mergeMessages(
+      cached[topicId] ?? [],
+      messages.filter((message) => message.topicId === topicId),
+    );
   }
 }
 
@@ -22,27 +49,41 @@ const messagesSlice = createSlice({
   initialState,
   reducers: {
     messagesReceived(state, { payload }: PayloadAction<Message[]>) {
-      for (const message of payload) {
-        const messages = (state[message.topicId] ??= []);
-        const index = messages.findLastIndex(({ sequence }) => sequence <= message.sequence);
-        if (messages[index]?.sequence === message.sequence) messages[index] = pickNewer(messages[index], message);
-        else messages.splice(index + 1, 0, message);
+      mergeIntoTopics(state, payload);
+    },
+    messagesDeleted(state, { payload }: PayloadAction<Message[]>) {
+      // An old message must not start an entry, whose last message counts as the topic's latest.
+      mergeIntoTopics(
+        state,
+        payload.filter(({ topicId }) => topicId in state),
+      );
+    },
+    emptyTopicLoaded(state, { payload: topicId }: PayloadAction<string>) {
+      state[topicId] ??= [];
+    },
+    workspacesDropped(state, { payload: workspaceIds }: PayloadAction<string[]>) {
+      for (const [topicId, [message]] of Object.entries(state)) {
+        if (message && workspaceIds.includes(message.workspaceId)) delete state[topicId];
       }
     },
   },
 });
 
-export const { messagesReceived } = messagesSlice.actions;
+export const { messagesReceived, messagesDeleted, emptyTopicLoaded, workspacesDropped } = messagesSlice.actions;
+
+function getActivityTime(messages: Message[]): number {
+  return Date.parse(messages.at(-1)?.createdAt ?? '') || 0;
+}
 
 export const cachedMessages: CachedSlice = {
   name: messagesSlice.name,
   reducer: messagesSlice.reducer,
   selectPersistedState: (state) =>
     Object.fromEntries(
-      Object.entries(state.messages).map(([topicId, messages]) => [
-        topicId,
-        messages.slice(-MAX_PERSISTED_MESSAGE_COUNT),
-      ]),
+      Object.entries(state.messages)
+        .sort(([, a], [, b]) => getActivityTime(b) - getActivityTime(a))
+        .slice(0, MAX_PERSISTED_TOPIC_COUNT)
+        .map(([topicId, messages]) => [topicId, messages.slice(-MAX_PERSISTED_MESSAGE_COUNT)]),
     ),
 };
 
@@ -50,4 +91,15 @@ const NO_MESSAGES: Message[] = [];
 
 export function selectTopicMessages(state: AppState, topicId: string): Message[] {
   return state.messages[topicId] ?? NO_MESSAGES;
+}
+
+export function selectMessage(state: AppState, topicId: string, messageId: string | undefined): Message | undefined {
+  return messageId ? state.messages[topicId]?.findLast(({ id }) => id === messageId) : undefined;
+}
+
+/** Whether the topic can be shown at `sequence`, or at its latest message when that is undefined. */
+export function selectIsCached(state: AppState, topicId: string, sequence: number | undefined): boolean {
+  const messages = state.messages[topicId];
+  if (!messages) return false;
+  return sequence === undefined || messages.findLastIndex((message) => message.sequence === sequence) >= 0;
 }

@@ -2,23 +2,31 @@ import { api, type MessageInput } from '../../api/api.gen';
 import { toApiError } from '../../api/errors';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { createItemSelector, enqueue, type OutboxOperation } from '../../sync/outboxOperation';
-import { messagesReceived } from './messagesSlice';
+import type { AppState } from '../../sync/types';
+import { updateLastMessages } from '../workspaces/cacheUpdates';
+import { selectTopic } from '../workspaces/lookups';
+import { MESSAGE_KIND_LABELS } from '../workspaces/messageSummary';
+import { getTopicKey } from '../workspaces/topicDraft';
+import { messagesDeleted, messagesReceived } from './messagesSlice';
 
 export type SendMessagePayload = Omit<MessageInput, 'clientId'> & { topicId: string };
+export type DeleteMessagePayload = { topicId: string; messageId: string };
 
-const getTopicQueueKey = ({ topicId }: { topicId: string }) => `topic:${topicId}`;
+const selectTopicTitle = (state: AppState, { topicId }: { topicId: string }) => selectTopic(state, topicId)?.title;
 
-export const deleteMessageOperation: OutboxOperation<{ topicId: string; messageId: string }> = {
+export const deleteMessageOperation: OutboxOperation<DeleteMessagePayload> = {
   name: 'message.delete',
-  getQueueKey: getTopicQueueKey,
+  // A deletion does not wait behind its topic's uploads. The server refuses a send that it overtakes.
+  getQueueKey: ({ messageId }) => `message:${messageId}`,
   describe: () => ({ title: 'Deleting a message' }),
+  selectDestination: selectTopicTitle,
   send:
     ({ payload }) =>
     async (dispatch) => {
       try {
-        dispatch(
-          messagesReceived([await dispatch(callEndpoint(api.endpoints.deleteMessage, { id: payload.messageId }))]),
-        );
+        const message = await dispatch(callEndpoint(api.endpoints.deleteMessage, { id: payload.messageId }));
+        dispatch(messagesDeleted([message]));
+        dispatch(updateLastMessages([message]));
       } catch (error) {
         // A discarded message that never reached the server needs no deletion.
         if (toApiError(error).code !== 'not_found') throw error;
@@ -28,8 +36,9 @@ export const deleteMessageOperation: OutboxOperation<{ topicId: string; messageI
 
 export const sendMessageOperation: OutboxOperation<SendMessagePayload> = {
   name: 'message.send',
-  getQueueKey: getTopicQueueKey,
-  describe: ({ payload }) => ({ title: 'Message', text: payload.body }),
+  getQueueKey: ({ topicId }) => getTopicKey(topicId),
+  describe: ({ payload }) => ({ title: MESSAGE_KIND_LABELS[payload.kind], text: payload.body }),
+  selectDestination: selectTopicTitle,
   send:
     ({ clientId, payload: { topicId, ...input } }) =>
     async (dispatch, _getState, { connection }) => {
@@ -39,9 +48,11 @@ export const sendMessageOperation: OutboxOperation<SendMessagePayload> = {
       const message =
         ack?.message ?? (await dispatch(callEndpoint(api.endpoints.sendMessage, { id: topicId, messageInput })));
       dispatch(messagesReceived([message]));
+      dispatch(updateLastMessages([message]));
     },
   undo: ({ clientId, payload }) =>
     enqueue(deleteMessageOperation, { payload: { topicId: payload.topicId, messageId: clientId } }),
 };
 
 export const selectPendingMessages = createItemSelector(sendMessageOperation);
+export const selectPendingDeletions = createItemSelector(deleteMessageOperation);

@@ -19,6 +19,8 @@ interface AttachmentViewProps {
   attachment: AnyAttachment;
   /** The attachments that the viewer swipes through. Only this one when absent. */
   siblings?: AnyAttachment[];
+  /** Replaces `siblings` where they change often, as in a chat. It is called on a press. */
+  getSiblings?: () => AnyAttachment[];
   /** A Pill for the bottom left corner of a photo or video. */
   overlay?: ReactNode;
   onLongPress?: () => void;
@@ -32,7 +34,13 @@ export function AttachmentView(props: AttachmentViewProps) {
   return <PictureView {...props} />;
 }
 
-function PictureView({ attachment, siblings = [attachment], overlay, onLongPress }: AttachmentViewProps) {
+function PictureView({
+  attachment,
+  siblings = [attachment],
+  getSiblings = () => siblings,
+  overlay,
+  onLongPress,
+}: AttachmentViewProps) {
   const navigation = useAppNavigation();
   const aspectRatio = Math.min(Math.max(getAspectRatio(attachment), 0.5), 2.5);
   const duration = attachment.kind === 'video' ? formatDuration(attachment.durationSec ?? 0) : undefined;
@@ -40,7 +48,7 @@ function PictureView({ attachment, siblings = [attachment], overlay, onLongPress
     <Touchable
       label={duration ? `Video, ${duration}` : 'Photo'}
       onPress={() =>
-        navigation.navigate('Viewer', { attachments: siblings.filter(isPhotoOrVideo), initialId: attachment.id })
+        navigation.navigate('Viewer', { attachments: getSiblings().filter(isPhotoOrVideo), initialId: attachment.id })
       }
       onLongPress={onLongPress}
       style={[styles.picture, { width: Math.min(MAX_WIDTH, MAX_HEIGHT * aspectRatio) }]}

@@ -1,4 +1,5 @@
 import type { Feature } from '../common/feature';
+import { OutboxScreen } from './OutboxScreen';
 
 declare module '../common/feature' {
   interface Routes {
@@ -6,4 +7,4 @@ declare module '../common/feature' {
   }
 }
 
-export const outboxFeature: Feature = {};
+export const outboxFeature: Feature = { screens: [{ name: 'Outbox', component: OutboxScreen }] };

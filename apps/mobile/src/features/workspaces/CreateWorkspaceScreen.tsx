@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../sync/hooks';
 import { FormBody } from '../../ui/FormBody';
 import { FormTextField } from '../../ui/FormTextField';
 import { SelectField } from '../../ui/SelectField';
-import { pluralize, validateText } from '../../ui/strings';
+import { pluralize } from '../../ui/strings';
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt';
 import { useCurrentMember } from '../common/account';
 import type { ScreenProps } from '../common/feature';
@@ -16,6 +16,7 @@ import { useAction } from '../common/useAction';
 import { useMemberPicker } from '../org/pickers';
 import { SubmitBar } from '../org/SubmitBar';
 import { storeWorkspaces } from './cacheUpdates';
+import { WORKSPACE_NAME_FIELD } from './nameFields';
 
 export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspace'>) {
   const dispatch = useAppDispatch();
@@ -48,14 +49,7 @@ export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspa
           />
         }
       >
-        <FormTextField
-          control={control}
-          name="name"
-          label="Name"
-          placeholder="Stores"
-          autoFocus
-          validate={(name) => validateText(name, 60, 'Give the workspace a name.')}
-        />
+        <FormTextField control={control} name="name" {...WORKSPACE_NAME_FIELD} autoFocus />
         <SelectField
           label="Members"
           icon={Users}

@@ -1,36 +1,110 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Hash from 'lucide-react-native/icons/hash';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { flattenPages } from '../../api/paging';
-import { IconTile } from '../../ui/IconTile';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Fab } from '../../ui/Fab';
+import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
-import { ListRow } from '../../ui/ListRow';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { pluralize } from '../../ui/strings';
+import { spacing } from '../../ui/tokens';
+import { useServerNow } from '../common/account';
 import type { ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
+import { useIsReadOnly } from '../org/trial';
+import { UpgradeNotice } from '../org/UpgradeNotice';
+import { useWorkspace } from './lookups';
+import { TopicRow } from './TopicRow';
 import { workspaceApi } from './workspaceApi';
+
+const FILTERS = [
+  { value: 'open', label: 'Open' },
+  { value: 'archived', label: 'Archived' },
+] as const;
 
 export function TopicsScreen({ route, navigation }: ScreenProps<'Topics'>) {
   const { workspaceId } = route.params;
-  const { data: workspace } = workspaceApi.useGetWorkspaceQuery({ id: workspaceId });
-  const query = workspaceApi.useTopicPagesInfiniteQuery({ workspaceId, archived: false });
+  const workspace = useWorkspace(workspaceId);
+  const now = useServerNow();
+  const isReadOnly = useIsReadOnly();
+  const [filter, setFilter] = useState<'open' | 'archived'>('open');
+  const archived = filter === 'archived';
+  const query = workspaceApi.useTopicPagesInfiniteQuery({ workspaceId, archived });
+  const topics = flattenPages(query.currentData?.pages ?? []).sort(
+    (a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt),
+  );
+
+  // A message can bring a topic to the top from a page that is not loaded.
+  const { refetch } = query;
+  const latestTopicId = workspace?.lastMessage?.topicId;
+  const isLatestTopicMissing = !archived && query.hasNextPage && !topics.some(({ id }) => id === latestTopicId);
+  useEffect(() => {
+    if (isLatestTopicMissing) void refetch();
+  }, [isLatestTopicMissing, latestTopicId, refetch]);
+
+  const openCreateTopic = () => navigation.navigate('CreateTopic', { workspaceId });
+  const emptyState = archived ? (
+    <EmptyState
+      icon={Archive}
+      tone="neutral"
+      title="No archived topics"
+      text="Archive a finished topic to keep it readable here."
+    />
+  ) : (
+    <EmptyState
+      icon={Hash}
+      title="No open topics"
+      text="A topic keeps one discussion together, like Window displays or Deliveries."
+    >
+      <Button label="Create topic" icon={Plus} disabled={isReadOnly} onPress={openCreateTopic} />
+    </EmptyState>
+  );
+
   return (
-    <MemberScreen title={workspace?.name ?? 'Workspace'}>
-      <QueryBoundary query={query}>
-        {({ pages }) => (
-          <List
-            query={query}
-            data={flattenPages(pages)}
-            keyExtractor={(topic) => topic.id}
-            renderItem={({ item }) => (
-              <ListRow
-                title={item.title}
-                leading={<IconTile icon={Hash} />}
-                onPress={() => navigation.navigate('Chat', { topicId: item.id })}
-              />
-            )}
+    <MemberScreen
+      title={workspace?.name ?? 'Workspace'}
+      subtitle={workspace && pluralize(workspace.memberCount, 'member')}
+      actions={
+        workspace && (
+          <IconButton
+            icon={Users}
+            label="Workspace details"
+            onPress={() => navigation.navigate('WorkspaceDetails', { workspaceId })}
           />
+        )
+      }
+    >
+      {workspace && (
+        <View style={styles.filter}>
+          <SegmentedControl options={FILTERS} value={filter} onChange={setFilter} />
+        </View>
+      )}
+      <QueryBoundary query={query} missingText="You're no longer a member of this workspace.">
+        {() => (
+          <>
+            <List
+              query={query}
+              data={topics}
+              keyExtractor={(topic) => topic.id}
+              ListEmptyComponent={emptyState}
+              renderItem={({ item }) => <TopicRow topic={item} now={now} />}
+            />
+            {!isReadOnly && !archived && topics.length > 0 && <Fab label="Create topic" onPress={openCreateTopic} />}
+          </>
         )}
       </QueryBoundary>
+      {isReadOnly && <UpgradeNotice />}
     </MemberScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,50 +1,52 @@
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
-
+import type { Workspace } from '../../api/api.gen';
 import { Avatar } from '../../ui/Avatar';
-import { EmptyState } from '../../ui/EmptyState';
 import { Fab } from '../../ui/Fab';
 import { List } from '../../ui/List';
-import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { pluralize } from '../../ui/strings';
-import { useHasRole, useOrg } from '../common/account';
+import { useHasRole, useOrg, useServerNow } from '../common/account';
 import { useAppNavigation } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { HomeHighlights } from '../home/HomeHighlights';
 import { TabScreen } from '../home/TabScreen';
 import { useIsReadOnly } from '../org/trial';
+import { ActivityRow } from './ActivityRow';
+import { NoWorkspaces } from './NoWorkspaces';
 import { workspaceApi } from './workspaceApi';
+
+function getActivityTime({ lastMessage, createdAt }: Workspace): number {
+  return Date.parse(lastMessage?.createdAt ?? createdAt);
+}
 
 export function WorkspacesTab() {
   const navigation = useAppNavigation();
   const query = workspaceApi.useGetAllWorkspacesQuery();
+  const now = useServerNow();
   const canCreate = useHasRole('manager');
+  const isAdmin = useHasRole('admin');
   const isReadOnly = useIsReadOnly();
+  const hasWorkspaces = Boolean(query.currentData?.length);
+  const manageAction = { label: 'See all', onPress: () => navigation.navigate('ManageWorkspaces') };
   return (
     <TabScreen title={useOrg().name}>
       <QueryBoundary query={query}>
         {(workspaces) => (
           <List
             query={query}
-            data={workspaces}
+            data={[...workspaces].sort((a, b) => getActivityTime(b) - getActivityTime(a))}
             keyExtractor={(workspace) => workspace.id}
             ListHeaderComponent={
               <>
-                <HomeHighlights hasCards />
-                {workspaces.length > 0 && <SectionHeader title="Workspaces" />}
+                <HomeHighlights hasCards={hasWorkspaces} />
+                {hasWorkspaces && <SectionHeader title="Workspaces" action={isAdmin ? manageAction : undefined} />}
               </>
             }
-            ListEmptyComponent={
-              <EmptyState
-                icon={MessagesSquare}
-                title={canCreate ? 'Create your first workspace' : 'No workspaces yet'}
-                text="A workspace brings a group of people together, like Stores or Wholesale."
-              />
-            }
+            ListEmptyComponent={<NoWorkspaces />}
             renderItem={({ item }) => (
-              <ListRow
+              <ActivityRow
+                recordId={item.id}
                 title={item.name}
-                subtitle={pluralize(item.memberCount, 'member')}
+                lastMessage={item.lastMessage}
+                now={now}
                 leading={<Avatar name={item.name} size={44} isGroup />}
                 onPress={() => navigation.navigate('Topics', { workspaceId: item.id })}
               />
@@ -52,7 +54,7 @@ export function WorkspacesTab() {
           />
         )}
       </QueryBoundary>
-      {canCreate && (
+      {canCreate && hasWorkspaces && (
         <Fab label="Create workspace" disabled={isReadOnly} onPress={() => navigation.navigate('CreateWorkspace')} />
       )}
     </TabScreen>

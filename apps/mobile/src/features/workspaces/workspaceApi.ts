@@ -4,6 +4,13 @@ import { CURSOR_PAGING, fetchAllPages } from '../../api/paging';
 import { callEndpoint } from '../../sync/callEndpoint';
 import type { AppDispatch } from '../../sync/types';
 
+function fetchWorkspaces(dispatch: AppDispatch, endpoint: typeof api.endpoints.listWorkspaces) {
+  return fetchAllPages((params) => dispatch(callEndpoint(endpoint, params))).then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: toApiError(error) }),
+  );
+}
+
 export const workspaceApi = api
   .enhanceEndpoints({
     addTagTypes: ['Workspace'],
@@ -15,11 +22,10 @@ export const workspaceApi = api
   .injectEndpoints({
     endpoints: (build) => ({
       getAllWorkspaces: build.query<Workspace[], void>({
-        queryFn: (_arg, { dispatch }) =>
-          fetchAllPages((params) => (dispatch as AppDispatch)(callEndpoint(api.endpoints.listWorkspaces, params))).then(
-            (data) => ({ data }),
-            (error: unknown) => ({ error: toApiError(error) }),
-          ),
+        queryFn: (_arg, { dispatch }) => fetchWorkspaces(dispatch, api.endpoints.listWorkspaces),
+      }),
+      getAllOrgWorkspaces: build.query<Workspace[], void>({
+        queryFn: (_arg, { dispatch }) => fetchWorkspaces(dispatch, api.endpoints.listOrgWorkspaces),
       }),
       topicPages: build.infiniteQuery<TopicPage, { workspaceId: string; archived: boolean }, string | null>({
         infiniteQueryOptions: CURSOR_PAGING,

@@ -1,0 +1,138 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useAppDispatch, useAppSelector } from '../../sync/hooks';
+import { EmptyState } from '../../ui/EmptyState';
+import { spacing } from '../../ui/tokens';
+import { useCurrentMember } from '../common/account';
+import { getMessageWindow, loadPage } from './history';
+import { HistoryEdge } from './HistoryEdge';
+import { LatestButton } from './LatestButton';
+import { MessageRow } from './MessageRow';
+import { selectTopicMessages } from './messagesSlice';
+import { selectPendingDeletions, selectPendingMessages } from './outboxOperations';
+import { buildRows, type Row } from './rows';
+import { useLoader, type Loader } from './useLoader';
+import { useDividerSequence, useReadMarker } from './useReadState';
+
+const KEEP_POSITION = { startRenderingFromBottom: true };
+const FOLLOW_LATEST = { ...KEEP_POSITION, autoscrollToBottomThreshold: 0.1, animateAutoScrollToBottom: false };
+const VIEWABILITY = { viewAreaCoveragePercentThreshold: 2, minimumViewTime: 150 };
+
+export interface MessageListHandle {
+  /** Scrolls to a message, or to the latest without `sequence`. Returns false when that is outside the rows. */
+  scrollTo(sequence: number | undefined): boolean;
+}
+
+interface MessageListProps {
+  ref: Ref<MessageListHandle>;
+  topicId: string;
+  /** The cached message that the list starts at. The latest when undefined. */
+  anchorSequence: number | undefined;
+  highlightedSequence: number | undefined;
+  /** Set while the messages that the topic should open at are not loaded. */
+  pendingLoader: Loader | undefined;
+  onShowLatest: () => void;
+}
+
+const getRowId = (row: Row) => row.id;
+const getRowType = (row: Row) => row.attachment?.kind ?? 'text';
+
+export function MessageList({
+  ref,
+  topicId,
+  anchorSequence,
+  highlightedSequence,
+  pendingLoader,
+  onShowLatest,
+}: MessageListProps) {
+  const dispatch = useAppDispatch();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const animated = !useReducedMotion();
+  const memberId = useCurrentMember().id;
+  const topicMessages = useAppSelector((state) => selectTopicMessages(state, topicId));
+  const allSends = useAppSelector(selectPendingMessages);
+  const deletions = useAppSelector(selectPendingDeletions);
+
+  const [liveSequence] = useState(topicMessages.at(-1)?.sequence ?? 0);
+  const { messages, hasOlder, hasNewer } = useMemo(
+    () => getMessageWindow(topicMessages, anchorSequence ?? liveSequence, liveSequence),
+    [topicMessages, anchorSequence, liveSequence],
+  );
+  const olderLoader = useLoader(() => dispatch(loadPage(topicId, { before: messages[0]?.sequence })));
+  const newerLoader = useLoader(() => dispatch(loadPage(topicId, { after: messages.at(-1)?.sequence })));
+
+  const [viewport, setViewport] = useState({ rowIds: [] as string[], isAtEnd: true });
+  const isAtLatest = viewport.isAtEnd && !hasNewer;
+  useReadMarker(topicId, messages.findLast(({ id }) => viewport.rowIds.includes(id))?.sequence);
+  const firstUnreadSequence = useDividerSequence(topicId, isAtLatest);
+
+  const rows = useMemo(() => {
+    const sends = hasNewer ? [] : allSends.filter(({ payload }) => payload.topicId === topicId);
+    return buildRows({ messages, sends, deletions, memberId, firstUnreadSequence });
+  }, [messages, hasNewer, allSends, deletions, topicId, memberId, firstUnreadSequence]);
+  const findRowIndex = (sequence: number) => rows.findIndex((row) => row.message?.sequence === sequence);
+  const [initialIndex] = useState(anchorSequence === undefined ? undefined : findRowIndex(anchorSequence));
+
+  useImperativeHandle(ref, () => ({
+    scrollTo(sequence) {
+      if (sequence === undefined ? hasNewer : findRowIndex(sequence) < 0) return false;
+      if (sequence === undefined) listRef.current?.scrollToEnd({ animated });
+      else void listRef.current?.scrollToIndex({ index: findRowIndex(sequence), viewPosition: 0.3, animated });
+      return true;
+    },
+  }));
+
+  if (rows.length === 0 && !pendingLoader) {
+    return (
+      <EmptyState
+        icon={MessageSquare}
+        title="No messages yet"
+        text="Everyone in this workspace sees what is posted here."
+      />
+    );
+  }
+  return (
+    <View style={styles.list}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getRowId}
+        getItemType={getRowType}
+        renderItem={({ item }) => (
+          <MessageRow
+            row={item}
+            isHighlighted={highlightedSequence !== undefined && item.message?.sequence === highlightedSequence}
+          />
+        )}
+        initialScrollIndex={initialIndex}
+        maintainVisibleContentPosition={hasNewer ? KEEP_POSITION : FOLLOW_LATEST}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setViewport({
+            rowIds: viewableItems.map(({ key }) => key),
+            isAtEnd: viewableItems.some(({ index }) => index === rows.length - 1),
+          })
+        }
+        onStartReached={hasOlder ? olderLoader.load : undefined}
+        onStartReachedThreshold={1}
+        onEndReached={hasNewer ? newerLoader.load : undefined}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={
+          <HistoryEdge direction="older" loader={pendingLoader ?? (hasOlder ? olderLoader : undefined)} />
+        }
+        ListFooterComponent={
+          hasNewer ? <HistoryEdge direction="newer" loader={newerLoader} /> : <View style={styles.footer} />
+        }
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {!isAtLatest && <LatestButton topicId={topicId} onPress={onShowLatest} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, footer: { height: spacing.sm } });

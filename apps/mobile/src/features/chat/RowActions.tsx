@@ -1,0 +1,102 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import { createContext, use, useImperativeHandle, useRef, useState, type ReactNode, type RefObject } from 'react';
+
+import type { Message } from '../../api/api.gen';
+import { useAppDispatch } from '../../sync/hooks';
+import { enqueue } from '../../sync/outboxOperation';
+import { useSheets, type MenuItem } from '../../ui/sheets/useSheets';
+import { useToast } from '../../ui/Toast';
+import { useCurrentMember } from '../common/account';
+import { useAppNavigation, useFeatures } from '../common/feature';
+import { useOutboxItemMenu } from '../common/OutboxStatus';
+import { useAction } from '../common/useAction';
+import { useIsReadOnly } from '../org/trial';
+import type { ComposerHandle } from './Composer';
+import { deleteMessageOperation } from './outboxOperations';
+import type { Row } from './rows';
+
+interface RowActions {
+  showMessage(sequence: number): void;
+  showRowMenu(row: Row): void;
+}
+
+const RowActionsContext = createContext<RowActions | undefined>(undefined);
+
+export function useRowActions(): RowActions {
+  const actions = use(RowActionsContext);
+  if (!actions) throw new Error('useRowActions needs a RowActionsProvider');
+  return actions;
+}
+
+interface RowActionsProviderProps {
+  /** Is empty while the topic cannot be written to. */
+  composerRef: RefObject<ComposerHandle | null>;
+  onShowMessage: (sequence: number) => void;
+  children: ReactNode;
+}
+
+/** Gives the rows their actions through a value that never changes, so that it re-renders none of them. */
+export function RowActionsProvider({ composerRef, onShowMessage, children }: RowActionsProviderProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const features = useFeatures();
+  const showToast = useToast();
+  const showItemMenu = useOutboxItemMenu();
+  const { showMenu, confirm } = useSheets();
+  const memberId = useCurrentMember().id;
+  const isReadOnly = useIsReadOnly();
+
+  const deleteMessage = useAction(
+    async ({ id: messageId, topicId }: Message) => {
+      const text = "It will be removed for everyone. This can't be undone.";
+      if (!(await confirm({ title: 'Delete this message?', text, confirmLabel: 'Delete', isDestructive: true })))
+        return;
+      await dispatch(enqueue(deleteMessageOperation, { payload: { topicId, messageId } }));
+    },
+    { hasErrorToast: true },
+  );
+
+  function getMenuItems(message: Message): MenuItem[] {
+    const { id, body } = message;
+    const composer = composerRef.current;
+    const items: MenuItem[] = [
+      { label: 'Reply', icon: Reply, disabled: !composer, onPress: () => composer?.startReply(id) },
+    ];
+    if (body)
+      items.push({
+        label: 'Copy text',
+        icon: Copy,
+        onPress: () => setStringAsync(body).then(() => showToast('Copied')),
+      });
+    items.push(
+      ...features.flatMap((feature) => feature.getMessageActions?.({ message, navigation, isReadOnly }) ?? []),
+    );
+    if (message.senderId === memberId) {
+      items.push({
+        label: 'Delete',
+        icon: Trash,
+        isDestructive: true,
+        disabled: isReadOnly,
+        onPress: () => deleteMessage.run(message),
+      });
+    }
+    return items;
+  }
+
+  const currentActions = useRef<RowActions>(null);
+  useImperativeHandle(currentActions, () => ({
+    showMessage: onShowMessage,
+    showRowMenu(row) {
+      if (row.state === 'unsent') showItemMenu(row.item);
+      if (row.state === 'sent') showMenu({ items: getMenuItems(row.message) });
+    },
+  }));
+  const [actions] = useState<RowActions>(() => ({
+    showMessage: (sequence) => currentActions.current?.showMessage(sequence),
+    showRowMenu: (row) => currentActions.current?.showRowMenu(row),
+  }));
+  return <RowActionsContext value={actions}>{children}</RowActionsContext>;
+}

@@ -1,0 +1,85 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../sync/hooks';
+import { ListSkeleton } from '../../ui/Skeleton';
+import { useAction } from '../common/useAction';
+import { selectFirstUnreadSequence } from '../workspaces/unread';
+import type { ComposerHandle } from './Composer';
+import { loadTopicAt } from './history';
+import { MessageList, type MessageListHandle } from './MessageList';
+import { selectIsCached } from './messagesSlice';
+import { selectPendingMessages } from './outboxOperations';
+import { RowActionsProvider } from './RowActions';
+import { useLoader } from './useLoader';
+
+const HIGHLIGHT_DURATION_MS = 3_000;
+
+export interface TimelineHandle {
+  showLatest(): void;
+}
+
+interface TimelineProps {
+  ref: Ref<TimelineHandle>;
+  composerRef: RefObject<ComposerHandle | null>;
+  topicId: string;
+  /** The message to open at and highlight. Without it, the topic opens at its first unread or its latest message. */
+  sequence: number | undefined;
+}
+
+/** Decides where the message list is, and mounts a new one for a jump outside the loaded rows. */
+export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps) {
+  const dispatch = useAppDispatch();
+  const listRef = useRef<MessageListHandle>(null);
+  const firstUnreadSequence = useAppSelector((state) => selectFirstUnreadSequence(state, topicId));
+  const [anchor, setAnchor] = useState({ sequence: sequence ?? firstUnreadSequence, jumpCount: 0 });
+  const [highlight, setHighlight] = useState(sequence === undefined ? undefined : { sequence });
+  const isCached = useAppSelector((state) => selectIsCached(state, topicId, anchor.sequence));
+  const hasUnsentMessages = useAppSelector((state) =>
+    selectPendingMessages(state).some(({ payload }) => payload.topicId === topicId),
+  );
+
+  // This runs again when the cache is dropped under the open topic.
+  const loader = useLoader(() => dispatch(loadTopicAt(topicId, anchor.sequence)));
+  const loadAnchor = useEffectEvent(loader.load);
+  useEffect(() => loadAnchor(), [isCached]);
+
+  useEffect(() => {
+    if (!highlight || !isCached) return;
+    const timer = setTimeout(() => setHighlight(undefined), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [highlight, isCached]);
+
+  function moveTo(targetSequence: number | undefined) {
+    if (isCached && listRef.current?.scrollTo(targetSequence)) return;
+    setAnchor(({ jumpCount }) => ({ sequence: targetSequence, jumpCount: jumpCount + 1 }));
+  }
+
+  const showMessage = useAction(
+    async (targetSequence: number) => {
+      await dispatch(loadTopicAt(topicId, targetSequence));
+      setHighlight({ sequence: targetSequence });
+      moveTo(targetSequence);
+    },
+    {
+      hasErrorToast: true,
+      errorTexts: { network_error: "That message isn't saved on your phone. Try again when you're online." },
+    },
+  );
+  const showLatest = () => moveTo(undefined);
+  useImperativeHandle(ref, () => ({ showLatest }));
+
+  if (!isCached && !loader.isError && !hasUnsentMessages) return <ListSkeleton />;
+  return (
+    <RowActionsProvider composerRef={composerRef} onShowMessage={showMessage.run}>
+      <MessageList
+        key={`${anchor.jumpCount}/${isCached}`}
+        ref={listRef}
+        topicId={topicId}
+        anchorSequence={isCached ? anchor.sequence : undefined}
+        highlightedSequence={highlight?.sequence}
+        pendingLoader={isCached ? undefined : loader}
+        onShowLatest={showLatest}
+      />
+    </RowActionsProvider>
+  );
+}

@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Message } from '../../api/api.gen';
+import { useAppSelector } from '../../sync/hooks';
+import { CountBadge, formatCount } from '../../ui/CountBadge';
+import { formatRowTime } from '../../ui/dates';
+import { ListRow, type ListRowProps } from '../../ui/ListRow';
+import { getFirstName } from '../../ui/strings';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { useCurrentMember } from '../common/account';
+import { useMemberName } from '../org/directory';
+import { formatMessagePreview } from './messageSummary';
+import { selectUnreadCount } from './unread';
+
+interface ActivityRowProps extends ListRowProps {
+  /** The ID of the workspace or the topic. */
+  recordId: string;
+  lastMessage: Message | undefined;
+  now: number;
+}
+
+/** A workspace or a topic with its last message and its unread count. `subtitle` replaces the preview. */
+export function ActivityRow({ recordId, lastMessage, now, subtitle, ...rowProps }: ActivityRowProps) {
+  const unreadCount = useAppSelector((state) => selectUnreadCount(state, recordId));
+  const senderName = getFirstName(useMemberName(lastMessage?.senderId));
+  const isOwnMessage = useCurrentMember().id === lastMessage?.senderId;
+  const preview =
+    subtitle ??
+    (lastMessage ? formatMessagePreview(lastMessage, isOwnMessage ? 'You' : senderName) : 'No messages yet');
+  const time = lastMessage && formatRowTime(lastMessage.createdAt, now);
+  const unreadText = unreadCount > 0 && `${formatCount(unreadCount)} unread`;
+  return (
+    <ListRow
+      {...rowProps}
+      label={[rowProps.title, unreadText, preview, time].filter(Boolean).join(', ')}
+      subtitle={preview}
+      isEmphasized={unreadCount > 0}
+      trailing={
+        <View style={styles.trailing}>
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+            {time}
+          </Text>
+          <CountBadge count={unreadCount} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  trailing: { alignSelf: 'stretch', alignItems: 'flex-end', gap: spacing.xs, paddingTop: spacing.xs },
+});

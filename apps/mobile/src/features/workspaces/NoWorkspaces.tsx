@@ -1,0 +1,37 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { useHasRole } from '../common/account';
+import { useAppNavigation } from '../common/feature';
+import { useIsReadOnly } from '../org/trial';
+
+export function NoWorkspaces() {
+  const navigation = useAppNavigation();
+  const canCreate = useHasRole('manager');
+  const isReadOnly = useIsReadOnly();
+  if (!canCreate) {
+    return (
+      <EmptyState
+        icon={MessagesSquare}
+        title="No workspaces yet"
+        text="When a manager adds you to a workspace, it appears here."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={MessagesSquare}
+      title="Create your first workspace"
+      text="A workspace brings a group of people together, like Stores or Wholesale."
+    >
+      <Button
+        label="Create workspace"
+        icon={Plus}
+        disabled={isReadOnly}
+        onPress={() => navigation.navigate('CreateWorkspace')}
+      />
+    </EmptyState>
+  );
+}

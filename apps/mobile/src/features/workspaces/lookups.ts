@@ -1,0 +1,33 @@
+import type { Topic, Workspace } from '../../api/api.gen';
+import { useAppSelector } from '../../sync/hooks';
+import type { AppState } from '../../sync/types';
+import { workspaceApi } from './workspaceApi';
+
+const { getAllWorkspaces, getTopic, topicPages } = workspaceApi.endpoints;
+
+const selectWorkspacesQuery = getAllWorkspaces.select();
+
+/** AppState is typed without the tags that features add. */
+type TaggedState = AppState & Parameters<typeof selectWorkspacesQuery>[0];
+
+/** Returns a workspace that the member belongs to. The list is always cached, so this works offline. */
+export function selectWorkspace(state: AppState, workspaceId: string | undefined): Workspace | undefined {
+  return selectWorkspacesQuery(state as TaggedState).data?.find(({ id }) => id === workspaceId);
+}
+
+export function useWorkspace(workspaceId: string | undefined): Workspace | undefined {
+  return useAppSelector((state) => selectWorkspace(state, workspaceId));
+}
+
+/** Returns a cached topic, also one that was listed and never opened. */
+export function selectTopic(state: AppState, topicId: string): Topic | undefined {
+  const taggedState = state as TaggedState;
+  return (
+    getTopic.select({ id: topicId })(taggedState).data ??
+    workspaceApi.util
+      .selectCachedArgsForQuery(taggedState, 'topicPages')
+      .flatMap((arg) => topicPages.select(arg)(taggedState).data?.pages ?? [])
+      .flatMap((page) => page.items)
+      .find(({ id }) => id === topicId)
+  );
+}

@@ -1,0 +1,37 @@
+import type { LocalAttachment } from '../../sync/outboxSlice';
+import type { AppState } from '../../sync/types';
+import { pluralize } from '../../ui/strings';
+import { collapseWhitespace, MESSAGE_KIND_LABELS } from './messageSummary';
+
+/** What is in a topic's composer. This is a stored format. */
+export interface TopicDraft {
+  body: string;
+  attachments: LocalAttachment[];
+  replyTo?: string;
+  /** Null is the choice of no location. Without a choice, photos and videos get the member's own. */
+  locationId?: string | null;
+}
+
+export const EMPTY_TOPIC_DRAFT: TopicDraft = { body: '', attachments: [] };
+
+/** The key of a topic's draft and of its outbox queue. */
+export function getTopicKey(topicId: string): string {
+  return `topic:${topicId}`;
+}
+
+export function selectTopicDraft(state: AppState, topicId: string): TopicDraft {
+  return (state.drafts[getTopicKey(topicId)] as TopicDraft | undefined) ?? EMPTY_TOPIC_DRAFT;
+}
+
+/** Describes what the member wrote in a topic and has not delivered, or returns undefined. */
+export function selectUnsentPreview(state: AppState, topicId: string): string | undefined {
+  const topicKey = getTopicKey(topicId);
+  const items = state.outbox.items.filter(({ queueKey }) => queueKey === topicKey);
+  const failedCount = items.filter((item) => item.failureCode).length;
+  if (failedCount > 0) return `${pluralize(failedCount, 'message')} not sent`;
+
+  const { body, attachments } = selectTopicDraft(state, topicId);
+  const draftText = collapseWhitespace(body) || (attachments[0] && MESSAGE_KIND_LABELS[attachments[0].kind]);
+  if (draftText) return `Draft: ${draftText}`;
+  return items.length > 0 ? `${pluralize(items.length, 'message')} waiting to send` : undefined;
+}
