@@ -12,12 +12,24 @@ afterEach(() => jest.useRealTimers());
 /** `isStalled` gets the offset and length of each chunk, and decides whether the server never answers it. */
 function setUpUpload({ attachment = {}, isStalled = (_offset, _length) => false } = {}) {
   const device = createFakeDevice();
-  const file = { isLocal: true, id: 'file-1', kind: 'file', fileName: 'a.bin', mime: '', bytes: 3 * MEBIBYTE, ...attachment };
+  const file = {
+    isLocal: true,
+    id: 'file-1',
+    kind: 'file',
+    fileName: 'a.bin',
+    mime: '',
+    bytes: 3 * MEBIBYTE,
+    ...attachment,
+  };
   device.files.files.set(file.id, new Uint8Array(file.bytes));
 
   const stored = { offset: 0 };
   const server = new FakeServer().install();
-  server.on('POST /attachments', () => ({ id: file.id, target: `/attachments/${file.id}/content`, offset: stored.offset }));
+  server.on('POST /attachments', () => ({
+    id: file.id,
+    target: `/attachments/${file.id}/content`,
+    offset: stored.offset,
+  }));
   server.on('PUT /attachments/:id/content', ({ body, headers }) => {
     const offset = Number(/\d+/.exec(headers.get('Content-Range')));
     if (isStalled(offset, body.length)) return new Promise(() => undefined);
@@ -40,7 +52,9 @@ function setUpUpload({ attachment = {}, isStalled = (_offset, _length) => false 
     };
   }
   const listChunkOffsets = () =>
-    server.listRequests('PUT /attachments/:id/content').map(({ headers }) => Number(/\d+/.exec(headers.get('Content-Range'))));
+    server
+      .listRequests('PUT /attachments/:id/content')
+      .map(({ headers }) => Number(/\d+/.exec(headers.get('Content-Range'))));
   return { device, server, store, stored, controller, startUpload, listChunkOffsets };
 }
 
@@ -69,7 +83,10 @@ test('an upload fails after 3 retries without progress', async () => {
 });
 
 test('a signal too weak for large chunks still finishes the upload', async () => {
-  const { startUpload } = setUpUpload({ attachment: { bytes: 512 * KIBIBYTE }, isStalled: (_offset, length) => length > 64 * KIBIBYTE });
+  const { startUpload } = setUpUpload({
+    attachment: { bytes: 512 * KIBIBYTE },
+    isStalled: (_offset, length) => length > 64 * KIBIBYTE,
+  });
 
   expect(await startUpload()(1_800_000)).toBe('finished');
 });
@@ -108,16 +125,23 @@ test('a missing local file fails the upload', async () => {
 });
 
 test('the poster of a video is sent before completion', async () => {
-  const { device, server, startUpload } = setUpUpload({ attachment: { kind: 'video', bytes: 10, posterId: 'poster-1' } });
+  const { device, server, startUpload } = setUpUpload({
+    attachment: { kind: 'video', bytes: 10, posterId: 'poster-1' },
+  });
   device.files.files.set('poster-1', Uint8Array.of(7));
 
   await startUpload()();
 
-  expect(server.requests.slice(-2).map(({ route }) => route)).toEqual(['PUT /attachments/:id/thumbnail', 'POST /attachments/:id/complete']);
+  expect(server.requests.slice(-2).map(({ route }) => route)).toEqual([
+    'PUT /attachments/:id/thumbnail',
+    'POST /attachments/:id/complete',
+  ]);
 });
 
 test('a refused poster does not hold back its video', async () => {
-  const { device, server, startUpload } = setUpUpload({ attachment: { kind: 'video', bytes: 10, posterId: 'poster-1' } });
+  const { device, server, startUpload } = setUpUpload({
+    attachment: { kind: 'video', bytes: 10, posterId: 'poster-1' },
+  });
   device.files.files.set('poster-1', Uint8Array.of(7));
   server.on('PUT /attachments/:id/thumbnail', () => new ErrorResponse(400, 'invalid_input'));
 

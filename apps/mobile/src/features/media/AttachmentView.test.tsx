@@ -6,12 +6,17 @@ import { AttachmentView } from './AttachmentView';
 
 const buildVoiceNote = () => buildPhoto({ kind: 'voice', fileName: 'note.m4a', durationSec: 20, waveform: [10, 100] });
 const buildVideo = () => buildPhoto({ kind: 'video', fileName: 'clip.mp4', durationSec: 32 });
-const buildFile = () => buildPhoto({ kind: 'file', fileName: 'Витрина 春 50%.pdf', mime: 'application/pdf', bytes: 2_516_582 });
+const buildFile = () =>
+  buildPhoto({ kind: 'file', fileName: 'Витрина 春 50%.pdf', mime: 'application/pdf', bytes: 2_516_582 });
 
 const press = async (name, index = 0) => fireEvent.press((await screen.findAllByRole('button', { name }))[index]);
 
 function renderAttachments(...attachments) {
-  return renderScreen(() => attachments.map((attachment) => <AttachmentView key={attachment.id} attachment={attachment} siblings={attachments} />));
+  return renderScreen(() =>
+    attachments.map((attachment) => (
+      <AttachmentView key={attachment.id} attachment={attachment} siblings={attachments} />
+    )),
+  );
 }
 
 const listPlayingStates = (device) => device.players.created.map((player) => player.isPlaying);
@@ -87,7 +92,9 @@ describe('file', () => {
 
   test('a canceled download opens nothing', async () => {
     const { device } = await renderAttachments(buildFile());
-    device.downloads.downloadFile.mockImplementation(({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)));
+    device.downloads.downloadFile.mockImplementation(
+      ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
     await press(/^Open/);
 
     await press('Cancel download');
@@ -98,7 +105,8 @@ describe('file', () => {
 });
 
 describe('viewer', () => {
-  const stepForward = () => fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+  const stepForward = () =>
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 
   test('opens at the pressed photo and leaves out files', async () => {
     await renderAttachments(buildPhoto(), buildFile(), buildPhoto());

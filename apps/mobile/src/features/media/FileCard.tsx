@@ -24,7 +24,7 @@ export function FileCard({ attachment, onLongPress }: { attachment: AnyAttachmen
     <View style={styles.card}>
       <Touchable
         label={`Open ${fileName}, ${details}`}
-        onPress={() => void openAttachment()}
+        onPress={openAttachment}
         onLongPress={onLongPress}
         style={styles.file}
       >

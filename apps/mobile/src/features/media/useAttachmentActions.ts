@@ -49,8 +49,10 @@ export function useAttachmentActions(attachment: AnyAttachment) {
     downloadedFraction,
     cancelDownload: () => controllerRef.current?.abort(),
     openAttachment: () =>
-      runWithFile("This file couldn't be opened.", (uri) => downloads.openFile(uri, attachment.mime)),
-    shareAttachment: () => runWithFile("This couldn't be shared.", (uri) => downloads.shareFile(uri, attachment.mime)),
-    saveAttachment: () => runWithFile("This couldn't be saved. Check that the phone has free space.", saveToLibrary),
+      void runWithFile("This file couldn't be opened.", (uri) => downloads.openFile(uri, attachment.mime)),
+    shareAttachment: () =>
+      void runWithFile("This couldn't be shared.", (uri) => downloads.shareFile(uri, attachment.mime)),
+    saveAttachment: () =>
+      void runWithFile("This couldn't be saved. Check that the phone has free space.", saveToLibrary),
   };
 }

@@ -8,12 +8,17 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 const findKeptNote = () => screen.findByRole('button', { name: 'Play voice note' });
 
 function touchMicrophone(eventName, pageX = 350) {
-  return fireEvent(screen.getByRole('button', { name: /Record a voice note|Microphone/ }), eventName, { nativeEvent: { pageX } });
+  return fireEvent(screen.getByRole('button', { name: /Record a voice note|Microphone/ }), eventName, {
+    nativeEvent: { pageX },
+  });
 }
 
-async function renderRecorder(device = createFakeDevice()) {
+async function renderRecorder(device = createFakeDevice(), server?) {
   const onRecorded = jest.fn();
-  const app = await renderScreen(() => <VoiceRecorder draftKey="voice:topic-1" onRecorded={onRecorded} />, { device });
+  const app = await renderScreen(() => <VoiceRecorder draftKey="voice:topic-1" onRecorded={onRecorded} />, {
+    device,
+    server,
+  });
   async function recordThreeSeconds() {
     device.recorder.status.durationMs = 3000;
     await screen.findByText('0:03');
@@ -91,13 +96,13 @@ test('a call keeps the duration recorded before it', async () => {
 });
 
 test('a recording interrupted by leaving the app survives a restart', async () => {
-  const { device, unmount, holdForThreeSeconds } = await renderRecorder();
+  const { device, server, unmount, holdForThreeSeconds } = await renderRecorder();
   await holdForThreeSeconds();
   await act(async () => device.lifecycle.emit(false));
   await findKeptNote();
 
   await unmount();
-  await renderRecorder(device);
+  await renderRecorder(device, server);
 
   expect(await findKeptNote()).toBeOnTheScreen();
   expect(device.files.files.size).toBe(1);

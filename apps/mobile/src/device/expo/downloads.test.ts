@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+
+import { File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
+import { Asset, requestPermissionsAsync } from 'expo-media-library';
+import { shareAsync } from 'expo-sharing';
+
+import { expoDownloads } from './downloads';
+import { toSafeFileName } from './files';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
+jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const downloadFileAsync = jest.spyOn(File, 'downloadFileAsync');
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  downloadFileAsync.mockImplementation(async (_url, file) => file.write('whole'));
+});
+
+function buildRequest(overrides = {}) {
+  return { cacheKey: randomUUID(), fileName: 'plan.pdf', source: { uri: 'https://awning.test/1' }, ...overrides };
+}
+
+test('a download keeps its file name', async () => {
+  const uri = await expoDownloads.downloadFile(buildRequest({ fileName: 'Витрина 春 50%.pdf' }));
+
+  expect(new File(uri).name).toBe('Витрина 春 50%.pdf');
+});
+
+test('a cached file is not downloaded again', async () => {
+  const request = buildRequest();
+  await expoDownloads.downloadFile(request);
+
+  await expoDownloads.downloadFile(request);
+
+  expect(downloadFileAsync).toHaveBeenCalledTimes(1);
+});
+
+test('an interrupted download is not cached', async () => {
+  const request = buildRequest();
+  downloadFileAsync.mockImplementationOnce(async (_url, file) => {
+    file.write('part');
+    throw new Error('connection lost');
+  });
+  await expect(expoDownloads.downloadFile(request)).rejects.toThrow('connection lost');
+
+  expect(await new File(await expoDownloads.downloadFile(request)).text()).toBe('whole');
+});
+
+test('a local file is copied and stays in place', async () => {
+  const localFile = new File(Paths.document, randomUUID());
+  localFile.write('local');
+
+  const uri = await expoDownloads.downloadFile(buildRequest({ source: { uri: localFile.uri } }));
+
+  expect([await new File(uri).text(), localFile.exists]).toEqual(['local', true]);
+});
+
+test.each([
+  ['../plans/a.pdf', '..-plans-a.pdf'],
+  ['..', '-'],
+  [`${'春'.repeat(200)}.pdf`, `${'春'.repeat(59)}.pdf`],
+])('the file name %s is stored as %s', (fileName, expectedName) => {
+  expect(toSafeFileName(fileName)).toBe(expectedName);
+});
+
+test('a file that no app opens goes to the share sheet', async () => {
+  startActivityAsync.mockRejectedValue(new Error('no activity'));
+
+  await expoDownloads.openFile('file:///plan.pdf', 'application/pdf');
+
+  expect(shareAsync).toHaveBeenCalledWith('file:///plan.pdf', { mimeType: 'application/pdf' });
+});
+
+test.each([true, false])('saving to the library follows the permission (granted: %s)', async (granted) => {
+  requestPermissionsAsync.mockResolvedValue({ granted });
+
+  expect(await expoDownloads.saveToLibrary('file:///photo.jpg')).toBe(granted);
+  expect(Asset.create).toHaveBeenCalledTimes(granted ? 1 : 0);
+});
