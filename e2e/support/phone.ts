@@ -13,7 +13,8 @@ export class Phone {
   /** Opens the app, signed in when `token` is given. */
   async launch(token?: string) {
     // Going offline blocks the API only, so that the app's own files still load on a restart.
-    const isApiRequest = (request) => request.resourceType() === 'fetch' && request.url().startsWith('http');
+    const isApiRequest = (request) =>
+      request.resourceType() === 'fetch' && request.url().startsWith('http') && !request.url().includes('/assets/');
     await this.page.route('**/*', (route) =>
       !this.isOnline && isApiRequest(route.request()) ? route.abort() : route.fallback(),
     );
