@@ -4,16 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import type { Broadcast } from '../../../api/api.gen';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { isPhotoOrVideo } from '../../media/attachment';
 import { AttachmentView } from '../../media/AttachmentView';
 
-/** What the sender wrote and attached. `byline` goes under the title. */
+const FULL_WIDTH = { width: '100%' } as const;
+const COMPACT_TILE = { width: 96, aspectRatio: 4 / 3 };
+
+interface BroadcastContentProps {
+  broadcast: Broadcast;
+  /** Goes under the title. */
+  byline?: ReactNode;
+  /** Shows photos and videos as small tiles, which leaves room for what follows. */
+  isCompact?: boolean;
+}
+
+/** What the sender wrote and attached. */
 export function BroadcastContent({
   broadcast: { title, body, attachments },
   byline,
-}: {
-  broadcast: Broadcast;
-  byline?: ReactNode;
-}) {
+  isCompact,
+}: BroadcastContentProps) {
+  const pictures = attachments.filter(isPhotoOrVideo);
+  const files = attachments.filter((attachment) => !pictures.includes(attachment));
   return (
     <View style={styles.content}>
       <Text role="heading" variant="title" selectable>
@@ -21,11 +33,26 @@ export function BroadcastContent({
       </Text>
       {byline}
       {body !== '' && <Text selectable>{body}</Text>}
-      {attachments.map((attachment) => (
-        <AttachmentView key={attachment.id} attachment={attachment} siblings={attachments} />
+      {pictures.length > 0 && (
+        <View style={styles.pictures}>
+          {pictures.map((picture) => (
+            <AttachmentView
+              key={picture.id}
+              attachment={picture}
+              siblings={pictures}
+              pictureSize={isCompact ? COMPACT_TILE : FULL_WIDTH}
+            />
+          ))}
+        </View>
+      )}
+      {files.map((file) => (
+        <AttachmentView key={file.id} attachment={file} />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  pictures: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+});

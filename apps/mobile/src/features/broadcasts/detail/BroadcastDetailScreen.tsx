@@ -11,11 +11,11 @@ import { useServerNow } from '../../common/account';
 import { useAppNavigation, type ScreenProps } from '../../common/feature';
 import { MemberScreen } from '../../common/MemberScreen';
 import { QueryBoundary } from '../../common/QueryBoundary';
-import { useMemberName } from '../../org/directory';
 import { useAudienceName } from '../audience';
 import { useBroadcastQuery } from '../broadcastApi';
 import { getKindLabel } from '../labels';
 import { selectStatus } from '../status';
+import { useRetractionText } from '../useRetractionText';
 import { ReceivedBroadcast } from './ReceivedBroadcast';
 import { SenderActions } from './SenderActions';
 import { SentBroadcast } from './SentBroadcast';
@@ -33,7 +33,7 @@ function DetailSkeleton() {
 
 function RetractedBroadcast({ broadcast }: { broadcast: Broadcast }) {
   const navigation = useAppNavigation();
-  const text = `${useMemberName(broadcast.senderId)} withdrew this ${getKindLabel(broadcast).toLowerCase()}. There is nothing you need to do.`;
+  const text = `${useRetractionText(broadcast)} There is nothing you need to do.`;
   return (
     <EmptyState icon={Undo2} tone="neutral" title="Withdrawn" text={text}>
       <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,21 +8,22 @@ import { enqueue } from '../../../sync/outboxOperation';
 import { Avatar } from '../../../ui/Avatar';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { useIsOnScreen } from '../../common/useIsOnScreen';
 import { useMemberName } from '../../org/directory';
 import { markReadOperation } from '../outboxOperations';
 import type { BroadcastStatus } from '../status';
 import { AcknowledgeBar } from './AcknowledgeBar';
 import { BroadcastContent } from './BroadcastContent';
 
-function useMarkReadOnFocus(broadcastId: string, isUnread: boolean): void {
+function useMarkReadOnScreen(broadcastId: string, isUnread: boolean): void {
   const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
+  const isOnScreen = useIsOnScreen();
   const markRead = useEffectEvent(() => {
     if (isUnread) void dispatch(enqueue(markReadOperation, { payload: { broadcastId } }));
   });
   useEffect(() => {
-    if (isFocused) markRead();
-  }, [isFocused]);
+    if (isOnScreen) markRead();
+  }, [isOnScreen]);
 }
 
 function Byline({ senderId }: { senderId: string }) {
@@ -41,7 +41,7 @@ function Byline({ senderId }: { senderId: string }) {
 /** A recipient's view, which is read-only. */
 export function ReceivedBroadcast({ broadcast, status }: { broadcast: Broadcast; status: BroadcastStatus }) {
   const paddingBottom = spacing.xl + useSafeAreaInsets().bottom;
-  useMarkReadOnFocus(broadcast.id, status === 'unread');
+  useMarkReadOnScreen(broadcast.id, status === 'unread');
   return (
     <>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>

@@ -34,7 +34,7 @@ export function SentBroadcast({ broadcast, stats }: { broadcast: Broadcast; stat
 
   const header = (
     <View style={styles.header}>
-      <BroadcastContent broadcast={broadcast} />
+      <BroadcastContent broadcast={broadcast} isCompact />
       <ReceiptSummary broadcast={broadcast} stats={stats} />
       <SegmentedControl options={options} value={status} onChange={setStatus} />
     </View>

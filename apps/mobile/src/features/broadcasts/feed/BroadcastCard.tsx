@@ -13,9 +13,9 @@ import { spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { useAppNavigation } from '../../common/feature';
 import { useMemberName } from '../../org/directory';
-import { getKindLabel } from '../labels';
 import { getProgress } from '../progress';
 import { isPending, selectStatus } from '../status';
+import { useRetractionText } from '../useRetractionText';
 import { CardContent } from './CardContent';
 import { CardHeader } from './CardHeader';
 
@@ -58,7 +58,7 @@ export const BroadcastCard = memo(function BroadcastCard({ broadcast, now }: { b
   const styles = useStyles();
   const navigation = useAppNavigation();
   const status = useAppSelector((state) => selectStatus(state, broadcast));
-  const senderName = useMemberName(broadcast.senderId);
+  const retractionText = useRetractionText(broadcast);
   const isUnread = status === 'unread';
   const time = (
     <>
@@ -74,7 +74,7 @@ export const BroadcastCard = memo(function BroadcastCard({ broadcast, now }: { b
       <Card>
         <CardHeader broadcast={broadcast} status={status} trailing={time} />
         <Text variant="secondary" color="textMuted">
-          {senderName} withdrew this {getKindLabel(broadcast).toLowerCase()}.
+          {retractionText}
         </Text>
       </Card>
     );
