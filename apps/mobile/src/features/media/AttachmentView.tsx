@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { Pill } from '../../ui/Pill';
 import { radii, spacing } from '../../ui/tokens';
@@ -23,6 +23,8 @@ interface AttachmentViewProps {
   getSiblings?: () => AnyAttachment[];
   /** A Pill for the bottom left corner of a photo or video. */
   overlay?: ReactNode;
+  /** Replaces the size of a photo or video. An `aspectRatio` crops it. */
+  pictureSize?: { width: DimensionValue; aspectRatio?: number };
   onLongPress?: () => void;
 }
 
@@ -39,10 +41,11 @@ function PictureView({
   siblings = [attachment],
   getSiblings = () => siblings,
   overlay,
+  pictureSize,
   onLongPress,
 }: AttachmentViewProps) {
   const navigation = useAppNavigation();
-  const aspectRatio = Math.min(Math.max(getAspectRatio(attachment), 0.5), 2.5);
+  const aspectRatio = pictureSize?.aspectRatio ?? Math.min(Math.max(getAspectRatio(attachment), 0.5), 2.5);
   const duration = attachment.kind === 'video' ? formatDuration(attachment.durationSec ?? 0) : undefined;
   return (
     <Touchable
@@ -51,7 +54,7 @@ function PictureView({
         navigation.navigate('Viewer', { attachments: getSiblings().filter(isPhotoOrVideo), initialId: attachment.id })
       }
       onLongPress={onLongPress}
-      style={[styles.picture, { width: Math.min(MAX_WIDTH, MAX_HEIGHT * aspectRatio) }]}
+      style={[styles.picture, { width: pictureSize?.width ?? Math.min(MAX_WIDTH, MAX_HEIGHT * aspectRatio) }]}
     >
       <Thumbnail attachment={attachment} style={[styles.thumbnail, { aspectRatio }]} />
       {duration && <PlayBadge size={52} />}

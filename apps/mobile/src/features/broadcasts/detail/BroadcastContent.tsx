@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Broadcast } from '../../../api/api.gen';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { LinkedText } from '../../common/LinkedText';
 import { isPhotoOrVideo } from '../../media/attachment';
 import { AttachmentView } from '../../media/AttachmentView';
 
@@ -32,7 +33,7 @@ export function BroadcastContent({
         {title}
       </Text>
       {byline}
-      {body !== '' && <Text selectable>{body}</Text>}
+      {body !== '' && <LinkedText text={body} />}
       {pictures.length > 0 && (
         <View style={styles.pictures}>
           {pictures.map((picture) => (
