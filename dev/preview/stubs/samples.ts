@@ -4,8 +4,6 @@ async function loadSample(asset: string): Promise<string> {
   return URL.createObjectURL(await (await fetch(Asset.fromModule(asset).uri)).blob());
 }
 
-/* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles assets through require. */
-
 /**
  * What the stub camera and microphone capture, because a browser records only formats that phones do not. They load at
  * startup, so that capturing works offline.
