@@ -1,6 +1,7 @@
 package search_test
 
 import (
+	"fmt"
 	"testing"
 	"time"
 
@@ -60,4 +61,20 @@ func TestMatchesAreFoundAtEveryDepthOfTheHistory(t *testing.T) {
 	for _, words := range []string{"scarf", "xl"} {
 		require.Equal(t, []uuid.UUID{newest.ID, middle.ID, oldest.ID}, getSourceIDs(listAllPages(f.Member, getSearchPath(words)+"&limit=1")))
 	}
+}
+
+func TestResultFarBackOpensAPageThatContinuesBothWays(t *testing.T) {
+	f := setUpFixture(t)
+	f.insertFillerMessages(t, 200)
+	message := f.sendText("Red scarf")
+	f.insertFillerMessages(t, 5_000)
+	listMessages := func(anchor string, sequence int64) []api.Message {
+		return apitest.Decode[api.MessagePage](f.Member.Get(fmt.Sprintf("%s?%s=%d", apitest.GetMessagesPath(f.topic.ID), anchor, sequence))).Items
+	}
+
+	page := listMessages("around", *searchFor(f.Member, "scarf")[0].Sequence)
+
+	require.Contains(t, page, message)
+	require.Len(t, listMessages("before", page[0].Sequence), 50)
+	require.Len(t, listMessages("after", page[len(page)-1].Sequence), 50)
 }

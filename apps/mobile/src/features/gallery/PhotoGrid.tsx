@@ -5,6 +5,7 @@ import { formatDay } from '../../ui/dates';
 import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
+import { spacing } from '../../ui/tokens';
 import { useServerNow } from '../common/account';
 import { useAppNavigation } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
@@ -59,6 +60,7 @@ export function PhotoGrid({ filters, emptyState }: { filters: GalleryFilters; em
               {item && (
                 <PhotoTile
                   item={item}
+                  labelType={filters.locationId ? 'time' : 'location'}
                   onPress={() => navigation.navigate('GalleryViewer', { query: galleryQuery, itemId: getItemId(item) })}
                 />
               )}
@@ -90,6 +92,6 @@ export function PhotoGrid({ filters, emptyState }: { filters: GalleryFilters; em
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GAP, paddingBottom: GAP },
   cell: { flex: 1, aspectRatio: 1 },
-  skeletonGrid: { marginHorizontal: -16, marginTop: -8 },
+  skeletonGrid: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
   skeletonCell: { flex: 1 },
 });

@@ -10,7 +10,14 @@ import { formatDuration } from '../media/formats';
 import { Thumbnail } from '../media/Thumbnail';
 import { useLocation, useMemberName } from '../org/directory';
 
-export function PhotoTile({ item, onPress }: { item: GalleryItem; onPress: () => void }) {
+interface PhotoTileProps {
+  item: GalleryItem;
+  /** In a grid of one location, the time tells photos apart. */
+  labelType: 'location' | 'time';
+  onPress: () => void;
+}
+
+export function PhotoTile({ item, labelType, onPress }: PhotoTileProps) {
   const location = useLocation(item.locationId);
   const senderName = useMemberName(item.senderId);
   const isVideo = item.attachment.kind === 'video';
@@ -24,7 +31,7 @@ export function PhotoTile({ item, onPress }: { item: GalleryItem; onPress: () =>
         {isVideo && <Pill tone="overlay" icon={Play} label={formatDuration(item.attachment.durationSec ?? 0)} />}
       </View>
       <View style={styles.origin}>
-        {location && <Pill tone="overlay" label={location.name} />}
+        {location && <Pill tone="overlay" label={labelType === 'time' ? formatTime(item.createdAt) : location.name} />}
         {item.source === 'broadcast' && <Pill tone="overlay" icon={Megaphone} label="Broadcast" />}
       </View>
     </Touchable>

@@ -9,10 +9,13 @@ import { useLocation } from '../org/directory';
 import { useIsReadOnly } from '../org/trial';
 import { useDestination, usePhotoDraft } from './postPhoto';
 
-/** `openCamera` goes on to the PostPhoto screen. The destination's topics load now, so that posting also works offline. */
+/**
+ * `startPost` opens the camera and then the PostPhoto screen.
+ * The destination's topics load now, so that posting also works offline.
+ */
 function usePostPhoto(locationId: string | undefined) {
   const navigation = useAppNavigation();
-  const { updateDraft } = usePhotoDraft();
+  const { draft, updateDraft } = usePhotoDraft();
   const { workspace } = useDestination();
   const isReadOnly = useIsReadOnly();
   const { openCamera } = useAttachmentPicker({
@@ -23,20 +26,26 @@ function usePostPhoto(locationId: string | undefined) {
       navigation.navigate('PostPhoto');
     },
   });
-  return { openCamera, canPost: !isReadOnly && workspace !== undefined };
+  // The draft holds a photo only when the app was closed before it was posted.
+  const hasUnsentPhoto = draft.photo !== undefined;
+  return {
+    startPost: hasUnsentPhoto ? () => navigation.navigate('PostPhoto') : openCamera,
+    hasUnsentPhoto,
+    canPost: !isReadOnly && workspace !== undefined,
+  };
 }
 
 export function PostPhotoCard() {
   const { locationId } = useCurrentMember();
   const location = useLocation(locationId);
-  const { openCamera, canPost } = usePostPhoto(locationId);
+  const { startPost, hasUnsentPhoto, canPost } = usePostPhoto(locationId);
   return (
     <QuickActionCard
       icon={Camera}
       title="Post a photo"
-      subtitle={location?.name ?? 'Any location'}
+      subtitle={hasUnsentPhoto ? 'Not sent yet' : (location?.name ?? 'Open camera')}
       disabled={!canPost}
-      onPress={openCamera}
+      onPress={startPost}
     />
   );
 }
@@ -44,6 +53,6 @@ export function PostPhotoCard() {
 /** Preselects `locationId`, or else the member's own location. Renders nothing for a member who cannot post. */
 export function PostPhotoButton({ locationId }: { locationId?: string }) {
   const member = useCurrentMember();
-  const { openCamera, canPost } = usePostPhoto(locationId ?? member.locationId);
-  return canPost && <Button label="Post a photo" icon={Camera} onPress={openCamera} />;
+  const { startPost, canPost } = usePostPhoto(locationId ?? member.locationId);
+  return canPost && <Button label="Post a photo" icon={Camera} onPress={startPost} />;
 }

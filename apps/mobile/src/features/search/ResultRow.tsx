@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import FileText from 'lucide-react-native/icons/file-text';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,12 +10,12 @@ import { IconTile } from '../../ui/IconTile';
 import { Text } from '../../ui/Text';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { getFileAppearance } from '../media/fileTypes';
 import { Thumbnail } from '../media/Thumbnail';
 import { useMemberName } from '../org/directory';
 import { HighlightedText } from './HighlightedText';
 
 const TYPE_TILES = {
-  file: { icon: FileText, tone: 'danger' },
   task: { icon: CircleCheck, tone: 'info' },
   form: { icon: ClipboardList, tone: 'primary' },
   broadcast: { icon: Megaphone, tone: 'warning' },
@@ -30,6 +29,12 @@ const SOURCE_LABELS: Record<SearchSource, string> = {
   broadcast: 'Broadcast',
 };
 
+function ResultTile({ result: { type, attachment }, authorName }: { result: SearchResult; authorName: string }) {
+  if (type === 'message') return <Avatar name={authorName} size={44} />;
+  const { icon, tone } = type === 'file' ? getFileAppearance(attachment?.fileName ?? '') : TYPE_TILES[type];
+  return <IconTile icon={icon} tone={tone} />;
+}
+
 export function ResultRow({ result, now, onPress }: { result: SearchResult; now: number; onPress: () => void }) {
   const { type, title, excerpt, attachment } = result;
   const authorName = useMemberName(result.authorId);
@@ -37,7 +42,7 @@ export function ResultRow({ result, now, onPress }: { result: SearchResult; now:
   const isMessage = type === 'message';
   return (
     <Touchable feedback="highlight" onPress={onPress} style={styles.row}>
-      {isMessage ? <Avatar name={authorName} size={44} /> : <IconTile {...TYPE_TILES[type]} />}
+      <ResultTile result={result} authorName={authorName} />
       <View style={styles.text}>
         <View style={styles.heading}>
           <Text weight="medium" numberOfLines={isMessage ? 1 : 2} style={styles.text}>
