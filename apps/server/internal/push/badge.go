@@ -7,14 +7,19 @@ import (
 	"strconv"
 )
 
-const badgeKey = "badge"
+const (
+	badgeKey = "badge"
+	// maxBadgeRecipients bounds the queries of one delivery, because each count takes several. Above it the icon
+	// keeps its number until the next notification or launch.
+	maxBadgeRecipients = 250
+)
 
 // iconBadgeTabs add up to the number on the app icon. The gallery is left out: its photos already count as messages.
 var iconBadgeTabs = []string{"workspaces", "broadcasts", "tasks", "forms"}
 
-// addBadge returns data with the recipient's icon badge count. Only iOS needs it: Android counts the notifications itself.
+// addBadge returns data with the recipient's icon badge count. It returns data itself unless recipient.NeedsBadge.
 func (s *Service) addBadge(ctx context.Context, data map[string]string, recipient recipient) (map[string]string, error) {
-	if !recipient.HasIOSDevice {
+	if !recipient.NeedsBadge {
 		return data, nil
 	}
 	badgeCount := 0

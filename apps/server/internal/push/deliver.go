@@ -28,7 +28,8 @@ const (
 // recipient is an active member who has a device.
 type recipient struct {
 	access.Principal
-	HasIOSDevice bool `gorm:"column:has_ios_device"`
+	// NeedsBadge is for iOS only: Android counts the notifications itself.
+	NeedsBadge bool
 }
 
 // deliverDue queues new events, then attempts each due delivery.
@@ -89,11 +90,12 @@ func (s *Service) sendToRecipients(ctx context.Context, delivery *Delivery) (fir
 func (s *Service) listRecipients(ctx context.Context, delivery Delivery, memberIDs []uuid.UUID) ([]recipient, error) {
 	var recipients []recipient
 	err := s.DB.WithContext(ctx).Raw(`
-		SELECT members.id AS member_id, members.org_id, members.user_id, members.role, bool_or(platform = ?) AS has_ios_device
+		SELECT members.id AS member_id, members.org_id, members.user_id, members.role,
+			bool_or(platform = ?) AND count(*) OVER () <= ? AS needs_badge
 		FROM members JOIN push_tokens ON push_tokens.member_id = members.id
 		WHERE members.org_id = ? AND members.active AND members.id = ANY(?) AND members.id <> ALL(?)
 		GROUP BY members.id`,
-		api.PushPlatformIos, delivery.OrgID, database.UUIDArray(memberIDs), database.UUIDArray(delivery.SentMemberIDs),
+		api.PushPlatformIos, maxBadgeRecipients, delivery.OrgID, database.UUIDArray(memberIDs), database.UUIDArray(delivery.SentMemberIDs),
 	).Scan(&recipients).Error
 	return recipients, err
 }

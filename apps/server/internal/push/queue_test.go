@@ -115,6 +115,25 @@ func TestAudienceLargerThanOneBatchIsSentOnce(t *testing.T) {
 	}
 }
 
+func TestAudienceAbove250IsSentWithoutBadgeCounts(t *testing.T) {
+	org, topic := setUpTopic(t)
+	org.Member.RegisterPushToken("phone", api.PushPlatformIos)
+	require.NoError(t, org.Server.Platform.DB.Exec(`
+		WITH added AS (
+			INSERT INTO members (id, org_id, user_id, display_name, role, active, version)
+			SELECT gen_random_uuid(), ?, gen_random_uuid(), 'Member', 'member', true, 1 FROM generate_series(1, 250)
+			RETURNING id, org_id
+		), joined AS (
+			INSERT INTO workspace_members (workspace_id, member_id, org_id) SELECT ?, id, org_id FROM added
+		)
+		INSERT INTO push_tokens (token, org_id, member_id, session_id, platform)
+		SELECT added.id, added.org_id, added.id, session_id, 'ios' FROM added, push_tokens`, org.ID, topic.WorkspaceID).Error)
+
+	org.Manager.SendText(topic.ID, "Hello")
+
+	require.Nil(t, org.Member.ListPushes()[0].BadgeCount)
+}
+
 func TestRemovedMemberGetsNoPush(t *testing.T) {
 	org, topic := setUpTopic(t)
 	org.Manager.SendText(topic.ID, "Hello")
