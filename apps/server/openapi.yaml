@@ -1715,7 +1715,7 @@ paths:
         to `open`. Only the creator moves it to `cancelled`, which is final.
         Errors include 403 `forbidden`, and
 
-        409 `invalid_transition` and `task_cancelled`.
+        409 `status_unchanged`, `invalid_transition` and `task_cancelled`.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"

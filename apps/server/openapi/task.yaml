@@ -72,7 +72,7 @@ paths:
       description: |
         The creator and the assignee move a task from `open` to `in_progress`, from there to `done`, and from there
         to `open`. Only the creator moves it to `cancelled`, which is final. Errors include 403 `forbidden`, and
-        409 `invalid_transition` and `task_cancelled`.
+        409 `status_unchanged`, `invalid_transition` and `task_cancelled`.
       x-access: member
       parameters:
         - $ref: '#/components/parameters/ID'

@@ -27,9 +27,12 @@ var transitions = map[transition]struct{ isCreatorOnly bool }{
 }
 
 // ChangeStatus applies one of transitions, once for each clientId. It returns 403 forbidden, and
-// 409 invalid_transition or task_cancelled.
+// 409 status_unchanged, invalid_transition or task_cancelled.
 func (s *Service) ChangeStatus(ctx context.Context, principal access.Principal, taskID uuid.UUID, input api.TaskStatusInput) (api.Task, error) {
 	err := s.changeTask(ctx, principal, taskID, "changeTaskStatus", input.ClientID, func(_ *event.Tx, task *Task, activity *Activity) error {
+		if task.Status == input.Status {
+			return apperror.Conflict("status_unchanged", "status is already %s", task.Status)
+		}
 		rule, exists := transitions[transition{task.Status, input.Status}]
 		if !exists {
 			return apperror.Conflict("invalid_transition", "status cannot change from %s to %s", task.Status, input.Status)

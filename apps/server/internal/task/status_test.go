@@ -23,6 +23,7 @@ var statusesByErrorCode = map[string]int{
 	"forbidden":          http.StatusForbidden,
 	"not_found":          http.StatusNotFound,
 	"invalid_transition": http.StatusConflict,
+	"status_unchanged":   http.StatusConflict,
 	"task_cancelled":     http.StatusConflict,
 }
 

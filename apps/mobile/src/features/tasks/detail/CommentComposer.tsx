@@ -1,0 +1,123 @@
+import Camera from 'lucide-react-native/icons/camera';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { View } from 'react-native';
+
+import { useDraft } from '../../../sync/drafts';
+import { useAppDispatch } from '../../../sync/hooks';
+import type { LocalAttachment } from '../../../sync/outboxSlice';
+import { BottomBar } from '../../../ui/BottomBar';
+import { ErrorText } from '../../../ui/Field';
+import { triggerHaptic } from '../../../ui/haptics';
+import { IconButton } from '../../../ui/IconButton';
+import { MAX_BODY_LENGTH, validateText } from '../../../ui/strings';
+import { Text } from '../../../ui/Text';
+import { TextInput } from '../../../ui/TextInput';
+import { createStyles } from '../../../ui/theme';
+import { sizes, spacing } from '../../../ui/tokens';
+import { useAction } from '../../common/useAction';
+import { MAX_ATTACHMENT_COUNT } from '../../media/attachment';
+import { AttachmentStrip } from '../../media/AttachmentStrip';
+import { useAttachmentPicker } from '../../media/useAttachmentPicker';
+import { enqueueTaskWrite } from '../outboxOperations';
+
+const EMPTY_DRAFT: { body: string; photos: LocalAttachment[] } = { body: '', photos: [] };
+
+interface CommentComposerProps {
+  task: { id: string; title: string };
+  /** Why the task takes no more comments. A comment that was being written stays, for copying. */
+  closedReason?: string;
+  onSent?: () => void;
+}
+
+export function CommentComposer({ task, closedReason, onSent }: CommentComposerProps) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { draft, updateDraft, clearDraft } = useDraft(`task-comment:${task.id}`, EMPTY_DRAFT);
+  const picker = useAttachmentPicker({
+    accepts: 'photos',
+    maxCount: MAX_ATTACHMENT_COUNT - draft.photos.length,
+    onPicked: (picked) => updateDraft(({ photos }) => ({ photos: [...photos, ...picked] })),
+  });
+  const hasContent = draft.body.trim() !== '' || draft.photos.length > 0;
+  const blockingReason = closedReason ?? validateText(draft.body, MAX_BODY_LENGTH);
+
+  // A comment holds one photo, so each further photo becomes a comment of its own.
+  const send = useAction(async () => {
+    triggerHaptic();
+    const [firstPhoto, ...otherPhotos] = draft.photos;
+    await dispatch(enqueueTaskWrite(task, { kind: 'comment', body: draft.body.trim(), attachment: firstPhoto }));
+    for (const attachment of otherPhotos)
+      await dispatch(enqueueTaskWrite(task, { kind: 'comment', body: '', attachment }));
+    clearDraft();
+    onSent?.();
+  });
+
+  if (closedReason && !hasContent) {
+    return (
+      <BottomBar>
+        <Text variant="secondary" color="textMuted" align="center">
+          {closedReason}
+        </Text>
+      </BottomBar>
+    );
+  }
+  return (
+    <BottomBar>
+      {draft.photos.length > 0 && (
+        <AttachmentStrip
+          attachments={draft.photos}
+          onRemove={(removedId) => updateDraft({ photos: draft.photos.filter(({ id }) => id !== removedId) })}
+        />
+      )}
+      <ErrorText text={blockingReason ?? send.errorText} />
+      <View style={styles.row}>
+        <View style={styles.capsule}>
+          <TextInput
+            accessibilityLabel="Comment"
+            placeholder="Add a comment"
+            multiline
+            value={draft.body}
+            onChangeText={(body) => updateDraft({ body })}
+            style={styles.input}
+          />
+          <IconButton
+            icon={Camera}
+            label="Add photo proof"
+            color="textMuted"
+            disabled={closedReason !== undefined}
+            onPress={picker.openMenu}
+          />
+        </View>
+        {hasContent && (
+          <IconButton
+            icon={SendHorizontal}
+            label="Send"
+            color="onPrimary"
+            surface="primary"
+            disabled={blockingReason !== undefined}
+            onPress={send.run}
+          />
+        )}
+      </View>
+    </BottomBar>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  capsule: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    borderRadius: sizes.touchTarget / 2,
+    backgroundColor: colors.surfaceVariant,
+  },
+  input: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    maxHeight: 132,
+    paddingLeft: spacing.lg,
+    paddingTop: 12,
+    paddingBottom: 12,
+  },
+}));

@@ -1,0 +1,29 @@
+import { useAppDispatch } from '../../../sync/hooks';
+import type { ScreenProps } from '../../common/feature';
+import { MemberScreen } from '../../common/MemberScreen';
+import { enqueueNewTask } from './enqueueNewTask';
+import { TaskForm } from './TaskForm';
+import { EMPTY_VALUES, getValuesFromMessage, type TaskFormValues } from './values';
+
+export function CreateTaskScreen({ route, navigation }: ScreenProps<'CreateTask'>) {
+  const dispatch = useAppDispatch();
+  const message = route.params?.message;
+
+  async function createTask(values: TaskFormValues) {
+    const taskId = await dispatch(enqueueNewTask(values, message?.id));
+    // The message shows its new task, so the conversation can go on.
+    if (message) navigation.goBack();
+    else navigation.replace('TaskDetail', { taskId });
+  }
+
+  return (
+    <MemberScreen title="New task" subtitle={message && 'From a message'}>
+      <TaskForm
+        draftKey={message ? `task-from-message:${message.id}` : 'new-task'}
+        initialValues={message ? getValuesFromMessage(message) : EMPTY_VALUES}
+        submitLabel="Create task"
+        onSubmit={createTask}
+      />
+    </MemberScreen>
+  );
+}
