@@ -10,6 +10,7 @@ async function openPlanogramTopic(openPhone) {
 test('playback', async ({ openPhone }) => {
   const phone = await openPlanogramTopic(openPhone);
   await phone.page.getByRole('slider').click();
+  await expect(phone.getText(/^0:0[57]$/)).toBeVisible();
   await phone.getButton('Pause voice note').click();
   await phone.captureScreen('media-messages');
 

@@ -6,7 +6,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 
 import { expoDownloads } from './downloads';
-import { toSafeFileName } from './files';
+import { expoFileStore, toSafeFileName } from './files';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));
@@ -57,6 +57,18 @@ test('a local file is copied and stays in place', async () => {
   const uri = await expoDownloads.downloadFile(buildRequest({ source: { uri: localFile.uri } }));
 
   expect([await new File(uri).text(), localFile.exists]).toEqual(['local', true]);
+});
+
+test.each([
+  ['moves a temporary file', Paths.cache, false],
+  ['copies any other file', Paths.document, true],
+])('importing %s', async (_name, directory, expectedToExist) => {
+  const fileName = randomUUID();
+  new File(directory, fileName).write('photo');
+
+  await expoFileStore.importFile(new File(directory, fileName).uri, randomUUID());
+
+  expect(new File(directory, fileName).exists).toBe(expectedToExist);
 });
 
 test.each([

@@ -18,6 +18,9 @@ const getOutboxFile = (fileId: string) => new File(getOutboxDirectory(), fileId)
 /** Holds downloaded and exported files, which the operating system may purge. */
 export const getDownloadDirectory = () => getDirectory(Paths.cache, 'downloads');
 
+/** Whether a picker, the camera or the recorder made this file for the app. Left behind, it would fill an old phone. */
+export const isTemporaryFile = (uri: string) => uri.startsWith(Paths.cache.uri);
+
 /** A file system allows 255 bytes, and a character takes up to four. */
 const MAX_FILE_NAME_LENGTH = 63;
 
@@ -48,7 +51,8 @@ export const expoFileStore: FileStore = {
 
   async importFile(sourceUri, fileId) {
     const file = getOutboxFile(fileId);
-    await new File(sourceUri).copy(file);
+    const source = new File(sourceUri);
+    await (isTemporaryFile(sourceUri) ? source.move(file) : source.copy(file));
     return file.size;
   },
 

@@ -1,7 +1,9 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 
 import type { EncodedPhoto, MediaProcessor } from '../mediaProcessor';
+import { isTemporaryFile } from './files';
 
 const MAX_PHOTO_EDGE = 2560;
 const MAX_POSTER_EDGE = 720;
@@ -45,7 +47,11 @@ async function createPoster(player: VideoPlayer): Promise<EncodedPhoto | undefin
 }
 
 export const expoMediaProcessor: MediaProcessor = {
-  encodePhoto: (uri) => encodeJpeg(uri, MAX_PHOTO_EDGE),
+  async encodePhoto(uri) {
+    const photo = await encodeJpeg(uri, MAX_PHOTO_EDGE);
+    if (isTemporaryFile(uri)) new File(uri).delete();
+    return photo;
+  },
 
   async inspectVideo(uri) {
     const player = createVideoPlayer(null);

@@ -19,6 +19,7 @@ export function getImportErrorText(error: unknown): string {
 }
 
 const PHOTO_MIME_PATTERN = /^image\/(jpeg|png|heic|heif|webp|avif)$/;
+const PHOTO_NAME_PATTERN = /\.(jpe?g|heic|heif)$/i;
 const PLAYABLE_VIDEO_MIME_PATTERN = /^video\/(mp4|quicktime|3gpp|x-m4v)$/;
 
 function checkSize(bytes: number | undefined): void {
@@ -91,7 +92,8 @@ export async function importLibraryItem(device: Device, file: PickedFile): Promi
 /** A photo among the documents is re-encoded too, so that no picker uploads its GPS tags. */
 export async function importDocument(device: Device, file: PickedFile): Promise<LocalAttachment> {
   checkSize(file.bytes);
-  return PHOTO_MIME_PATTERN.test(file.mime) ? importPhoto(device, file) : importPlainFile(device, file);
+  const isPhoto = PHOTO_MIME_PATTERN.test(file.mime) || PHOTO_NAME_PATTERN.test(file.fileName);
+  return isPhoto ? importPhoto(device, file) : importPlainFile(device, file);
 }
 
 /** Deletes the files of an attachment that no draft or outbox item names. */

@@ -3,13 +3,14 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, View } from 'react-native';
+import { useCallback, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
 import { createStyles } from '../theme';
 import { radii, spacing } from '../tokens';
+import { useHardwareBack } from '../useHardwareBack';
 
 export interface SheetOptions {
   title?: string;
@@ -32,13 +33,7 @@ export function Sheet({ title, isTall = false, renderContent, onClosed }: SheetO
   const sheetRef = useRef<BottomSheet>(null);
   const close = useCallback(() => sheetRef.current?.forceClose(), []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [close]);
+  useHardwareBack(close);
 
   const content = (
     <View

@@ -1,12 +1,13 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import { useEffect, useState } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDevice } from '../../../device/DeviceContext';
 import type { LocalAttachment } from '../../../sync/outboxSlice';
 import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
+import { useHardwareBack } from '../../../ui/useHardwareBack';
 import { DarkSurface } from '../DarkSurface';
 import { deleteLocalFiles } from '../importFile';
 import { CaptureReview } from './CaptureReview';
@@ -30,14 +31,7 @@ export function CameraOverlay({
     setCapture(undefined);
   }
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (capture) retake();
-      else onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  });
+  useHardwareBack(() => (capture ? retake() : onClose()));
 
   function renderContent() {
     if (capture) return <CaptureReview attachment={capture} onRetake={retake} onAccept={() => onClose(capture)} />;

@@ -5,6 +5,7 @@ import { useDevice } from '../../../device/DeviceContext';
 import type { LocalAttachment } from '../../../sync/outboxSlice';
 import { triggerHaptic } from '../../../ui/haptics';
 import { useToast } from '../../../ui/Toast';
+import { useHardwareBack } from '../../../ui/useHardwareBack';
 import { getFileExtension } from '../formats';
 import { importPhoto, importVideo } from '../importFile';
 import { MAX_VIDEO_DURATION_SEC } from '../limits';
@@ -21,6 +22,8 @@ export function useCapture(mode: CameraMode, onCaptured: (attachment: LocalAttac
     if (phase !== 'recording') return;
     return device.lifecycle.subscribe((isForeground) => !isForeground && cameraRef.current?.stopRecording());
   }, [device, phase]);
+
+  useHardwareBack(() => cameraRef.current?.stopRecording(), phase !== 'idle');
 
   async function capturePhoto(camera: CameraHandle): Promise<LocalAttachment> {
     setPhase('processing');

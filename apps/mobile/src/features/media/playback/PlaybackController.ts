@@ -34,10 +34,10 @@ export class PlaybackController {
 
   togglePlayback(request: PlaybackRequest): void {
     const state = this.getPlayback(request.attachmentId)?.state;
-    if (state === 'playing') this.player?.pause();
-    else if (state === 'paused') this.player?.play();
-    else if (state === 'buffering') this.stop();
-    else void this.start(request, 0);
+    if (state === undefined || state === 'failed') void this.start(request, 0);
+    else if (!this.player) this.stop();
+    else if (state === 'paused') this.player.play();
+    else this.player.pause();
   }
 
   seekTo(request: PlaybackRequest, positionSec: number): void {

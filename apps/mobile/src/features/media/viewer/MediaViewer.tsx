@@ -63,7 +63,11 @@ export function MediaViewer<Item extends ViewerItem>({
     return () => playbackController.stop();
   }, [playbackController, item.id]);
 
-  useEffect(() => galleryRef.current?.setIndex(index), [index]);
+  // After a swipe the gallery already shows `index`, and setting it again would interrupt the next gesture.
+  const galleryIndexRef = useRef(initialIndex);
+  useEffect(() => {
+    if (index !== galleryIndexRef.current) galleryRef.current?.setIndex(index);
+  }, [index]);
 
   const loadPageIfNeeded = useEffectEvent(() => index >= items.length - PREFETCH_DISTANCE && onEndReached?.());
   useEffect(() => void loadPageIfNeeded(), [index, items.length]);
@@ -89,7 +93,10 @@ export function MediaViewer<Item extends ViewerItem>({
             <MediaSlide attachment={attachment} isActive={itemIndex === index} />
           </View>
         )}
-        onIndexChange={selectIndex}
+        onIndexChange={(newIndex) => {
+          galleryIndexRef.current = newIndex;
+          selectIndex(newIndex);
+        }}
         onTap={() => (isVideo ? togglePlayback() : setAreControlsShown(!areControlsShown))}
         onSwipe={(direction) => direction === 'down' && onClose()}
       />

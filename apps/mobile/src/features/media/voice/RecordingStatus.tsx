@@ -11,6 +11,8 @@ import type { VoiceMeter } from './VoiceSession';
 import { WaveformBars } from './WaveformBars';
 
 const WARNING_SEC = 15;
+const BAR_COUNT = 48;
+const BAR_PITCH = 5;
 
 interface RecordingStatusProps {
   meter: VoiceMeter;
@@ -21,8 +23,7 @@ interface RecordingStatusProps {
 export function RecordingStatus({ meter, isHeld }: RecordingStatusProps) {
   const styles = useStyles();
   const durationSec = meter.durationMs / 1000;
-  const barCount = isHeld ? 10 : 22;
-  const levels = [...Array<number>(barCount).fill(0), ...meter.levels.slice(-barCount)].slice(-barCount);
+  const levels = [...Array<number>(BAR_COUNT).fill(0), ...meter.levels.slice(-BAR_COUNT)].slice(-BAR_COUNT);
   return (
     <View style={styles.capsule}>
       <View style={styles.dot} />
@@ -36,7 +37,9 @@ export function RecordingStatus({ meter, isHeld }: RecordingStatusProps) {
         {formatDuration(durationSec)}
       </Text>
       <View style={styles.meter}>
-        <WaveformBars levels={levels} highlightedFraction={1} />
+        <View style={styles.bars}>
+          <WaveformBars levels={levels} highlightedFraction={1} />
+        </View>
       </View>
       {isHeld && (
         <View style={styles.hint}>
@@ -63,6 +66,8 @@ const useStyles = createStyles((colors) => ({
   },
   dot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.badge },
   timer: { fontVariant: ['tabular-nums'] },
-  meter: { flex: 1, overflow: 'hidden' },
+  // The oldest bars are clipped on a narrow phone.
+  meter: { flex: 1, alignItems: 'flex-end', overflow: 'hidden' },
+  bars: { width: BAR_COUNT * BAR_PITCH },
   hint: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -46,6 +46,11 @@ export function VoiceRecorder({ draftKey, onRecorded }: VoiceRecorderProps) {
     void startRecording();
   }
 
+  function startHandsFree() {
+    setIsHeld(false);
+    void startRecording();
+  }
+
   function handleMove(event: GestureResponderEvent) {
     if (!isHeld || keptNote || pressXRef.current - event.nativeEvent.pageX < CANCEL_DISTANCE) return;
     setIsHeld(false);
@@ -87,7 +92,7 @@ export function VoiceRecorder({ draftKey, onRecorded }: VoiceRecorderProps) {
           role="button"
           aria-label={isMicrophoneRefused ? 'Microphone access is off' : 'Record a voice note'}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={() => void startRecording()}
+          onAccessibilityAction={startHandsFree}
           onStartShouldSetResponder={() => true}
           onResponderTerminationRequest={() => false}
           onResponderGrant={handlePress}

@@ -77,7 +77,8 @@ export function useVoiceRecording(draftKey: string, onRecorded: (note: LocalAtta
     isSendingRef.current = true;
     const note = draft.note ?? (await finishRecording());
     try {
-      if (note) await onRecorded(note);
+      if (!note) return;
+      await onRecorded(note);
       clearDraft();
     } catch {
       updateDraft({ note });
