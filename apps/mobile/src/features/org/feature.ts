@@ -1,16 +1,18 @@
 import type { Feature } from '../common/feature';
 import { useRetryOnReconnect } from '../common/QueryBoundary';
 import { directoryApi, updateDirectory, useDirectoryQuery } from './directory';
+import { useTrialExpiryTimer } from './trial';
 import { TrialNotice } from './TrialNotice';
 
-function DirectoryLoader() {
+function OrgEffects() {
+  useTrialExpiryTimer();
   useRetryOnReconnect(useDirectoryQuery());
   return null;
 }
 
 export const orgFeature: Feature = {
   HomeNotice: TrialNotice,
-  MemberEffects: DirectoryLoader,
+  MemberEffects: OrgEffects,
   pinnedEndpoints: [directoryApi.endpoints.getDirectory.name],
   accountEvents: ['org.updated', 'access.changed'],
   eventHandlers: {

@@ -1,10 +1,14 @@
-import type { Channel, Member } from '../../api/api.gen';
+import { useStore } from 'react-redux';
+
+import type { Member } from '../../api/api.gen';
+import { useAppSelector } from '../../sync/hooks';
+import type { AppState } from '../../sync/types';
 import { Avatar } from '../../ui/Avatar';
-import type { PickerOption } from '../../ui/sheets/PickerContent';
 import { usePicker } from '../../ui/sheets/usePicker';
-import { compareNames, pluralize } from '../../ui/strings';
+import { pluralize } from '../../ui/strings';
 import { ROLE_LABELS } from '../common/account';
-import { CHANNEL_LABELS, useDirectory } from './directory';
+import { CHANNEL_LABELS, selectDirectory } from './directory';
+import { selectActiveMembers, selectLocations, selectTeams } from './sortedDirectory';
 
 interface MemberPickerOptions {
   title: string;
@@ -18,15 +22,13 @@ interface MemberPickerOptions {
 /** Returns a function that opens a searchable list of active members. A multiple choice also offers whole teams. */
 export function useMemberPicker(): (options: MemberPickerOptions) => void {
   const showPicker = usePicker();
-  const { members, teams, locations } = useDirectory();
+  const store = useStore<AppState>();
 
   return ({ isEligible = () => true, ...options }) => {
-    const eligibleMembers = Object.values(members)
-      .filter((member) => member.active && isEligible(member))
-      .sort((a, b) => compareNames(a.displayName, b.displayName));
-    const groups = Object.values(options.isMultiple ? teams : {})
-      .filter((team) => !team.deletedAt)
-      .sort((a, b) => compareNames(a.name, b.name))
+    const state = store.getState();
+    const { locations } = selectDirectory(state);
+    const eligibleMembers = selectActiveMembers(state).filter(isEligible);
+    const groups = (options.isMultiple ? selectTeams(state) : [])
       .map((team) => ({
         team,
         optionIds: eligibleMembers.filter((member) => member.teamIds.includes(team.id)).map((member) => member.id),
@@ -65,17 +67,14 @@ interface LocationPickerOptions {
 /** Returns a function that opens the locations, grouped by channel. */
 export function useLocationPicker(): (options: LocationPickerOptions) => void {
   const showPicker = usePicker();
-  const { locations } = useDirectory();
+  const sortedLocations = useAppSelector(selectLocations);
 
   return ({ title, selectedId, noneLabel, onPick }) => {
-    const sortedLocations = Object.values(locations)
-      .filter((location) => !location.deletedAt)
-      .sort((a, b) => compareNames(a.name, b.name));
-    const options = (Object.keys(CHANNEL_LABELS) as Channel[]).flatMap((channel): PickerOption[] =>
-      sortedLocations
-        .filter((location) => location.channel === channel)
-        .map(({ id, name }) => ({ id, title: name, section: CHANNEL_LABELS[channel] })),
-    );
+    const options = sortedLocations.map(({ id, name, channel }) => ({
+      id,
+      title: name,
+      section: CHANNEL_LABELS[channel],
+    }));
     showPicker({
       title,
       options: [{ id: '', title: noneLabel }, ...options],

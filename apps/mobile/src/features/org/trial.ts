@@ -1,5 +1,8 @@
-import { useAppSelector } from '../../sync/hooks';
+import { useEffect } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { selectOrg, useOrg, useServerNow } from '../common/account';
+import { storeOrg } from './membership';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -8,9 +11,35 @@ export function useIsReadOnly(): boolean {
   return useAppSelector((state) => selectOrg(state).status === 'expired');
 }
 
-/** The days left, rounded up, or undefined when the organization is not on trial. */
+/** The days from `now` to `endsAt`, rounded up. */
+export function countDaysLeft(endsAt: string, now: number): number {
+  return Math.max(Math.ceil((Date.parse(endsAt) - now) / DAY_MS), 0);
+}
+
+/** The days left by the server's clock, or undefined when the organization is not on trial. */
 export function useTrialDaysLeft(): number | undefined {
   const org = useOrg();
-  const now = useServerNow();
-  return org.status === 'trial' ? Math.max(Math.ceil((Date.parse(org.trialEndsAt) - now) / DAY_MS), 0) : undefined;
+  const lastTick = useServerNow();
+  // The answer that extended the trial can be later than the last tick, which would then count one day too many.
+  return useAppSelector(({ account }) =>
+    org.status === 'trial' && account.me
+      ? countDaysLeft(org.trialEndsAt, Math.max(lastTick, Date.parse(account.me.serverTime)))
+      : undefined,
+  );
+}
+
+/** Turns the app read-only at the end of the trial, also offline. The next answer of the server overrides it. */
+export function useTrialExpiryTimer(): void {
+  const dispatch = useAppDispatch();
+  const org = useOrg();
+  const clockOffsetMs = useAppSelector((state) => state.account.clockOffsetMs ?? 0);
+  const daysLeft = useTrialDaysLeft();
+
+  useEffect(() => {
+    // setTimeout overflows above 24 days, so the timer starts on the last day.
+    if (daysLeft === undefined || daysLeft > 1) return;
+    const delayMs = Date.parse(org.trialEndsAt) - Date.now() - clockOffsetMs;
+    const timer = setTimeout(() => dispatch(storeOrg({ ...org, status: 'expired' })), delayMs);
+    return () => clearTimeout(timer);
+  }, [clockOffsetMs, daysLeft, dispatch, org]);
 }

@@ -1,0 +1,45 @@
+import Users from 'lucide-react-native/icons/users';
+
+import { useAppSelector } from '../../sync/hooks';
+import { Avatar } from '../../ui/Avatar';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { ListRow } from '../../ui/ListRow';
+import type { ScreenProps } from '../common/feature';
+import { selectTeams } from '../org/sortedDirectory';
+import { useIsReadOnly } from '../org/trial';
+import { AdminListScreen } from './AdminListScreen';
+import { formatPeopleCount, getName } from './labels';
+import { selectMemberCounts } from './memberCounts';
+import { SearchableList } from './SearchableList';
+
+export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
+  const memberCounts = useAppSelector(selectMemberCounts);
+  const openEditor = () => navigation.navigate('EditTeam');
+  return (
+    <AdminListScreen title="Teams" createLabel="Create team" onCreate={openEditor}>
+      <SearchableList
+        items={useAppSelector(selectTeams)}
+        searchLabel="Search teams"
+        getSearchText={getName}
+        emptyState={
+          <EmptyState
+            icon={Users}
+            title="No teams yet"
+            text="A team, like East or Buyers, lets you reach many people at once."
+          >
+            <Button label="Create your first team" disabled={useIsReadOnly()} onPress={openEditor} />
+          </EmptyState>
+        }
+        renderRow={(team) => (
+          <ListRow
+            title={team.name}
+            subtitle={formatPeopleCount(memberCounts[team.id] ?? 0)}
+            leading={<Avatar name={team.name} size={44} isGroup />}
+            onPress={() => navigation.navigate('EditTeam', { teamId: team.id })}
+          />
+        )}
+      />
+    </AdminListScreen>
+  );
+}
