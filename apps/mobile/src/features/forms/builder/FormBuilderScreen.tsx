@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import type { FormTemplate } from '../../../api/api.gen';
+import { useAppDispatch } from '../../../sync/hooks';
+import { Field } from '../../../ui/Field';
+import { FormBody } from '../../../ui/FormBody';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { validateText } from '../../../ui/strings';
+import { TextField } from '../../../ui/TextField';
+import { useToast } from '../../../ui/Toast';
+import { spacing } from '../../../ui/tokens';
+import type { ScreenProps } from '../../common/feature';
+import { MemberScreen } from '../../common/MemberScreen';
+import { useAction } from '../../common/useAction';
+import { ButtonPair } from '../ButtonPair';
+import { hasErrors, selectErrorsAt } from '../rules/errorCodes';
+import { MAX_NAME_LENGTH, validateFields } from '../rules/validation';
+import { useScrollToField } from '../useScrollToField';
+import { useBuilderDraft } from './builderDraft';
+import { FIELD_LIST_KEY, FieldList } from './FieldList';
+import { FormPreview } from './FormPreview';
+import { saveTemplate } from './saveTemplate';
+
+const MODES = [
+  { value: 'build', label: 'Build' },
+  { value: 'preview', label: 'Preview' },
+] as const;
+
+const APPROVER_ROLES = [
+  { value: 'manager', label: 'Managers' },
+  { value: 'admin', label: 'Admins only' },
+] as const;
+
+const APPROVER_HINTS = {
+  manager: 'Managers and admins can read and decide each submission.',
+  admin: "Managers can't read other people's submissions.",
+};
+
+type Intent = 'save' | 'publish';
+
+function describeState(template: FormTemplate | undefined, hasUnsavedEdits: boolean): string {
+  if (template?.status === 'published') return `Your team keeps version ${template.version} until you publish`;
+  if (template?.status === 'retired') return 'Retired until you publish it again';
+  return hasUnsavedEdits ? 'Draft, kept on this phone' : 'Draft';
+}
+
+export function FormBuilderScreen({ route: { params }, navigation }: ScreenProps<'FormBuilder'>) {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { template, definition, hasUnsavedEdits, updateDefinition } = useBuilderDraft(params);
+  const { scrollRef, recordOffset, scrollToField } = useScrollToField();
+  const [mode, setMode] = useState<(typeof MODES)[number]['value']>('build');
+  const [lastIntent, setLastIntent] = useState<Intent>();
+  const nameError = validateText(definition.name, MAX_NAME_LENGTH, 'Give the form a name.');
+  const fieldErrors = validateFields(definition.fields);
+
+  function showFirstError() {
+    setMode('build');
+    const invalidField = definition.fields.find((_field, index) =>
+      hasErrors(selectErrorsAt(fieldErrors, `fields.${index}`)),
+    );
+    if (nameError || !invalidField) scrollToField();
+    else scrollToField(FIELD_LIST_KEY, invalidField.key);
+  }
+
+  const save = useAction(async (intent: Intent) => {
+    Keyboard.dismiss();
+    setLastIntent(intent);
+    const shouldPublish = intent === 'publish';
+    if (nameError || (shouldPublish && hasErrors(fieldErrors))) return showFirstError();
+    const trimmedDefinition = { ...definition, name: definition.name.trim() };
+    await dispatch(
+      saveTemplate({ id: params.templateId, definition: trimmedDefinition, isNew: !template, shouldPublish }),
+    );
+    showToast(shouldPublish ? 'Form published' : 'Draft saved');
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  const getButton = (intent: Intent) => ({
+    isBusy: save.isBusy && lastIntent === intent,
+    onPress: () => save.run(intent),
+  });
+  const footer = (
+    <ButtonPair
+      errorText={save.errorText}
+      buttons={[
+        { label: 'Save draft', variant: 'secondary', ...getButton('save') },
+        { label: 'Publish', ...getButton('publish') },
+      ]}
+    />
+  );
+  return (
+    <MemberScreen title={definition.name.trim() || 'New form'} subtitle={describeState(template, hasUnsavedEdits)}>
+      <View style={styles.modes}>
+        <SegmentedControl options={MODES} value={mode} onChange={setMode} />
+      </View>
+      <FormBody scrollRef={scrollRef} footer={footer}>
+        {mode === 'preview' ? (
+          <FormPreview fields={definition.fields} />
+        ) : (
+          <>
+            <TextField
+              label="Form name"
+              placeholder="Display audit"
+              value={definition.name}
+              onChangeText={(name) => updateDefinition({ name })}
+              error={lastIntent && nameError}
+            />
+            <FieldList params={params} errors={lastIntent === 'publish' ? fieldErrors : {}} onLayout={recordOffset} />
+            <Field label="Approved by" hint={APPROVER_HINTS[definition.approverRole]}>
+              <SegmentedControl
+                options={APPROVER_ROLES}
+                value={definition.approverRole}
+                onChange={(approverRole) => updateDefinition({ approverRole })}
+              />
+            </Field>
+          </>
+        )}
+      </FormBody>
+    </MemberScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  modes: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

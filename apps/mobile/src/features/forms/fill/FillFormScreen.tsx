@@ -1,0 +1,123 @@
+import Archive from 'lucide-react-native/icons/archive';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { FormTemplate } from '../../../api/api.gen';
+import { useAppDispatch, useAppSelector } from '../../../sync/hooks';
+import { enqueue } from '../../../sync/outboxOperation';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { FormBody } from '../../../ui/FormBody';
+import { triggerHaptic } from '../../../ui/haptics';
+import { IconButton } from '../../../ui/IconButton';
+import { useSheets } from '../../../ui/sheets/useSheets';
+import { useOrg } from '../../common/account';
+import { useAppNavigation, type ScreenProps } from '../../common/feature';
+import { MemberScreen } from '../../common/MemberScreen';
+import { QueryBoundary } from '../../common/QueryBoundary';
+import { useAction } from '../../common/useAction';
+import { isLocalAttachment } from '../../media/attachment';
+import { SubmitBar } from '../../org/SubmitBar';
+import { FormSkeleton } from '../FormSkeleton';
+import { useTemplatesQuery } from '../formApi';
+import { APPROVER_NAMES } from '../labels';
+import { NoApproverNotice } from '../NoApproverNotice';
+import { submitOperation } from '../outboxOperations';
+import { listPhotos, parseEntries } from '../rules/entries';
+import { collectErrors, hasErrors, selectErrorsAt } from '../rules/errorCodes';
+import { useScrollToField } from '../useScrollToField';
+import { selectHasFillDraft, useFillDraft } from './fillDraft';
+import { FormFields } from './FormFields';
+
+function FillForm({ template }: { template: FormTemplate }) {
+  const { id: templateId, version: templateVersion, name: templateName, fields, approverRole, builtIn } = template;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { currency } = useOrg();
+  const { draft: entries, updateDraft, clearDraft } = useFillDraft(templateId);
+  const { scrollRef, recordOffset, scrollToField } = useScrollToField();
+  const [wasRefused, setWasRefused] = useState(false);
+  const { values, errors } = parseEntries(fields, entries, currency);
+  // Other errors wait for the first attempt, because they also apply to a field that the user has not finished.
+  const reversedRanges = collectErrors(Object.entries(errors).filter(([, code]) => code === 'end_before_start'));
+
+  const submit = useAction(async () => {
+    Keyboard.dismiss();
+    const invalidField = fields.find(({ key }) => hasErrors(selectErrorsAt(errors, key)));
+    setWasRefused(invalidField !== undefined);
+    if (invalidField) return scrollToField(invalidField.key);
+
+    const attachments = listPhotos(fields, entries);
+    const payload = {
+      templateId,
+      templateVersion,
+      templateName,
+      builtIn,
+      approverRole,
+      fields,
+      values,
+      currency,
+      attachments,
+    };
+    const submissionId = await dispatch(
+      enqueue(submitOperation, { payload, attachments: attachments.filter(isLocalAttachment) }),
+    );
+    triggerHaptic();
+    navigation.replace('SubmissionDetail', { submissionId });
+    clearDraft();
+  });
+
+  return (
+    <FormBody
+      scrollRef={scrollRef}
+      footer={<SubmitBar label="Submit" isBusy={submit.isBusy} errorText={submit.errorText} onPress={submit.run} />}
+    >
+      <NoApproverNotice approverRole={approverRole} />
+      <FormFields
+        fields={fields}
+        entries={entries}
+        errors={wasRefused ? errors : reversedRanges}
+        currency={currency}
+        onChange={updateDraft}
+        onFieldLayout={recordOffset}
+      />
+    </FormBody>
+  );
+}
+
+function ClearButton({ templateId }: { templateId: string }) {
+  const { confirm } = useSheets();
+  const { clearDraft } = useFillDraft(templateId);
+  if (!useAppSelector((state) => selectHasFillDraft(state, templateId))) return null;
+
+  async function confirmClear() {
+    const text = 'What you filled in is kept on this phone until you submit or clear it.';
+    if (await confirm({ title: 'Clear this form?', text, confirmLabel: 'Clear', isDestructive: true })) clearDraft();
+  }
+  return <IconButton icon={Trash} color="textMuted" label="Clear form" onPress={confirmClear} />;
+}
+
+export function FillFormScreen({ route, navigation }: ScreenProps<'FillForm'>) {
+  const query = useTemplatesQuery();
+  const template = query.data?.items.find(({ id, status }) => id === route.params.templateId && status === 'published');
+  return (
+    <MemberScreen
+      title={template?.name ?? 'Form'}
+      subtitle={template && `Goes to ${APPROVER_NAMES[template.approverRole]} for approval`}
+      actions={template && <ClearButton templateId={template.id} />}
+    >
+      <QueryBoundary query={query} skeleton={<FormSkeleton />}>
+        {() =>
+          template ? (
+            <FillForm template={template} />
+          ) : (
+            <EmptyState icon={Archive} tone="neutral" title="No longer available" text="This form has been retired.">
+              <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+            </EmptyState>
+          )
+        }
+      </QueryBoundary>
+    </MemberScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { useRef, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+
+import type { Submission } from '../../../api/api.gen';
+import { FormBody } from '../../../ui/FormBody';
+import { getFirstName, MAX_BODY_LENGTH, validateText } from '../../../ui/strings';
+import { TextField } from '../../../ui/TextField';
+import { useDiscardPrompt } from '../../../ui/useDiscardPrompt';
+import { useMemberName } from '../../org/directory';
+import { useIsReadOnly } from '../../org/trial';
+import { ButtonPair } from '../ButtonPair';
+import { STATUS_PILLS } from '../labels';
+import { AnswerList } from './AnswerList';
+import { DecisionCard, SubmitterRow } from './SubmissionHeader';
+import { useSetStatus } from './useSetStatus';
+
+type Decision = 'approved' | 'rejected';
+
+/** A stored submission as an approver sees it. */
+export function ReviewedSubmission({ submission }: { submission: Submission }) {
+  const firstName = getFirstName(useMemberName(submission.submitterId));
+  const isReadOnly = useIsReadOnly();
+  const setStatus = useSetStatus(submission.id);
+  const noteRef = useRef<TextInput>(null);
+  const [note, setNote] = useState('');
+  const [lastDecision, setLastDecision] = useState<Decision>();
+  const isPending = submission.status === 'submitted';
+  useDiscardPrompt(isPending && note.trim() !== '');
+
+  function validateNote(decision: Decision | undefined) {
+    const blankError = decision === 'rejected' ? `Add a note that tells ${firstName} why.` : undefined;
+    return validateText(note, MAX_BODY_LENGTH, blankError);
+  }
+
+  function getButton(decision: Decision) {
+    return {
+      isBusy: setStatus.isBusy && lastDecision === decision,
+      disabled: setStatus.isBusy && lastDecision !== decision,
+      onPress: () => {
+        setLastDecision(decision);
+        if (validateNote(decision)) return noteRef.current?.focus();
+        Keyboard.dismiss();
+        setStatus.run({ status: decision, reviewNote: note.trim() });
+      },
+    };
+  }
+
+  const footer = isPending && (
+    <ButtonPair
+      errorText={setStatus.errorText}
+      buttons={[
+        { label: 'Reject', icon: X, variant: 'danger', ...getButton('rejected') },
+        { label: 'Approve', icon: Check, ...getButton('approved') },
+      ]}
+    />
+  );
+  return (
+    <FormBody footer={footer}>
+      <SubmitterRow {...submission} pill={STATUS_PILLS[submission.status]} />
+      <DecisionCard submission={submission} />
+      <AnswerList form={submission} />
+      {isPending && !isReadOnly && (
+        <TextField
+          ref={noteRef}
+          label={`Note to ${firstName}`}
+          hint="Needed if you reject."
+          multiline
+          value={note}
+          onChangeText={setNote}
+          error={validateNote(lastDecision)}
+          style={styles.note}
+        />
+      )}
+    </FormBody>
+  );
+}
+
+const styles = StyleSheet.create({ note: { minHeight: 72 } });
