@@ -4,12 +4,12 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"time"
 
 	"gorm.io/gorm"
 
 	"awning/internal/api"
 	"awning/internal/apperror"
+	"awning/internal/database"
 	"awning/internal/pagination"
 	"awning/internal/text"
 )
@@ -28,10 +28,8 @@ type pageQuery struct {
 	NormalizedWords []string
 	Type            *api.SearchType
 	// After is nil on the first page.
-	After *pagination.Key
-	// NotBefore is set once earlier sources have filled the page, since nothing older can enter it.
-	NotBefore *time.Time
-	RowLimit  int
+	After    *pagination.Key
+	RowLimit int
 }
 
 func parseQuery(params api.ListSearchResultsParams) (query pageQuery, err error) {
@@ -72,14 +70,11 @@ func (q pageQuery) restrictToPage(db *gorm.DB) *gorm.DB {
 	if q.After != nil {
 		db = db.Where("(created_at, id) < (?, ?)", q.After.Time, q.After.ID)
 	}
-	if q.NotBefore != nil {
-		db = db.Where("created_at >= ?", q.NotBefore)
-	}
 	return db.Order(newestFirst).Limit(q.RowLimit)
 }
 
 // findPage returns the page of matches among the rows that db selects.
 func (q pageQuery) findPage(db *gorm.DB) (results []result, err error) {
-	err = q.restrictToPage(q.restrictToMatches(db)).Scan(&results).Error
+	err = q.restrictToPage(q.restrictToMatches(database.WithCustomPlan(db))).Scan(&results).Error
 	return results, err
 }

@@ -31,10 +31,6 @@ func getResultKey(result result) pagination.Key {
 	return pagination.Key{Time: result.CreatedAt, ID: result.ID}
 }
 
-func compareResults(a, b result) int {
-	return pagination.CompareNewestFirst(getResultKey(a), getResultKey(b))
-}
-
 func presentResults(db *gorm.DB, results []result, words []string) ([]api.SearchResult, error) {
 	var attachmentIDs []uuid.UUID
 	for _, result := range results {

@@ -8,6 +8,7 @@ import (
 
 	"awning/internal/access"
 	"awning/internal/api"
+	"awning/internal/database"
 	"awning/internal/form"
 	"awning/internal/pagination"
 )
@@ -54,7 +55,7 @@ func findSubmissions(db *gorm.DB, principal access.Principal, query pageQuery, v
 		versionKeys = append(versionKeys, []any{version.TemplateID, version.Version})
 	}
 	var submissions []form.Submission
-	err := query.restrictToPage(form.RestrictToReadable(db, principal)).Select("id, template_id, template_version, submitter_id, created_at").
+	err := query.restrictToPage(form.RestrictToReadable(database.WithCustomPlan(db), principal)).Select("id, template_id, template_version, submitter_id, created_at").
 		Where("(template_id, template_version) IN ?", versionKeys).Find(&submissions).Error
 	results := make([]result, len(submissions))
 	for index, submission := range submissions {

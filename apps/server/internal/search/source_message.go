@@ -32,7 +32,7 @@ func findMessages(db *gorm.DB, principal access.Principal, query pageQuery) ([]r
 	if err != nil || len(workspaceIDs) == 0 {
 		return nil, err
 	}
-	search := messageSearch{db: db, query: query, orgID: principal.OrgID, workspaceIDs: workspaceIDs}
+	search := messageSearch{db: database.WithCustomPlan(db), query: query, orgID: principal.OrgID, workspaceIDs: workspaceIDs}
 	messageIDs, err := search.scanNewest(sampleRowCount)
 	if sampledCount := len(messageIDs); sampledCount > 0 && sampledCount < query.RowLimit {
 		// Twice the predicted length allows for an unlucky sample.
