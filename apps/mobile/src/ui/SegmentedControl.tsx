@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             aria-selected={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, options.length > 2 ? styles.fitted : styles.equal, isSelected && styles.selected]}
           >
             <Text variant="secondary" weight="semibold" color={isSelected ? 'text' : 'textMuted'} align="center">
               {option.label}
@@ -38,8 +38,10 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 
 const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.surfaceVariant },
+  equal: { flex: 1 },
+  // Equal thirds of a phone are too narrow for a label of two words.
+  fitted: { flexGrow: 1, flexShrink: 1 },
   segment: {
-    flex: 1,
     minHeight: 36,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
