@@ -18,7 +18,7 @@ function defineProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['/test/integration/'],
+    testPathIgnorePatterns: ['/test/faults/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: {
       '\\.(mjs|[jt]sx?)$': [
@@ -35,4 +35,13 @@ function defineProject(platform) {
   };
 }
 
-module.exports = { projects: [defineProject('ios'), defineProject('android')], testTimeout: 60_000 };
+/** The fault run uses the real network, so it needs Node's fetch instead of Expo's native one. */
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+const faultProject = {
+  ...defineProject('ios'),
+  displayName: 'faults',
+  testMatch: ['<rootDir>/test/faults/*.test.ts'],
+  testPathIgnorePatterns: [],
+};
+
+module.exports = { projects: [defineProject('ios'), defineProject('android'), faultProject], testTimeout: 60_000 };
