@@ -150,6 +150,18 @@ test('discarding a message that the server stored deletes it there', async () =>
   expect(server.messages).toMatchObject([{ id: clientId, deletedAt: expect.any(String) }]);
 });
 
+test('discarding a refused message queues nothing', async () => {
+  const { server, store, sendText, setOnline, listOutboxItems } = await startSync();
+  interceptFirstSend(server, () => new ErrorResponse(403, 'trial_expired'));
+  const clientId = await sendText('A');
+  await settleTimers();
+  setOnline(false);
+
+  await store.dispatch(discardOutboxItem(clientId));
+
+  expect(listOutboxItems()).toEqual([]);
+});
+
 test('four photos queued before a restart and a cache purge are each uploaded once', async () => {
   const app = await startSync();
   app.setOnline(false);

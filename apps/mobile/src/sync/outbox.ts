@@ -125,7 +125,8 @@ export class Outbox {
       // An earlier attempt uploaded the files, and the server has since cleaned them up.
       await this.updateItem(item.clientId, { hasUploaded: false });
     } else {
-      await this.updateItem(item.clientId, { failureCode: error.code, hasUploaded: false });
+      // The server accepts the repeat of a stored write, so a refused one is not stored and needs no reversal.
+      await this.updateItem(item.clientId, { failureCode: error.code, hasUploaded: false, wasAttempted: false });
     }
   }
 
