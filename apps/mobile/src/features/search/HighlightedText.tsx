@@ -1,19 +1,25 @@
-import { Text as NativeText } from 'react-native';
+import type { ComponentProps } from 'react';
 
 import type { TextSegment } from '../../api/api.gen';
+import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
-import { fonts } from '../../ui/tokens';
 
-/** The content of a Text, with each match marked by weight as well as by color. */
-export function HighlightedText({ segments }: { segments: TextSegment[] }) {
+/** Marks each match by weight as well as by color. */
+export function HighlightedText({ segments, ...props }: { segments: TextSegment[] } & ComponentProps<typeof Text>) {
   const styles = useStyles();
-  return segments.map(({ text, isMatch }, index) => (
-    <NativeText key={index} style={isMatch && styles.match}>
-      {text}
-    </NativeText>
-  ));
+  return (
+    <Text {...props}>
+      {segments.map(({ text, isMatch }, index) =>
+        isMatch ? (
+          <Text key={index} variant={props.variant} weight="bold" color="warning" style={styles.match}>
+            {text}
+          </Text>
+        ) : (
+          text
+        ),
+      )}
+    </Text>
+  );
 }
 
-const useStyles = createStyles((colors) => ({
-  match: { fontFamily: fonts.bold, color: colors.warning, backgroundColor: colors.warningSurface },
-}));
+const useStyles = createStyles((colors) => ({ match: { backgroundColor: colors.warningSurface } }));

@@ -45,9 +45,12 @@ export function ResultRow({ result, now, onPress }: { result: SearchResult; now:
       <ResultTile result={result} authorName={authorName} />
       <View style={styles.text}>
         <View style={styles.heading}>
-          <Text weight="medium" numberOfLines={isMessage ? 1 : 2} style={styles.text}>
-            {isMessage ? authorName : <HighlightedText segments={title} />}
-          </Text>
+          <HighlightedText
+            segments={isMessage ? [{ text: authorName, isMatch: false }] : title}
+            weight="medium"
+            numberOfLines={isMessage ? 1 : 2}
+            style={styles.text}
+          />
           {result.createdAt && (
             <Text variant="caption" color="textMuted">
               {formatRowTime(result.createdAt, now)}
@@ -60,9 +63,7 @@ export function ResultRow({ result, now, onPress }: { result: SearchResult; now:
               {isMessage || !result.authorId ? origin : `${origin} · ${authorName}`}
             </Text>
             {excerpt.length > 0 && (
-              <Text variant="secondary" numberOfLines={3} style={styles.excerpt}>
-                <HighlightedText segments={excerpt} />
-              </Text>
+              <HighlightedText segments={excerpt} variant="secondary" numberOfLines={3} style={styles.excerpt} />
             )}
           </View>
           {attachment?.hasThumbnail && <Thumbnail attachment={attachment} style={styles.thumbnail} />}
