@@ -6,7 +6,7 @@ import { selectAdmins, selectMemberCount } from '../org/sortedDirectory';
 import { useIsReadOnly } from '../org/trial';
 
 /** Returns a function that runs `depart`, or tells the last admin what to do first. */
-export function useLastAdminGuard(): (depart: () => void) => Promise<void> {
+export function useLastAdminGuard(): (depart: () => void) => void {
   const navigation = useAppNavigation();
   const { confirm } = useSheets();
   const isAdmin = useHasRole('admin');
@@ -16,13 +16,12 @@ export function useLastAdminGuard(): (depart: () => void) => Promise<void> {
     ? 'Upgrade and make someone else an admin, or remove everyone and close the organization.'
     : 'Make someone else an admin first, so that your team is not left without one.';
 
-  return async (depart) => {
+  return (depart) => {
     if (!isAdmin || adminCount !== 1) return depart();
-    const isConfirmed = await confirm(
+    void confirm(
       isOnlyMember
         ? { title: "You're the only member", text: 'Close the organization first.', confirmLabel: 'Continue' }
         : { title: "You're the only admin", text: handOverText, confirmLabel: 'Go to members' },
-    );
-    if (isConfirmed) navigation.navigate(isOnlyMember ? 'CloseOrg' : 'Members');
+    ).then((isConfirmed) => isConfirmed && navigation.navigate(isOnlyMember ? 'CloseOrg' : 'Members'));
   };
 }

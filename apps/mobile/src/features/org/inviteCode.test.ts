@@ -1,0 +1,14 @@
+import { getInviteLink, normalizeInviteCode, parseInviteLink } from './inviteCode';
+
+test.each([
+  'abcd-2345',
+  ' ABCD 2345 ',
+  'ＡＢＣＤ２３４５',
+  `Join Northshop on Awning. Open ${getInviteLink('ABCD2345')}`,
+])('reads %s as ABCD2345', (typedText) => {
+  expect(normalizeInviteCode(typedText)).toBe('ABCD2345');
+});
+
+test('finds no code in another link', () => {
+  expect(parseInviteLink('awning://expo-development-client/?url=x')).toBeUndefined();
+});
