@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { isAccessError, toApiError } from '../../api/errors';
 import { selectIsOffline } from '../../sync/connectionSlice';
@@ -31,9 +31,11 @@ interface QueryBoundaryProps<Data> {
 export function useRetryOnReconnect(query: Pick<Query<unknown>, 'isError' | 'refetch'>): void {
   const catchUpCount = useAppSelector((state) => state.connection.catchUpCount);
   const retryIfFailed = useEffectEvent(() => query.isError && query.refetch());
+  // On mount the query's own hook fetches, and refetch throws until that hook's effect has run.
+  const [initialCatchUpCount] = useState(catchUpCount);
   useEffect(() => {
-    retryIfFailed();
-  }, [catchUpCount]);
+    if (catchUpCount !== initialCatchUpCount) retryIfFailed();
+  }, [catchUpCount, initialCatchUpCount]);
 }
 
 /** Shows the loading, failed, offline and no-access states of a query, and its data whenever there is any. */
