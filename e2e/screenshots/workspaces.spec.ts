@@ -1,3 +1,5 @@
+import { ApiUser } from '../support/api';
+import { pressAndHold } from '../support/chat';
 import { expect, test } from '../support/test';
 
 test('workspaces', async ({ openPhone }) => {
@@ -14,10 +16,52 @@ test('workspaces', async ({ openPhone }) => {
   await phone.captureScreen('create-workspace-members');
 });
 
-test('topics', async ({ openPhone }) => {
-  const phone = await openPhone('sam@northshop.example');
+test('topics and workspace details', async ({ openPhone }) => {
+  const phone = await openPhone('maya@northshop.example');
   await phone.getButton(/^Stores/).click();
-  await phone.getButton(/Window displays/).click();
-  await phone.getButton('Attach').click();
-  await phone.captureScreen('chat-attach');
+  await expect(phone.getButton(/^Deliveries/)).toBeVisible();
+  await phone.captureScreen('topics');
+
+  await phone.getButton('Create topic').click();
+  await phone.captureScreen('create-topic');
+  await phone.getButton('Back').click();
+
+  await phone.openTab('Archived');
+  await pressAndHold(phone, phone.getButton(/^Stocktake/));
+  await phone.captureScreen('topics-archived-menu');
+  await phone.getButton('Rename topic').click();
+  await phone.getButton('Back').click();
+
+  await phone.getButton('Workspace details').click();
+  await expect(phone.getText('Felix Brandt')).toBeVisible();
+  await phone.captureScreen('workspace-details');
+  await phone.getButton('Leave workspace').click();
+  await phone.captureScreen('workspace-leave');
+});
+
+test('all workspaces', async ({ org, openPhone }) => {
+  await org.manager.post('/workspaces', {
+    name: 'Regional visual merchandising and seasonal window champions',
+    memberIds: [],
+  });
+  const phone = await openPhone(org.admin);
+  await phone.getButton(/^Manage$/).click();
+  await expect(phone.getText(/Not joined/)).toBeVisible();
+  await phone.captureScreen('all-workspaces');
+
+  await phone.getButton(/^Regional/).click();
+  await expect(phone.getButton('Join workspace')).toBeVisible();
+  await phone.captureScreen('workspace-details-not-joined');
+});
+
+test('no workspaces', async ({ baseURL, org, openPhone }) => {
+  const founder = await ApiUser.signIn(baseURL);
+  await founder.post('/orgs', { name: 'Northshop', displayName: 'Maya Okafor' });
+  const adminPhone = await openPhone(founder);
+  await expect(adminPhone.getText('Create your first workspace')).toBeVisible();
+  await adminPhone.captureScreen('workspaces-empty-admin');
+
+  const memberPhone = await openPhone(await org.addMember('Priya Raman'));
+  await expect(memberPhone.getText('No workspaces yet')).toBeVisible();
+  await memberPhone.captureScreen('workspaces-empty-member');
 });

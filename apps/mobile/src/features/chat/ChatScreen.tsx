@@ -5,6 +5,7 @@ import { useRef } from 'react';
 import type { Topic } from '../../api/api.gen';
 import { isAccessError, toApiError } from '../../api/errors';
 import { useAppSelector } from '../../sync/hooks';
+import { useRefetchOnEvents } from '../../sync/useRefetchOnEvents';
 import { IconButton } from '../../ui/IconButton';
 import { KeyboardAvoidingBody } from '../../ui/KeyboardAvoidingBody';
 import { useSheets } from '../../ui/sheets/useSheets';
@@ -38,23 +39,21 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { topicId, sequence } = route.params;
   const query = workspaceApi.useGetTopicQuery({ id: topicId });
   useRetryOnReconnect(query);
+  // Tag invalidation waits for every request in flight, which can be a slow upload.
+  useRefetchOnEvents(query, ['access.changed']);
   const topic = useAppSelector((state) => selectTopic(state, topicId));
   const workspace = useWorkspace(topic?.workspaceId);
   const isReadOnly = useIsReadOnly();
   const timelineRef = useRef<TimelineHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
 
-  if (query.isError && isAccessError(toApiError(query.error))) {
-    return (
-      <MemberScreen title="Topic">
-        <QueryBoundary query={query} missingText="You're not a member of this topic's workspace.">
-          {() => null}
-        </QueryBoundary>
-      </MemberScreen>
-    );
-  }
+  // Nothing waits for the topic, so that reading and writing work on any connection. Only lost access ends that.
+  const accessQuery = {
+    ...query,
+    currentData: topicId,
+    isError: query.isError && isAccessError(toApiError(query.error)),
+  };
 
-  // The composer does not wait for the topic, so that writing works on any connection.
   function renderFooter() {
     if (isReadOnly) return <UpgradeNotice />;
     if (topic?.archived) return <ArchivedNotice topic={topic} />;
@@ -67,18 +66,22 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
     <MemberScreen
       title={topic?.title ?? 'Topic'}
       subtitle={workspace && `${workspace.name} · ${pluralize(workspace.memberCount, 'member')}`}
-      actions={topic && <TopicMenuButton topic={topic} />}
+      actions={topic && workspace && <TopicMenuButton topic={topic} />}
     >
-      <KeyboardAvoidingBody>
-        <Timeline
-          key={`${topicId}/${sequence}`}
-          ref={timelineRef}
-          composerRef={composerRef}
-          topicId={topicId}
-          sequence={sequence}
-        />
-        {renderFooter()}
-      </KeyboardAvoidingBody>
+      <QueryBoundary query={accessQuery} missingText="You're not a member of this topic's workspace.">
+        {() => (
+          <KeyboardAvoidingBody>
+            <Timeline
+              key={`${topicId}/${sequence}`}
+              ref={timelineRef}
+              composerRef={composerRef}
+              topicId={topicId}
+              sequence={sequence}
+            />
+            {renderFooter()}
+          </KeyboardAvoidingBody>
+        )}
+      </QueryBoundary>
     </MemberScreen>
   );
 }

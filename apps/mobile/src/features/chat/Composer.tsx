@@ -105,12 +105,14 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
             onChangeText={(body) => updateDraft({ body })}
             style={styles.input}
           />
-          <IconButton
-            icon={picker.isCameraRefused ? CameraOff : Camera}
-            label="Open camera"
-            color="textMuted"
-            onPress={picker.openCamera}
-          />
+          {characterCount === 0 && (
+            <IconButton
+              icon={picker.isCameraRefused ? CameraOff : Camera}
+              label="Open camera"
+              color="textMuted"
+              onPress={picker.openCamera}
+            />
+          )}
         </View>
         {characterCount > 0 || hasAttachments ? (
           <IconButton
@@ -146,7 +148,7 @@ const useStyles = createStyles((colors) => ({
     flex: 1,
     minHeight: sizes.touchTarget,
     maxHeight: 132,
-    paddingLeft: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
   },

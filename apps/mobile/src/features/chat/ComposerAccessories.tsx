@@ -78,6 +78,7 @@ export function LengthCounter({ characterCount }: { characterCount: number }) {
       align="right"
       color={excessCount > 0 ? 'danger' : 'textMuted'}
       aria-live="polite"
+      style={styles.counter}
     >
       {excessCount > 0 ? `Remove ${pluralize(excessCount, 'character')} to send · ${counter}` : counter}
     </Text>
@@ -88,4 +89,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   reply: { gap: spacing.md, paddingLeft: spacing.md },
   quote: { flex: 1 },
+  counter: { paddingBottom: spacing.xs },
 });

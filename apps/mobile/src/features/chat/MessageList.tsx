@@ -16,11 +16,11 @@ import { selectTopicMessages } from './messagesSlice';
 import { selectPendingDeletions, selectPendingMessages } from './outboxOperations';
 import { buildRows, type Row } from './rows';
 import { useLoader, type Loader } from './useLoader';
-import { useDividerSequence, useReadMarker } from './useReadState';
+import { useBacklogEffect, useDividerSequence, useReadMarker } from './useReadState';
+import { useScrollSettling, useViewport } from './useViewport';
 
 const KEEP_POSITION = { startRenderingFromBottom: true };
 const FOLLOW_LATEST = { ...KEEP_POSITION, autoscrollToBottomThreshold: 0.1, animateAutoScrollToBottom: false };
-const VIEWABILITY = { viewAreaCoveragePercentThreshold: 2, minimumViewTime: 150 };
 
 export interface MessageListHandle {
   /** Scrolls to a message, or to the latest without `sequence`. Returns false when that is outside the rows. */
@@ -36,6 +36,9 @@ interface MessageListProps {
   /** Set while the messages that the topic should open at are not loaded. */
   pendingLoader: Loader | undefined;
   onShowLatest: () => void;
+  onDrag: () => void;
+  /** Gets the first of several messages that arrived at once while the list followed the latest. */
+  onBacklog: (sequence: number) => void;
 }
 
 const getRowId = (row: Row) => row.id;
@@ -48,6 +51,8 @@ export function MessageList({
   highlightedSequence,
   pendingLoader,
   onShowLatest,
+  onDrag,
+  onBacklog,
 }: MessageListProps) {
   const dispatch = useAppDispatch();
   const listRef = useRef<FlashListRef<Row>>(null);
@@ -65,9 +70,11 @@ export function MessageList({
   const olderLoader = useLoader(() => dispatch(loadPage(topicId, { before: messages[0]?.sequence })));
   const newerLoader = useLoader(() => dispatch(loadPage(topicId, { after: messages.at(-1)?.sequence })));
 
-  const [viewport, setViewport] = useState({ rowIds: [] as string[], isAtEnd: true });
-  const isAtLatest = viewport.isAtEnd && !hasNewer;
-  useReadMarker(topicId, messages.findLast(({ id }) => viewport.rowIds.includes(id))?.sequence);
+  const { isSettled, markScrolling } = useScrollSettling();
+  const { listProps, isAtEnd, lastVisibleSequence } = useViewport(listRef, messages);
+  const isAtLatest = isAtEnd && !hasNewer;
+  useReadMarker(topicId, pendingLoader ? undefined : lastVisibleSequence);
+  useBacklogEffect(topicMessages, (sequence) => isAtLatest && onBacklog(sequence));
   const firstUnreadSequence = useDividerSequence(topicId, isAtLatest);
 
   const rows = useMemo(() => {
@@ -75,11 +82,12 @@ export function MessageList({
     return buildRows({ messages, sends, deletions, memberId, firstUnreadSequence });
   }, [messages, hasNewer, allSends, deletions, topicId, memberId, firstUnreadSequence]);
   const findRowIndex = (sequence: number) => rows.findIndex((row) => row.message?.sequence === sequence);
-  const [initialIndex] = useState(anchorSequence === undefined ? undefined : findRowIndex(anchorSequence));
+  const anchorIndex = findRowIndex(anchorSequence ?? Infinity);
 
   useImperativeHandle(ref, () => ({
     scrollTo(sequence) {
       if (sequence === undefined ? hasNewer : findRowIndex(sequence) < 0) return false;
+      markScrolling();
       if (sequence === undefined) listRef.current?.scrollToEnd({ animated });
       else void listRef.current?.scrollToIndex({ index: findRowIndex(sequence), viewPosition: 0.3, animated });
       return true;
@@ -108,16 +116,10 @@ export function MessageList({
             isHighlighted={highlightedSequence !== undefined && item.message?.sequence === highlightedSequence}
           />
         )}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={anchorIndex < 0 ? undefined : anchorIndex}
         maintainVisibleContentPosition={hasNewer ? KEEP_POSITION : FOLLOW_LATEST}
-        viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setViewport({
-            rowIds: viewableItems.map(({ key }) => key),
-            isAtEnd: viewableItems.some(({ index }) => index === rows.length - 1),
-          })
-        }
-        onStartReached={hasOlder ? olderLoader.load : undefined}
+        {...listProps}
+        onStartReached={hasOlder && isSettled ? olderLoader.load : undefined}
         onStartReachedThreshold={1}
         onEndReached={hasNewer ? newerLoader.load : undefined}
         onEndReachedThreshold={1}
@@ -127,6 +129,7 @@ export function MessageList({
         ListFooterComponent={
           hasNewer ? <HistoryEdge direction="newer" loader={newerLoader} /> : <View style={styles.footer} />
         }
+        onScrollBeginDrag={onDrag}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

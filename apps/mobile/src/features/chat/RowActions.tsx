@@ -3,12 +3,14 @@ import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { createContext, use, useImperativeHandle, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/api.gen';
 import { useAppDispatch } from '../../sync/hooks';
 import { enqueue } from '../../sync/outboxOperation';
-import { useSheets, type MenuItem } from '../../ui/sheets/useSheets';
+import { MenuItems, useSheets, type MenuItem } from '../../ui/sheets/useSheets';
 import { useToast } from '../../ui/Toast';
+import { spacing } from '../../ui/tokens';
 import { useCurrentMember } from '../common/account';
 import { useAppNavigation, useFeatures } from '../common/feature';
 import { useOutboxItemMenu } from '../common/OutboxStatus';
@@ -16,6 +18,7 @@ import { useAction } from '../common/useAction';
 import { useIsReadOnly } from '../org/trial';
 import type { ComposerHandle } from './Composer';
 import { deleteMessageOperation } from './outboxOperations';
+import { convertToQuote, Quote } from './Quote';
 import type { Row } from './rows';
 
 interface RowActions {
@@ -45,7 +48,7 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
   const features = useFeatures();
   const showToast = useToast();
   const showItemMenu = useOutboxItemMenu();
-  const { showMenu, confirm } = useSheets();
+  const { showSheet, confirm } = useSheets();
   const memberId = useCurrentMember().id;
   const isReadOnly = useIsReadOnly();
 
@@ -86,12 +89,26 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
     return items;
   }
 
+  function showMessageMenu(message: Message) {
+    const items = getMenuItems(message);
+    showSheet({
+      renderContent: (close) => (
+        <>
+          <View style={styles.quote}>
+            <Quote quote={convertToQuote(message)} />
+          </View>
+          <MenuItems items={items} close={close} />
+        </>
+      ),
+    });
+  }
+
   const currentActions = useRef<RowActions>(null);
   useImperativeHandle(currentActions, () => ({
     showMessage: onShowMessage,
     showRowMenu(row) {
       if (row.state === 'unsent') showItemMenu(row.item);
-      if (row.state === 'sent') showMenu({ items: getMenuItems(row.message) });
+      if (row.state === 'sent') showMessageMenu(row.message);
     },
   }));
   const [actions] = useState<RowActions>(() => ({
@@ -100,3 +117,5 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
   }));
   return <RowActionsContext value={actions}>{children}</RowActionsContext>;
 }
+
+const styles = StyleSheet.create({ quote: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm } });

@@ -7,12 +7,10 @@ import { selectFirstUnreadSequence } from '../workspaces/unread';
 import type { ComposerHandle } from './Composer';
 import { loadTopicAt } from './history';
 import { MessageList, type MessageListHandle } from './MessageList';
-import { selectIsCached } from './messagesSlice';
+import { selectCanShowTopic } from './messagesSlice';
 import { selectPendingMessages } from './outboxOperations';
 import { RowActionsProvider } from './RowActions';
 import { useLoader } from './useLoader';
-
-const HIGHLIGHT_DURATION_MS = 3_000;
 
 export interface TimelineHandle {
   showLatest(): void;
@@ -32,32 +30,32 @@ export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps)
   const listRef = useRef<MessageListHandle>(null);
   const firstUnreadSequence = useAppSelector((state) => selectFirstUnreadSequence(state, topicId));
   const [anchor, setAnchor] = useState({ sequence: sequence ?? firstUnreadSequence, jumpCount: 0 });
-  const [highlight, setHighlight] = useState(sequence === undefined ? undefined : { sequence });
-  const isCached = useAppSelector((state) => selectIsCached(state, topicId, anchor.sequence));
+  const [highlightedSequence, setHighlightedSequence] = useState(sequence);
+  const isCached = useAppSelector((state) => selectCanShowTopic(state, topicId, anchor.sequence));
   const hasUnsentMessages = useAppSelector((state) =>
     selectPendingMessages(state).some(({ payload }) => payload.topicId === topicId),
   );
 
-  // This runs again when the cache is dropped under the open topic.
   const loader = useLoader(() => dispatch(loadTopicAt(topicId, anchor.sequence)));
   const loadAnchor = useEffectEvent(loader.load);
-  useEffect(() => loadAnchor(), [isCached]);
-
+  useEffect(() => loadAnchor(), []);
+  // The cache can be dropped under an open topic.
   useEffect(() => {
-    if (!highlight || !isCached) return;
-    const timer = setTimeout(() => setHighlight(undefined), HIGHLIGHT_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [highlight, isCached]);
+    if (!isCached) loadAnchor();
+  }, [isCached]);
+
+  function reopenAt(targetSequence: number | undefined) {
+    setAnchor(({ jumpCount }) => ({ sequence: targetSequence, jumpCount: jumpCount + 1 }));
+  }
 
   function moveTo(targetSequence: number | undefined) {
-    if (isCached && listRef.current?.scrollTo(targetSequence)) return;
-    setAnchor(({ jumpCount }) => ({ sequence: targetSequence, jumpCount: jumpCount + 1 }));
+    setHighlightedSequence(targetSequence);
+    if (!isCached || !listRef.current?.scrollTo(targetSequence)) reopenAt(targetSequence);
   }
 
   const showMessage = useAction(
     async (targetSequence: number) => {
       await dispatch(loadTopicAt(topicId, targetSequence));
-      setHighlight({ sequence: targetSequence });
       moveTo(targetSequence);
     },
     {
@@ -76,9 +74,11 @@ export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps)
         ref={listRef}
         topicId={topicId}
         anchorSequence={isCached ? anchor.sequence : undefined}
-        highlightedSequence={highlight?.sequence}
+        highlightedSequence={highlightedSequence}
         pendingLoader={isCached ? undefined : loader}
         onShowLatest={showLatest}
+        onDrag={() => setHighlightedSequence(undefined)}
+        onBacklog={reopenAt}
       />
     </RowActionsProvider>
   );

@@ -1,7 +1,7 @@
 import { api, type Message } from '../../api/api.gen';
 import { callEndpoint } from '../../sync/callEndpoint';
 import type { AppState, AppThunk } from '../../sync/types';
-import { emptyTopicLoaded, messagesReceived, selectIsCached, selectTopicMessages } from './messagesSlice';
+import { emptyTopicLoaded, messagesReceived, selectTopicMessages } from './messagesSlice';
 
 const PAGE_SIZE = 50;
 
@@ -24,7 +24,8 @@ export function loadPage(topicId: string, anchor: PageAnchor): AppThunk<Promise<
 /** Loads what is missing to show a topic at `sequence`, or at its latest message when that is undefined. */
 export function loadTopicAt(topicId: string, sequence: number | undefined): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const isSequenceCached = () => sequence !== undefined && selectIsCached(getState(), topicId, sequence);
+    const isSequenceCached = () =>
+      selectTopicMessages(getState(), topicId).some((message) => message.sequence === sequence);
     const hasFullPage = selectTopicMessages(getState(), topicId).length >= PAGE_SIZE;
     if (!hasFullPage && !isSequenceCached()) await dispatch(loadPage(topicId, {}));
     if (sequence !== undefined && !isSequenceCached()) await dispatch(loadPage(topicId, { around: sequence }));

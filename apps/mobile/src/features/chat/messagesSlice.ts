@@ -98,8 +98,10 @@ export function selectMessage(state: AppState, topicId: string, messageId: strin
 }
 
 /** Whether the topic can be shown at `sequence`, or at its latest message when that is undefined. */
-export function selectIsCached(state: AppState, topicId: string, sequence: number | undefined): boolean {
+export function selectCanShowTopic(state: AppState, topicId: string, sequence: number | undefined): boolean {
   const messages = state.messages[topicId];
   if (!messages) return false;
-  return sequence === undefined || messages.findLastIndex((message) => message.sequence === sequence) >= 0;
+  // Events bring a message that is newer than the cached ones.
+  const isAtLatest = sequence === undefined || sequence > (messages.at(-1)?.sequence ?? 0);
+  return isAtLatest || messages.some((message) => message.sequence === sequence);
 }

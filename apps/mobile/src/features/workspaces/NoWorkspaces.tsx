@@ -10,6 +10,7 @@ import { useIsReadOnly } from '../org/trial';
 export function NoWorkspaces() {
   const navigation = useAppNavigation();
   const canCreate = useHasRole('manager');
+  const isAdmin = useHasRole('admin');
   const isReadOnly = useIsReadOnly();
   if (!canCreate) {
     return (
@@ -32,6 +33,14 @@ export function NoWorkspaces() {
         disabled={isReadOnly}
         onPress={() => navigation.navigate('CreateWorkspace')}
       />
+      {isAdmin && (
+        <Button
+          label="Invite your team"
+          variant="secondary"
+          disabled={isReadOnly}
+          onPress={() => navigation.navigate('CreateInvite')}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { flattenPages } from '../../api/paging';
+import { useRefetchOnEvents } from '../../sync/useRefetchOnEvents';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fab } from '../../ui/Fab';
@@ -37,6 +38,8 @@ export function TopicsScreen({ route, navigation }: ScreenProps<'Topics'>) {
   const [filter, setFilter] = useState<'open' | 'archived'>('open');
   const archived = filter === 'archived';
   const query = workspaceApi.useTopicPagesInfiniteQuery({ workspaceId, archived });
+  // Tag invalidation waits for every request in flight, which can be a slow upload.
+  useRefetchOnEvents(query, ['access.changed']);
   const topics = flattenPages(query.currentData?.pages ?? []).sort(
     (a, b) => Date.parse(b.lastMessageAt) - Date.parse(a.lastMessageAt),
   );

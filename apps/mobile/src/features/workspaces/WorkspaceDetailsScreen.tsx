@@ -9,8 +9,8 @@ import { WorkspaceDetails } from './WorkspaceDetails';
 
 export function WorkspaceDetailsScreen({ route }: ScreenProps<'WorkspaceDetails'>) {
   const query = workspaceApi.useGetWorkspaceQuery({ id: route.params.workspaceId });
-  // The event holds no member IDs.
-  useRefetchOnEvents(query, ['workspace.updated']);
+  // An event holds no member IDs.
+  useRefetchOnEvents(query, ['workspace.updated', 'access.changed']);
   return (
     <MemberScreen title="Workspace details">
       <QueryBoundary query={query} missingText="You're no longer a member of this workspace.">

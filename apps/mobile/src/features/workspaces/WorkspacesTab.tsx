@@ -25,7 +25,7 @@ export function WorkspacesTab() {
   const isAdmin = useHasRole('admin');
   const isReadOnly = useIsReadOnly();
   const hasWorkspaces = Boolean(query.currentData?.length);
-  const manageAction = { label: 'See all', onPress: () => navigation.navigate('ManageWorkspaces') };
+  const manageAction = { label: 'Manage', onPress: () => navigation.navigate('ManageWorkspaces') };
   return (
     <TabScreen title={useOrg().name}>
       <QueryBoundary query={query}>

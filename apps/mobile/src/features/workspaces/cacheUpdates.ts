@@ -39,6 +39,11 @@ export function dropWorkspaces(workspaceIds: string[]): AppThunk {
       device.files.deleteCaches().catch((error: unknown) => console.warn('cannot delete downloaded media', error));
     }
     dispatch(patchQueries(getAllWorkspaces, (cached) => cached.filter(({ id }) => !workspaceIds.includes(id))));
+    dispatch(
+      patchQueries(topicPages, ({ pages }, { workspaceId }) => {
+        if (workspaceIds.includes(workspaceId)) for (const page of pages) page.items = [];
+      }),
+    );
     dispatch(workspaceApi.util.invalidateTags(workspaceIds.map((id) => ({ type: 'Workspace', id }))));
   };
 }
