@@ -88,9 +88,9 @@ test('empty lists, long names and nobody to approve', async ({ org, openPhone })
   await phone.captureScreen('forms-to-approve-empty');
 
   await submitLeave(await org.addMember('Maximiliane-Alexandra Featherstonehaugh von und zu Lichtenau'));
-  await phone.getButton(/^Maximiliane/).waitFor();
+  await phone.getButton(/Maximiliane/).waitFor();
   await phone.captureScreen('forms-to-approve-long-name');
-  await phone.getButton(/^Maximiliane/).click();
+  await phone.getButton(/Maximiliane/).click();
   await phone.captureScreen('form-review-long-name');
 
   await phone.navigate('FillForm', { templateId: id });

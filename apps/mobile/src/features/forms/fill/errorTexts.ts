@@ -34,9 +34,9 @@ export const DESCRIPTION_ERROR_TEXTS: Texts = {
   too_long: `Describe it in at most ${MAX_DESCRIPTION_LENGTH} characters.`,
 };
 
-function describeAmbiguity(type: FormFieldType, typedText: string): string {
+function describeAmbiguity(allowsThreeDecimals: boolean, typedText: string): string {
   const number = /\d+[,.]\d+/.exec(normalizeTypedNumber(typedText))?.[0] ?? '';
-  const decimalAdvice = type === 'money' ? 'or check the decimals' : `or ${number}0 for the decimal`;
+  const decimalAdvice = allowsThreeDecimals ? `or ${number}0 for the decimal` : 'or use two decimals';
   return `${number} could be read two ways. Type ${number.replace(/\D/, '')} for the whole number, ${decimalAdvice}.`;
 }
 
@@ -47,7 +47,7 @@ export function getFieldErrorText(
   { typedText = '', currency }: { typedText?: string; currency: string },
 ): string | undefined {
   if (!code) return undefined;
-  if (code === 'ambiguous') return describeAmbiguity(type, typedText);
+  if (code === 'ambiguous') return describeAmbiguity(type === 'number' || getMinorDigits(currency) === 3, typedText);
   if (type === 'money' && code === 'invalid') return `Enter an amount, like ${formatAmountInput(1250, currency)}.`;
   if (type === 'money' && code === 'too_many_decimals') {
     const minorDigits = getMinorDigits(currency);

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { Submission } from '../../../api/api.gen';
 import { FormBody } from '../../../ui/FormBody';
@@ -23,6 +24,7 @@ export function ReviewedSubmission({ submission }: { submission: Submission }) {
   const firstName = getFirstName(useMemberName(submission.submitterId));
   const isReadOnly = useIsReadOnly();
   const setStatus = useSetStatus(submission.id);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const noteRef = useRef<TextInput>(null);
   const [note, setNote] = useState('');
   const [lastDecision, setLastDecision] = useState<Decision>();
@@ -34,13 +36,18 @@ export function ReviewedSubmission({ submission }: { submission: Submission }) {
     return validateText(note, MAX_BODY_LENGTH, blankError);
   }
 
+  function showNote() {
+    noteRef.current?.focus();
+    scrollRef.current?.scrollToEnd();
+  }
+
   function getButton(decision: Decision) {
     return {
       isBusy: setStatus.isBusy && lastDecision === decision,
       disabled: setStatus.isBusy && lastDecision !== decision,
       onPress: () => {
         setLastDecision(decision);
-        if (validateNote(decision)) return noteRef.current?.focus();
+        if (validateNote(decision)) return showNote();
         Keyboard.dismiss();
         setStatus.run({ status: decision, reviewNote: note.trim() });
       },
@@ -57,7 +64,7 @@ export function ReviewedSubmission({ submission }: { submission: Submission }) {
     />
   );
   return (
-    <FormBody footer={footer}>
+    <FormBody scrollRef={scrollRef} footer={footer}>
       <SubmitterRow {...submission} pill={STATUS_PILLS[submission.status]} />
       <DecisionCard submission={submission} />
       <AnswerList form={submission} />

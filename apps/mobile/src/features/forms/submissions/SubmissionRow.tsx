@@ -8,7 +8,6 @@ import { formatRowTime } from '../../../ui/dates';
 import { IconTile } from '../../../ui/IconTile';
 import { ListRow } from '../../../ui/ListRow';
 import { Pill } from '../../../ui/Pill';
-import { getFirstName } from '../../../ui/strings';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 import { useAppNavigation } from '../../common/feature';
@@ -57,7 +56,7 @@ export function ReviewRow({ submission, now }: { submission: Submission; now: nu
   const name = useMemberName(submission.submitterId);
   return (
     <ListRow
-      title={`${getFirstName(name)} · ${submission.templateName}`}
+      title={`${submission.templateName} · ${name}`}
       subtitle={summarizeAnswers(submission) || undefined}
       leading={<Avatar name={name} size={44} />}
       trailing={
