@@ -32,7 +32,7 @@ function SubmitterActions({ submission }: { submission: Submission }) {
         variant="secondary"
         isBusy={withdraw.isBusy}
         errorText={withdraw.errorText}
-        onPress={confirmWithdrawal}
+        onPress={() => void confirmWithdrawal()}
       />
     );
   }

@@ -95,7 +95,7 @@ test('opens a listed submission offline', async () => {
   await pressButton(/1 request waiting for you/);
   await setOnline(false);
 
-  await pressButton(/^Display audit/);
+  await pressButton(/Display audit · /);
 
   expect(await screen.findByRole('button', { name: 'Approve' })).toBeVisible();
 });
