@@ -14,6 +14,7 @@ import { NameField } from '../org/NameField';
 import { useMemberPicker } from '../org/pickers';
 import { selectActiveMembers } from '../org/sortedDirectory';
 import { formatPeopleCount } from './labels';
+import { MemberNames } from './MemberNames';
 
 function subtractIds(ids: string[], excludedIds: string[]): string[] {
   const excluded = new Set(excludedIds);
@@ -84,6 +85,7 @@ export function EditTeamScreen({ route }: ScreenProps<'EditTeam'>) {
           pickMembers({ title: 'Members', isMultiple: true, selectedIds: memberIds, onPick: memberIdsField.onChange })
         }
       />
+      <MemberNames members={members} memberIds={memberIds} />
     </EditorScreen>
   );
 }

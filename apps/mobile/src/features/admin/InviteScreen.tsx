@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { Button } from '../../ui/Button';
 import { formatFullDate } from '../../ui/dates';
 import { EmptyState } from '../../ui/EmptyState';
+import { SectionHeader } from '../../ui/SectionHeader';
 import { useToast } from '../../ui/Toast';
 import { ROLE_LABELS, useOrg, useServerNow } from '../common/account';
 import { useAppNavigation, type ScreenProps } from '../common/feature';
@@ -73,6 +74,7 @@ function OpenInviteActions({ invite }: { invite: Invite }) {
   );
   return (
     <>
+      <SectionHeader title="Actions" />
       <SettingsRow kind="action" icon={Copy} title="Copy code" onPress={() => copyText(code)} />
       <SettingsRow
         kind="destructive"

@@ -1,15 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { useDevice } from '../../device/DeviceContext';
 import { Text } from '../../ui/Text';
-import { useToast } from '../../ui/Toast';
 import { splitLinks } from './splitLinks';
+import { useOpenLink } from './useOpenLink';
 
 /** Shows text as it was typed, with its web links pressable. */
 export function LinkedText({ text }: { text: string }) {
-  const { links } = useDevice();
-  const showToast = useToast();
-  const openLink = (url: string) => void links.open(url).catch(() => showToast("That link couldn't be opened."));
+  const openLink = useOpenLink();
   return (
     <Text>
       {splitLinks(text).map((part, index) =>

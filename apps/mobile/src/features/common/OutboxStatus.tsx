@@ -3,7 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorText, type ErrorTexts } from '../../api/errors';
@@ -15,10 +14,11 @@ import { Icon } from '../../ui/Icon';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { useSheets, type MenuItem } from '../../ui/sheets/useSheets';
 import { Text } from '../../ui/Text';
-import { useToast } from '../../ui/Toast';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useIsReadOnly } from '../org/trial';
 import { useFeatures, type Feature } from './feature';
+import { useCopyText } from './useCopyText';
 
 /** Returns why an item failed, in users' words, or undefined while it is queued. */
 function getFailureReason(features: Feature[], { failureCode }: OutboxItem): string | undefined {
@@ -45,7 +45,8 @@ function useDiscardConfirmation(): (clientId: string) => Promise<void> {
 export function useOutboxItemMenu(): (item: OutboxItem) => void {
   const dispatch = useAppDispatch();
   const features = useFeatures();
-  const showToast = useToast();
+  const copyText = useCopyText();
+  const isReadOnly = useIsReadOnly();
   const { showMenu } = useSheets();
   const confirmDiscard = useDiscardConfirmation();
 
@@ -54,12 +55,17 @@ export function useOutboxItemMenu(): (item: OutboxItem) => void {
     const { text } = findOperation(features, item).describe(item);
     const items: MenuItem[] = [];
     if (failureReason)
-      items.push({ label: 'Try again', icon: RotateCw, onPress: () => dispatch(retryOutboxItem(item.clientId)) });
+      items.push({
+        label: 'Try again',
+        icon: RotateCw,
+        disabled: isReadOnly,
+        onPress: () => dispatch(retryOutboxItem(item.clientId)),
+      });
     if (text)
       items.push({
         label: 'Copy text',
         icon: Copy,
-        onPress: () => setStringAsync(text).then(() => showToast('Copied')),
+        onPress: () => copyText(text),
       });
     items.push({ label: 'Discard', icon: Trash, isDestructive: true, onPress: () => confirmDiscard(item.clientId) });
     showMenu({ title: failureReason ?? 'Waiting to send', items });

@@ -5,5 +5,5 @@ import { useToast } from '../../ui/Toast';
 export function useOpenLink(): (url: string) => void {
   const { links } = useDevice();
   const showToast = useToast();
-  return (url) => void links.open(url).catch(() => showToast('No app on this phone can open that.'));
+  return (url) => void links.open(url).catch(() => showToast("That link couldn't be opened."));
 }

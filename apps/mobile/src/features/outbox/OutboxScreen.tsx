@@ -10,6 +10,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { useIsReadOnly } from '../org/trial';
+import { UpgradeNotice } from '../org/UpgradeNotice';
 import { OutboxRow } from './OutboxRow';
 
 export function OutboxScreen() {
@@ -17,6 +19,7 @@ export function OutboxScreen() {
   const isOffline = useAppSelector(selectIsOffline);
   const items = useAppSelector(selectOutboxItems);
   const failedItems = items.filter((item) => item.failureCode);
+  const isReadOnly = useIsReadOnly();
   const waitingItems = items.filter((item) => !item.failureCode);
 
   const reconnect = () => dispatch((_dispatch, _getState, { connection }) => connection.reconnectNow());
@@ -45,13 +48,18 @@ export function OutboxScreen() {
         renderItem={({ item }) => (
           <>
             {item === failedItems[0] && (
-              <SectionHeader title="Not sent" color="danger" action={{ label: 'Retry all', onPress: retryAll }} />
+              <SectionHeader
+                title="Not sent"
+                color="danger"
+                action={isReadOnly ? undefined : { label: 'Retry all', onPress: retryAll }}
+              />
             )}
             {item === waitingItems[0] && <SectionHeader title="Waiting to send" />}
             <OutboxRow item={item} />
           </>
         )}
       />
+      {isReadOnly && <UpgradeNotice />}
     </Screen>
   );
 }

@@ -74,8 +74,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <SettingsRow icon={Pencil} title="Change your name" onPress={() => navigation.navigate('EditProfile')} />
         <SettingsRow
           icon={Clock}
-          title="Unsent items"
-          subtitle={unsentCount > 0 ? `${pluralize(unsentCount, 'item')} on this phone` : 'Everything is sent'}
+          title="Outbox"
+          subtitle={unsentCount > 0 ? `${pluralize(unsentCount, 'item')} not sent yet` : 'Everything is sent'}
           onPress={() => navigation.navigate('Outbox')}
         />
         {member.role === 'admin' && (
