@@ -2,14 +2,19 @@ package server_test
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"sync"
 	"testing"
 	"time"
 
+	"github.com/aws/aws-sdk-go-v2/aws"
+	"github.com/johannesboyne/gofakes3"
+	"github.com/johannesboyne/gofakes3/backend/s3mem"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"awning/internal/api"
+	"awning/internal/blob"
 	"awning/internal/database"
 	"awning/internal/realtime"
 	"awning/internal/server"
@@ -18,8 +23,8 @@ import (
 )
 
 // setUpTwoInstances returns an organization on the first instance, and its member on the second.
-func setUpTwoInstances(t *testing.T) (org *apitest.Org, remoteMember *apitest.Client) {
-	org = apitest.NewServer(t).CreateOrg()
+func setUpTwoInstances(t *testing.T, options ...apitest.Option) (org *apitest.Org, remoteMember *apitest.Client) {
+	org = apitest.NewServer(t, options...).CreateOrg()
 	return org, org.Member.ConnectTo(org.Server.StartInstance())
 }
 
@@ -61,8 +66,16 @@ func TestTrialExpiryReachesTheSocketOnAnotherInstance(t *testing.T) {
 	require.Equal(t, api.OrgStatusExpired, apitest.WaitForFrame[api.Org](socket, "org.updated").Status)
 }
 
-func TestUploadResumesOnAnotherInstance(t *testing.T) {
-	org, remoteMember := setUpTwoInstances(t)
+func useInMemoryS3(t *testing.T) apitest.Option {
+	endpoint := httptest.NewServer(gofakes3.New(s3mem.New(), gofakes3.WithAutoBucket(true)).Server())
+	t.Cleanup(endpoint.Close)
+	store, err := blob.NewS3Store(t.Context(), aws.Config{Credentials: aws.AnonymousCredentials{}}, endpoint.URL, "awning")
+	require.NoError(t, err)
+	return func(dependencies *server.Dependencies) { dependencies.Blobs = store }
+}
+
+func TestUploadToS3ResumesOnAnotherInstance(t *testing.T) {
+	org, remoteMember := setUpTwoInstances(t, useInMemoryS3(t))
 	upload := org.Member.StartUpload("notes.txt", 10)
 	org.Member.Send(apitest.NewChunkRequest(upload, []byte("first"), 0, 10)).RequireStatus(http.StatusNoContent)
 
