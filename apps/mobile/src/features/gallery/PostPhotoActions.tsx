@@ -43,7 +43,7 @@ export function PostPhotoCard() {
     <QuickActionCard
       icon={Camera}
       title="Post a photo"
-      subtitle={hasUnsentPhoto ? 'Not sent yet' : (location?.name ?? 'Open camera')}
+      subtitle={hasUnsentPhoto ? 'Not sent yet' : (location?.name ?? 'Camera')}
       disabled={!canPost}
       onPress={startPost}
     />
