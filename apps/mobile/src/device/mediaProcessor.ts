@@ -5,7 +5,7 @@ export interface EncodedPhoto {
   height: number;
 }
 
-export interface VideoDetails {
+interface VideoDetails {
   durationSec: number;
   /** Absent when the phone cannot decode a frame. */
   poster?: EncodedPhoto;

@@ -1,4 +1,4 @@
-export interface RecordingStatus {
+interface RecordingStatus {
   /** False once the system has interrupted the recording, or it has reached its maximum duration. */
   isRecording: boolean;
   durationMs: number;

@@ -48,6 +48,7 @@ export function AttachmentStrip({ attachments, onRemove, addAction }: Attachment
             </Text>
           )}
           <Touchable
+            role="button"
             label={`Remove ${attachment.fileName}`}
             hitSlop={10}
             onPress={() => onRemove(attachment.id)}
@@ -58,7 +59,7 @@ export function AttachmentStrip({ attachments, onRemove, addAction }: Attachment
         </View>
       ))}
       {addAction && attachments.length < MAX_ATTACHMENT_COUNT && (
-        <Touchable onPress={addAction.onPress} style={[styles.tile, styles.add]}>
+        <Touchable role="button" onPress={addAction.onPress} style={[styles.tile, styles.add]}>
           <Icon icon={Camera} size={22} color="textMuted" />
           <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.2}>
             {addAction.label}

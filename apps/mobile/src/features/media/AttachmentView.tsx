@@ -49,6 +49,7 @@ function PictureView({
   const duration = attachment.kind === 'video' ? formatDuration(attachment.durationSec ?? 0) : undefined;
   return (
     <Touchable
+      role="button"
       label={duration ? `Video, ${duration}` : 'Photo'}
       onPress={() =>
         navigation.navigate('Viewer', { attachments: getSiblings().filter(isPhotoOrVideo), initialId: attachment.id })

@@ -23,6 +23,7 @@ export function FileCard({ attachment, onLongPress }: { attachment: AnyAttachmen
   return (
     <View style={styles.card}>
       <Touchable
+        role="button"
         label={`Open ${fileName}, ${details}`}
         onPress={openAttachment}
         onLongPress={onLongPress}

@@ -5,7 +5,7 @@ import { formatDuration, replaceFileExtension } from './formats';
 import { ENCODER_TOLERANCE_SEC, MAX_FILE_BYTES, MAX_VIDEO_DURATION_SEC } from './limits';
 
 /** A file that breaks a limit. `reason` is worded for users. */
-export class FileRefusedError extends Error {
+class FileRefusedError extends Error {
   constructor(readonly reason: string) {
     super('the file breaks an attachment limit');
   }

@@ -24,7 +24,7 @@ export function CaptureReview({ attachment, onRetake, onAccept }: CaptureReviewP
   return (
     <>
       {isVideo ? (
-        <Touchable label="Recorded video" onPress={togglePlayback} style={styles.stage}>
+        <Touchable role="button" label="Recorded video" onPress={togglePlayback} style={styles.stage}>
           {slide}
         </Touchable>
       ) : (

@@ -17,6 +17,7 @@ export function ShutterButton({ mode, isRecording, disabled, onPress }: ShutterB
   const videoLabel = isRecording ? 'Stop recording' : 'Start recording';
   return (
     <Touchable
+      role="button"
       label={mode === 'photo' ? 'Take photo' : videoLabel}
       disabled={disabled}
       onPress={onPress}

@@ -27,6 +27,7 @@ export function PlayButton({ state, subject, color, surface, onPress, onLongPres
   const idleIcon = state === 'failed' ? RotateCw : Play;
   return (
     <Touchable
+      role="button"
       label={`${isActive ? 'Pause' : 'Play'} ${subject}`}
       aria-busy={state === 'buffering'}
       hitSlop={(sizes.touchTarget - SIZE) / 2}

@@ -86,6 +86,7 @@ export function MediaViewer<Item extends ViewerItem>({
         initialIndex={initialIndex}
         windowSize={3}
         gap={16}
+        maxScale={4}
         tapOnEdgeToItem={false}
         keyExtractor={({ id }) => id}
         renderItem={({ attachment }, itemIndex) => (
