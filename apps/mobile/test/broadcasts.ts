@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildMember } from './builders';
+import { buildMember, buildWorkspace } from './builders';
 import { FakeServer } from './fakes/server';
 import { renderApp } from './renderApp';
 
@@ -39,6 +39,7 @@ export function buildStats(recipientCount, acknowledgedCount = 0) {
 export function renderAsRecipient(broadcast = buildDirective()) {
   const server = new FakeServer();
   server.members = [buildMember({ id: 'manager-1', role: 'manager' })];
+  server.on('GET /workspaces', { items: [buildWorkspace()] });
   server.badges = { broadcasts: 1 };
   server.on('GET /broadcasts', ({ query }) => ({
     items: query.filter === 'all' || broadcast.isDirective ? [broadcast] : [],

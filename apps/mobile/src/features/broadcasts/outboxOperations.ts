@@ -43,7 +43,12 @@ export const sendOperation: OutboxOperation<SendBroadcastPayload> = {
       const broadcastInput = { ...payload, clientId, attachmentIds: attachments.map(({ id }) => id) };
       dispatch(storeNewBroadcasts([await dispatch(callEndpoint(api.endpoints.sendBroadcast, { broadcastInput }))]));
     },
-  undo: ({ clientId }) => enqueue(retractOperation, { payload: { broadcastId: clientId } }),
+  undo:
+    ({ clientId, failureCode }) =>
+    async (dispatch) => {
+      // A refused broadcast was not stored, and after the trial its retraction would be refused too.
+      if (!failureCode) await dispatch(enqueue(retractOperation, { payload: { broadcastId: clientId } }));
+    },
 };
 
 export const markReadOperation: OutboxOperation<BroadcastReference> = {

@@ -33,6 +33,13 @@ async function pressSend(title: string) {
   await fireEvent.press(screen.getByRole('button', { name: /^Send (announcement|directive)/ }));
 }
 
+async function sendRefusedBroadcast() {
+  const { server } = await openComposer();
+  server.on('POST /broadcasts', new ErrorResponse(400, 'empty_audience'));
+  await pressSend('Winter window');
+  await fireEvent.press(await screen.findByRole('button', { name: 'Send now' }));
+}
+
 test('the confirmation counts active recipients without the sender', async () => {
   await openComposer();
 
@@ -75,12 +82,16 @@ test('the draft survives a restart', async () => {
 });
 
 test('a refused broadcast stays in the feed with the reason', async () => {
-  const { server } = await openComposer();
-  server.on('POST /broadcasts', new ErrorResponse(400, 'empty_audience'));
-
-  await pressSend('Winter window');
-  await fireEvent.press(await screen.findByRole('button', { name: 'Send now' }));
+  await sendRefusedBroadcast();
 
   expect(await screen.findByText(/Not sent. There is nobody in this audience/)).toBeVisible();
   expect(screen.getByText('Winter window')).toBeVisible();
+});
+
+test('a refused broadcast goes back to the composer', async () => {
+  await sendRefusedBroadcast();
+
+  await fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Winter window');
 });

@@ -8,6 +8,7 @@ import { useDirectory } from '../../org/directory';
 import { listRecipients } from '../audience';
 import type { SendBroadcastPayload } from '../outboxOperations';
 
+export const DRAFT_KEY = 'broadcast';
 const MAX_TITLE_LENGTH = 120;
 
 /** This is a stored format. */
@@ -26,7 +27,7 @@ const EMPTY_DRAFT: BroadcastDraft = {
 
 /** The persisted draft, without teams that were deleted since it was written, and the number of people it reaches. */
 export function useBroadcastDraft() {
-  const { draft, updateDraft, clearDraft } = useDraft('broadcast', EMPTY_DRAFT);
+  const { draft, updateDraft, clearDraft } = useDraft(DRAFT_KEY, EMPTY_DRAFT);
   const { members, teams } = useDirectory();
   const senderId = useCurrentMember().id;
   const { audience } = draft;

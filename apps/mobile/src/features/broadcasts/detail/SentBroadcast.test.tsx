@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildDirective, buildReceipt, buildStats, SENT_AT } from '../../../../test/broadcasts';
 import { buildLocation, buildMember } from '../../../../test/builders';
@@ -7,8 +7,12 @@ import { renderApp } from '../../../../test/renderApp';
 
 const RECEIPTS_ROUTE = 'GET /broadcasts/:id/receipts';
 
+function buildAcknowledgement(receipt, stats) {
+  return { receipt: { ...receipt, readAt: SENT_AT, acknowledgedAt: SENT_AT, version: 2 }, status: 'completed', stats };
+}
+
 /** Opens a directive whose pending list starts with Jonas Lind of Riverside. */
-async function openSentDirective(recipientCount = 2) {
+async function openSentDirective({ recipientCount = 2, nextCursor = undefined } = {}) {
   const server = new FakeServer();
   server.member.role = 'manager';
   server.locations = [buildLocation({ name: 'Riverside' })];
@@ -16,7 +20,9 @@ async function openSentDirective(recipientCount = 2) {
   const directive = buildDirective({ senderId: server.member.id, stats: buildStats(recipientCount) });
   const receipt = buildReceipt({ memberId: server.members[0].id });
   server.on('GET /broadcasts/:id', directive);
-  server.on(RECEIPTS_ROUTE, ({ query }) => ({ items: query.status === 'pending' && !query.q ? [receipt] : [] }));
+  server.on(RECEIPTS_ROUTE, ({ query }) =>
+    query.status === 'pending' && !query.q && !query.cursor ? { items: [receipt], nextCursor } : { items: [] },
+  );
   const app = await renderApp({ server });
   await app.navigate('BroadcastDetail', { broadcastId: directive.id });
   await screen.findByText('Riverside');
@@ -24,22 +30,15 @@ async function openSentDirective(recipientCount = 2) {
 }
 
 test('2,000 acknowledgements in a burst leave exact totals without a request', async () => {
-  const { server, receipt } = await openSentDirective(2000);
+  const { server, receipt } = await openSentDirective({ recipientCount: 2000 });
   const requestCount = server.requests.length;
 
   await act(async () => {
     for (let count = 1; count <= 2000; count++) {
-      const acknowledged = {
-        ...(count === 1 ? receipt : buildReceipt()),
-        readAt: SENT_AT,
-        acknowledgedAt: SENT_AT,
-        version: 2,
-      };
-      server.emitEvent('receipt.updated', {
-        receipt: acknowledged,
-        status: 'completed',
-        stats: buildStats(2000, count),
-      });
+      server.emitEvent(
+        'receipt.updated',
+        buildAcknowledgement(count === 1 ? receipt : buildReceipt(), buildStats(2000, count)),
+      );
     }
   });
 
@@ -60,6 +59,25 @@ test('a pending recipient is marked as soon as they read', async () => {
   await screen.findByLabelText('1 read');
   expect(screen.getByText('Jonas Lind')).toBeVisible();
   expect(screen.queryByText('Not opened')).toBeNull();
+});
+
+test('an acknowledgement joins the open list of those who acknowledged', async () => {
+  const { emitEvent, receipt } = await openSentDirective();
+  await fireEvent.press(screen.getByRole('tab', { name: 'Acknowledged 0' }));
+  await screen.findByText('Nobody has acknowledged this yet.');
+
+  await emitEvent('receipt.updated', buildAcknowledgement(receipt, buildStats(2, 1)));
+
+  expect(await screen.findByText('Jonas Lind')).toBeVisible();
+});
+
+test('the next page loads when everyone on the first has acknowledged', async () => {
+  const { server, emitEvent, receipt } = await openSentDirective({ nextCursor: 'page-2' });
+
+  await emitEvent('receipt.updated', buildAcknowledgement(receipt, buildStats(2, 1)));
+
+  await screen.findByLabelText('1 acknowledged');
+  await waitFor(() => expect(server.listRequests(RECEIPTS_ROUTE).at(-1).query.cursor).toBe('page-2'));
 });
 
 test('a search asks the server for the term', async () => {

@@ -80,7 +80,7 @@ export const BroadcastCard = memo(function BroadcastCard({ broadcast, now }: { b
     );
   }
   return (
-    <Touchable onPress={() => navigation.navigate('BroadcastDetail', { broadcastId: broadcast.id })}>
+    <Touchable role="button" onPress={() => navigation.navigate('BroadcastDetail', { broadcastId: broadcast.id })}>
       <Card>
         <CardHeader broadcast={broadcast} status={status} trailing={time} />
         <CardContent
