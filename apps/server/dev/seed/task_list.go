@@ -17,7 +17,7 @@ func listCompletionSteps(age time.Duration, assignee, comment string, proof illu
 }
 
 var seedTaskList = []seedTask{
-	{age: 3 * day, creator: "maya", assignee: "sam", title: "Return damaged stock", dueIn: -day,
+	{age: 3 * day, creator: "maya", assignee: "sam", title: "Return damaged stock", dueIn: -23 * hour,
 		description: "Three coats with torn linings are behind the till. Box them with the returns slip."},
 	{age: 3 * hour, creator: "maya", assignee: "sam", title: "Restock", dueIn: 2 * hour,
 		description: "Fill the knitwear wall from the delivery. Sizes run left to right.",

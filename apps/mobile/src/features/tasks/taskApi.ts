@@ -1,5 +1,5 @@
 import { api, type TaskActivityPage, type TaskFilter, type TaskPage, type TaskRole } from '../../api/api.gen';
-import { CURSOR_PAGING } from '../../api/paging';
+import { CURSOR_PAGING, flattenPages } from '../../api/paging';
 
 // The tab shows only the latest few closed tasks, and as many unseen ones as its badge counts.
 const PAGE_SIZES: Record<TaskFilter, number> = { active: 50, done: 20, cancelled: 20, unseen: 100 };
@@ -23,3 +23,11 @@ export const taskApi = api.injectEndpoints({
     }),
   }),
 });
+
+/**
+ * Returns how many tasks a list shows. The slice may hold tasks beyond the loaded pages. Showing them would leave gaps,
+ * and a page that adds no row does not trigger the next. When no page can load, every known task is shown.
+ */
+export function getRowLimit(query: { hasNextPage: boolean; isError: boolean; data?: { pages: TaskPage[] } }): number {
+  return query.data && query.hasNextPage && !query.isError ? flattenPages(query.data.pages).length : Infinity;
+}

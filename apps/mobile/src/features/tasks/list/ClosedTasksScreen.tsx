@@ -8,13 +8,13 @@ import { QueryBoundary } from '../../common/QueryBoundary';
 import { GROUP_TITLES, listClosedTasks, ROLE_TITLES } from './sections';
 import { selectTasksByRole } from '../selectors';
 import { STATUS_APPEARANCES } from '../statusAppearance';
-import { taskApi } from '../taskApi';
+import { getRowLimit, taskApi } from '../taskApi';
 import { TaskRow } from './TaskRow';
 
 export function ClosedTasksScreen({ route }: ScreenProps<'ClosedTasks'>) {
   const { role, status } = route.params;
   const query = taskApi.useTaskPagesInfiniteQuery({ role, filter: status });
-  const tasks = listClosedTasks(useAppSelector(selectTasksByRole)[role], status);
+  const tasks = listClosedTasks(useAppSelector(selectTasksByRole)[role], status).slice(0, getRowLimit(query));
   const now = useServerNow();
   return (
     <MemberScreen title={GROUP_TITLES[status]} subtitle={ROLE_TITLES[role]}>

@@ -13,7 +13,7 @@ import { useIsReadOnly } from '../../org/trial';
 import { buildActiveSections, buildClosedSections, GROUP_TITLES, type TaskSection } from './sections';
 import { markTasksSeen } from '../seen';
 import { selectTasksByRole, selectUnseenTaskIds, type TaskView } from '../selectors';
-import { taskApi } from '../taskApi';
+import { getRowLimit, taskApi } from '../taskApi';
 import { TaskRow } from './TaskRow';
 import { UnsentWrites } from './UnsentWrites';
 import { useDueClock } from '../useDueClock';
@@ -75,11 +75,11 @@ export function TaskList({ role }: { role: TaskRole }) {
   const now = useDueClock(tasks);
 
   const unseenTasks = tasks.filter((task) => unseenTaskIds.has(task.id));
-  const closedSections = query.hasNextPage ? [] : buildClosedSections(tasks, unseenTaskIds);
-  const rows = [...buildActiveSections(tasks, now), ...closedSections].flatMap<TaskSection | TaskView>((section) => [
-    section,
-    ...section.tasks,
-  ]);
+  const rowLimit = getRowLimit(query);
+  const closedSections = rowLimit === Infinity ? buildClosedSections(tasks, unseenTaskIds) : [];
+  const rows = [...buildActiveSections(tasks, now, rowLimit), ...closedSections].flatMap<TaskSection | TaskView>(
+    (section) => [section, ...section.tasks],
+  );
   return (
     <QueryBoundary query={{ ...query, currentData: isLoaded || rows.length > 0 ? rows : undefined }}>
       {() => (

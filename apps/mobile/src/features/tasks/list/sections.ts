@@ -36,17 +36,19 @@ function getActiveGroup(task: TaskView, now: number): ActiveGroup {
   return isSameDay(task.dueAt, now) ? 'today' : 'later';
 }
 
-function compareTimes(a: string | undefined, b: string | undefined): number {
-  return a && b ? Date.parse(a) - Date.parse(b) : 0;
+function getDueTime({ dueAt }: TaskView): number {
+  return dueAt ? Date.parse(dueAt) : Number.MAX_SAFE_INTEGER;
 }
 
-/** Groups the open and in-progress tasks, each group in the server's order. */
-export function buildActiveSections(tasks: TaskView[], now: number): TaskSection[] {
+/** Groups the first `maxCount` open and in-progress tasks, in the server's order. */
+export function buildActiveSections(tasks: TaskView[], now: number, maxCount = Infinity): TaskSection[] {
+  const activeTasks = tasks
+    .filter(isActive)
+    .sort((a, b) => getDueTime(a) - getDueTime(b) || Date.parse(a.createdAt) - Date.parse(b.createdAt))
+    .slice(0, maxCount);
   return ACTIVE_GROUPS.map((group) => ({
     group,
-    tasks: tasks
-      .filter((task) => isActive(task) && getActiveGroup(task, now) === group)
-      .sort((a, b) => compareTimes(a.dueAt, b.dueAt) || compareTimes(a.createdAt, b.createdAt)),
+    tasks: activeTasks.filter((task) => getActiveGroup(task, now) === group),
   })).filter((section) => section.tasks.length > 0);
 }
 
@@ -54,7 +56,7 @@ export function buildActiveSections(tasks: TaskView[], now: number): TaskSection
 export function listClosedTasks(tasks: TaskView[], status: ClosedStatus): TaskView[] {
   return tasks
     .filter((task) => task.status === status)
-    .sort((a, b) => compareTimes(b.statusChangedAt, a.statusChangedAt));
+    .sort((a, b) => Date.parse(b.statusChangedAt) - Date.parse(a.statusChangedAt));
 }
 
 /** Each section holds the latest few tasks, and every unseen one so that the badge always leads to a row. */
