@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,12 +8,12 @@ import type { Message } from '../../api/api.gen';
 import { useAppDispatch } from '../../sync/hooks';
 import { enqueue } from '../../sync/outboxOperation';
 import { MenuItems, useSheets, type MenuItem } from '../../ui/sheets/useSheets';
-import { useToast } from '../../ui/Toast';
 import { spacing } from '../../ui/tokens';
 import { useCurrentMember } from '../common/account';
 import { useAppNavigation, useFeatures } from '../common/feature';
 import { useOutboxItemMenu } from '../common/OutboxStatus';
 import { useAction } from '../common/useAction';
+import { useCopyText } from '../common/useCopyText';
 import { useIsReadOnly } from '../org/trial';
 import type { ComposerHandle } from './Composer';
 import { deleteMessageOperation } from './outboxOperations';
@@ -46,7 +45,7 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const features = useFeatures();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const showItemMenu = useOutboxItemMenu();
   const { showSheet, confirm } = useSheets();
   const memberId = useCurrentMember().id;
@@ -72,7 +71,7 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
       items.push({
         label: 'Copy text',
         icon: Copy,
-        onPress: () => setStringAsync(body).then(() => showToast('Copied')),
+        onPress: () => copyText(body),
       });
     items.push(
       ...features.flatMap((feature) => feature.getMessageActions?.({ message, navigation, isReadOnly }) ?? []),

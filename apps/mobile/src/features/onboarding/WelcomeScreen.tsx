@@ -33,7 +33,7 @@ interface OptionCardProps {
 
 function OptionCard({ icon, title, text, onPress }: OptionCardProps) {
   return (
-    <Touchable onPress={onPress}>
+    <Touchable role="button" onPress={onPress}>
       <Card style={styles.option}>
         <IconTile icon={icon} />
         <View style={styles.optionText}>

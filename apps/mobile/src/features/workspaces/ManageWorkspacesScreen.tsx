@@ -13,6 +13,7 @@ import { useAppNavigation, type ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { useIsReadOnly } from '../org/trial';
+import { UpgradeNotice } from '../org/UpgradeNotice';
 import { useWorkspace } from './lookups';
 import { NoWorkspaces } from './NoWorkspaces';
 import { workspaceApi } from './workspaceApi';
@@ -50,16 +51,13 @@ export function ManageWorkspacesScreen({ navigation }: ScreenProps<'ManageWorksp
               ListEmptyComponent={<NoWorkspaces />}
               renderItem={({ item }) => <WorkspaceRow workspace={item} />}
             />
-            {workspaces.length > 0 && (
-              <Fab
-                label="Create workspace"
-                disabled={isReadOnly}
-                onPress={() => navigation.navigate('CreateWorkspace')}
-              />
+            {workspaces.length > 0 && !isReadOnly && (
+              <Fab label="Create workspace" onPress={() => navigation.navigate('CreateWorkspace')} />
             )}
           </>
         )}
       </QueryBoundary>
+      {isReadOnly && <UpgradeNotice />}
     </MemberScreen>
   );
 }

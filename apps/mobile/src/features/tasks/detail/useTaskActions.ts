@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -8,9 +7,9 @@ import type { TaskStatus } from '../../../api/api.gen';
 import { useAppDispatch, useAppSelector } from '../../../sync/hooks';
 import { triggerHaptic } from '../../../ui/haptics';
 import { useSheets, type MenuItem } from '../../../ui/sheets/useSheets';
-import { useToast } from '../../../ui/Toast';
 import { useAppNavigation } from '../../common/feature';
 import { useAction } from '../../common/useAction';
+import { useCopyText } from '../../common/useCopyText';
 import { useMemberPicker } from '../../org/pickers';
 import { useIsReadOnly } from '../../org/trial';
 import { enqueueTaskWrite, joinTaskText, type TaskWrite } from '../outboxOperations';
@@ -22,7 +21,7 @@ export function useTaskActions(task: TaskView) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const pickMembers = useMemberPicker();
-  const showToast = useToast();
+  const copyText = useCopyText();
   const { showMenu, confirm } = useSheets();
   const isReadOnly = useIsReadOnly();
   const isCreator = useAppSelector(selectCurrentMemberId) === task.creatorId;
@@ -61,8 +60,7 @@ export function useTaskActions(task: TaskView) {
   }
 
   function openMenu() {
-    const copyText = () => setStringAsync(joinTaskText(task)).then(() => showToast('Copied'));
-    const copyItem: MenuItem = { label: 'Copy text', icon: Copy, onPress: copyText };
+    const copyItem: MenuItem = { label: 'Copy text', icon: Copy, onPress: () => copyText(joinTaskText(task)) };
     const creatorItems: MenuItem[] = [
       { label: 'Edit', icon: Pencil, disabled: isReadOnly, onPress: openEditor },
       { label: 'Reassign', icon: UserPlus, disabled: isReadOnly, onPress: pickAssignee },
