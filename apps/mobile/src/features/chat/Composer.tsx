@@ -4,19 +4,18 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useImperativeHandle, useRef, type Ref } from 'react';
-import { View, type TextInput as NativeTextInput } from 'react-native';
+import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 
 import { useDraft } from '../../sync/drafts';
 import { useAppDispatch } from '../../sync/hooks';
 import { BottomBar } from '../../ui/BottomBar';
+import { ComposerInput } from '../../ui/ComposerInput';
 import { ErrorText } from '../../ui/Field';
 import { triggerHaptic } from '../../ui/haptics';
 import { IconButton } from '../../ui/IconButton';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { countCharacters, MAX_BODY_LENGTH } from '../../ui/strings';
-import { TextInput } from '../../ui/TextInput';
-import { createStyles } from '../../ui/theme';
-import { sizes, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 import { useCurrentMember } from '../common/account';
 import { useAction } from '../common/useAction';
 import { MAX_ATTACHMENT_COUNT } from '../media/attachment';
@@ -35,7 +34,6 @@ export interface ComposerHandle {
 }
 
 export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; topicId: string; onSent: () => void }) {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const inputRef = useRef<NativeTextInput>(null);
   const { showMenu } = useSheets();
@@ -95,25 +93,23 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
       <ErrorText text={send.errorText} />
       <View style={styles.row}>
         <IconButton icon={Plus} label="Attach" surface="surfaceVariant" onPress={openAttachMenu} />
-        <View style={styles.capsule}>
-          <TextInput
-            ref={inputRef}
-            multiline
-            accessibilityLabel="Message"
-            placeholder={hasAttachments ? 'Add a caption' : 'Message'}
-            value={draft.body}
-            onChangeText={(body) => updateDraft({ body })}
-            style={styles.input}
-          />
-          {characterCount === 0 && (
-            <IconButton
-              icon={picker.isCameraRefused ? CameraOff : Camera}
-              label="Open camera"
-              color="textMuted"
-              onPress={picker.openCamera}
-            />
-          )}
-        </View>
+        <ComposerInput
+          ref={inputRef}
+          accessibilityLabel="Message"
+          placeholder={hasAttachments ? 'Add a caption' : 'Message'}
+          value={draft.body}
+          onChangeText={(body) => updateDraft({ body })}
+          button={
+            characterCount === 0 && (
+              <IconButton
+                icon={picker.isCameraRefused ? CameraOff : Camera}
+                label="Open camera"
+                color="textMuted"
+                onPress={picker.openCamera}
+              />
+            )
+          }
+        />
         {characterCount > 0 || hasAttachments ? (
           <IconButton
             icon={SendHorizontal}
@@ -134,22 +130,7 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   bar: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  capsule: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.surfaceVariant,
-  },
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 132,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
-  },
-}));
+});

@@ -1,19 +1,18 @@
 import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDraft } from '../../../sync/drafts';
 import { useAppDispatch } from '../../../sync/hooks';
 import type { LocalAttachment } from '../../../sync/outboxSlice';
 import { BottomBar } from '../../../ui/BottomBar';
+import { ComposerInput } from '../../../ui/ComposerInput';
 import { ErrorText } from '../../../ui/Field';
 import { triggerHaptic } from '../../../ui/haptics';
 import { IconButton } from '../../../ui/IconButton';
 import { MAX_BODY_LENGTH, validateText } from '../../../ui/strings';
 import { Text } from '../../../ui/Text';
-import { TextInput } from '../../../ui/TextInput';
-import { createStyles } from '../../../ui/theme';
-import { sizes, spacing } from '../../../ui/tokens';
+import { spacing } from '../../../ui/tokens';
 import { useAction } from '../../common/useAction';
 import { MAX_ATTACHMENT_COUNT } from '../../media/attachment';
 import { AttachmentStrip } from '../../media/AttachmentStrip';
@@ -30,7 +29,6 @@ interface CommentComposerProps {
 }
 
 export function CommentComposer({ task, closedReason, onSent }: CommentComposerProps) {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const { draft, updateDraft, clearDraft } = useDraft(`task-comment:${task.id}`, EMPTY_DRAFT);
   const picker = useAttachmentPicker({
@@ -71,23 +69,21 @@ export function CommentComposer({ task, closedReason, onSent }: CommentComposerP
       )}
       <ErrorText text={blockingReason ?? send.errorText} />
       <View style={styles.row}>
-        <View style={styles.capsule}>
-          <TextInput
-            accessibilityLabel="Comment"
-            placeholder="Add a comment"
-            multiline
-            value={draft.body}
-            onChangeText={(body) => updateDraft({ body })}
-            style={styles.input}
-          />
-          <IconButton
-            icon={Camera}
-            label="Add photo proof"
-            color="textMuted"
-            disabled={closedReason !== undefined}
-            onPress={picker.openMenu}
-          />
-        </View>
+        <ComposerInput
+          accessibilityLabel="Comment"
+          placeholder="Add a comment"
+          value={draft.body}
+          onChangeText={(body) => updateDraft({ body })}
+          button={
+            <IconButton
+              icon={Camera}
+              label="Add photo proof"
+              color="textMuted"
+              disabled={closedReason !== undefined}
+              onPress={picker.openMenu}
+            />
+          }
+        />
         {hasContent && (
           <IconButton
             icon={SendHorizontal}
@@ -103,21 +99,6 @@ export function CommentComposer({ task, closedReason, onSent }: CommentComposerP
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  capsule: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    borderRadius: sizes.touchTarget / 2,
-    backgroundColor: colors.surfaceVariant,
-  },
-  input: {
-    flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 132,
-    paddingLeft: spacing.lg,
-    paddingTop: 12,
-    paddingBottom: 12,
-  },
-}));
+});
