@@ -75,8 +75,12 @@ module.exports = defineConfig([
       '@typescript-eslint/switch-exhaustiveness-check': ['error', { considerDefaultExhaustiveForUnions: true }],
       'react-native/no-color-literals': 'error',
       'react-native/no-inline-styles': 'error',
-      'react-native-a11y/has-valid-accessibility-descriptors': 'error',
     },
+  },
+  {
+    // Only src/ui may use React Native's own controls. Its Touchable gives every other control a role.
+    files: [`${SOURCE}/ui/{Touchable,TextField,SearchField}.tsx`],
+    rules: { 'react-native-a11y/has-valid-accessibility-descriptors': 'error' },
   },
   ...Object.entries(FORBIDDEN_LAYERS).map(([layer, forbiddenLayers]) => restrictImports(layer, forbiddenLayers)),
   { files: TEST_FILES, rules: { '@typescript-eslint/no-require-imports': 'off', 'react-hooks/rules-of-hooks': 'off' } },
