@@ -49,6 +49,15 @@ func TestOnlyReadersOfASubmissionDownloadItsPhoto(t *testing.T) {
 	org.AddMember(api.RoleMember, "Other Member").Get("/attachments/" + photo.ID.String()).RequireStatus(http.StatusNotFound)
 }
 
+func TestPhotoOfASubmissionNeverEntersTheGallery(t *testing.T) {
+	org := createOrg(t)
+	photo := org.Member.UploadPhoto()
+
+	org.Member.Submit(newExpenseInput("Props", photo.ID))
+
+	require.NotContains(t, string(org.Admin.Get("/gallery").RequireStatus(http.StatusOK).Body), photo.ID.String())
+}
+
 func TestPendingListOmitsTheApproversOwnSubmission(t *testing.T) {
 	org, submission := setUpLeaveRequest(t)
 

@@ -36,30 +36,33 @@ export function ReviewedSubmission({ submission }: { submission: Submission }) {
     return validateText(note, MAX_BODY_LENGTH, blankError);
   }
 
-  function showNote() {
-    noteRef.current?.focus();
-    scrollRef.current?.scrollToEnd();
+  function sendDecision(decision: Decision) {
+    setLastDecision(decision);
+    if (validateNote(decision)) {
+      noteRef.current?.focus();
+      scrollRef.current?.scrollToEnd();
+      return;
+    }
+    Keyboard.dismiss();
+    setStatus.run({ status: decision, reviewNote: note.trim() });
   }
 
-  function getButton(decision: Decision) {
-    return {
-      isBusy: setStatus.isBusy && lastDecision === decision,
-      disabled: setStatus.isBusy && lastDecision !== decision,
-      onPress: () => {
-        setLastDecision(decision);
-        if (validateNote(decision)) return showNote();
-        Keyboard.dismiss();
-        setStatus.run({ status: decision, reviewNote: note.trim() });
-      },
-    };
-  }
-
+  const getProgress = (decision: Decision) => ({
+    isBusy: setStatus.isBusy && lastDecision === decision,
+    disabled: setStatus.isBusy && lastDecision !== decision,
+  });
   const footer = isPending && (
     <ButtonPair
       errorText={setStatus.errorText}
       buttons={[
-        { label: 'Reject', icon: X, variant: 'danger', ...getButton('rejected') },
-        { label: 'Approve', icon: Check, ...getButton('approved') },
+        {
+          label: 'Reject',
+          icon: X,
+          variant: 'danger',
+          ...getProgress('rejected'),
+          onPress: () => sendDecision('rejected'),
+        },
+        { label: 'Approve', icon: Check, ...getProgress('approved'), onPress: () => sendDecision('approved') },
       ]}
     />
   );
