@@ -12,7 +12,7 @@ import { CURSOR_PAGING, flattenPages } from '../../api/paging';
 import { useAppSelector } from '../../sync/hooks';
 import type { Query } from '../common/QueryBoundary';
 
-export interface ReceiptListArg {
+interface ReceiptListArg {
   broadcastId: string;
   status: ReceiptStatus;
   /** Part of a recipient's name or location. */
