@@ -35,16 +35,23 @@ type Option func(*server.Dependencies)
 // NewServer starts a server that stops when t ends.
 func NewServer(t *testing.T, options ...Option) *Server {
 	t.Helper()
+	return startServer(t, createDatabase(t, templateURL), t.TempDir(), options)
+}
+
+// createDatabase returns the address of a copy of sourceURL, or of an empty database, that is dropped when t ends.
+func createDatabase(t *testing.T, sourceURL string) string {
 	databaseURL, err := scratchdb.GenerateURL("awning_test")
 	require.NoError(t, err)
-	require.NoError(t, scratchdb.Create(databaseURL, templateURL))
+	require.NoError(t, scratchdb.Create(databaseURL, sourceURL))
+	t.Cleanup(func() { require.NoError(t, scratchdb.Drop(databaseURL)) })
+	return databaseURL
+}
+
+func startServer(t *testing.T, databaseURL, blobDirectory string, options []Option) *Server {
 	db, err := database.Open(databaseURL, testPoolSize)
 	require.NoError(t, err)
-	t.Cleanup(func() {
-		require.NoError(t, database.Close(db))
-		require.NoError(t, scratchdb.Drop(databaseURL))
-	})
-	blobs, err := blob.NewDiskStore(t.TempDir())
+	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
+	blobs, err := blob.NewDiskStore(blobDirectory)
 	require.NoError(t, err)
 
 	s := Server{Clock: fake.NewClock(clock.System{}.Now().Truncate(time.Second)), Mailer: &fake.InMemoryMailer{}, PushSender: fake.NewFakePushSender(), t: t}
