@@ -30,6 +30,18 @@ test('tasks of a manager', async ({ openPhone }) => {
   await phone.captureScreen('task-edit');
 });
 
+test('the message of a task', async ({ openPhone }) => {
+  const phone = await openPhone('maya@northshop.example');
+  await expect(phone.getButton(/^Due today/)).toBeVisible();
+  await phone.captureScreen('task-home-card');
+  await phone.openTab('Tasks');
+  await phone.page.getByRole('tab', { name: /^Created by me/ }).click();
+  await openTask(phone, 'Fix window lights');
+  await phone.page.getByRole('link', { name: /Window displays/ }).click();
+  await expect(phone.getButton(/^Task Fix window lights/)).toBeVisible();
+  await phone.captureScreen('task-on-message');
+});
+
 test('new task', async ({ openPhone }) => {
   const phone = await openPhone('maya@northshop.example');
   await phone.navigate('CreateTask');

@@ -36,6 +36,7 @@ function TaskChip({ task }: { task: TaskView }) {
   const { text: color, surface } = tones[tone];
   return (
     <Touchable
+      role="button"
       label={`Task ${task.title}, ${label}`}
       hitSlop={10}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}

@@ -37,7 +37,7 @@ function Fact({ icon, label, value, color = 'text' }: FactProps) {
       <Text variant="secondary" color="textMuted">
         {label}
       </Text>
-      <Text variant="secondary" weight="medium" color={color} align="right" style={styles.value}>
+      <Text variant="secondary" weight="medium" color={color} align="right" numberOfLines={2} style={styles.value}>
         {value}
       </Text>
     </View>
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: spacing.xs,
   },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { TaskRole } from '../../../api/api.gen';
 import { useAppSelector } from '../../../sync/hooks';
@@ -20,6 +20,9 @@ import { getStatusLabel, STATUS_APPEARANCES } from '../statusAppearance';
 import { useNeedsAssignee } from '../useNeedsAssignee';
 
 const NEEDS_ASSIGNEE_LABEL = { label: 'Needs assignee', tone: 'warning' } as const;
+
+/** In a narrower row a pill beside the photo would leave no room for the title. The icon still shows the status. */
+const MIN_WIDTH_FOR_PILL_AND_PHOTO = 360;
 
 interface TaskRowProps {
   task: TaskView;
@@ -49,6 +52,8 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
   const isUnseen = useAppSelector((state) => selectUnseenTaskIds(state).has(task.id));
   const subtitle = useSubtitle(props);
   const { label, tone } = useNeedsAssignee(task) ? NEEDS_ASSIGNEE_LABEL : getStatusLabel(task, now);
+  const { width, fontScale } = useWindowDimensions();
+  const hasPill = !task.proof || (isActive(task) && width / fontScale >= MIN_WIDTH_FOR_PILL_AND_PHOTO);
   const notes = [task.proof && 'has a photo', isUnseen && 'new activity', task.hasQueuedWrites && 'waiting to send'];
   return (
     <ListRow
@@ -67,7 +72,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
       trailing={
         <View style={styles.trailing}>
           {task.hasQueuedWrites && <Icon icon={Clock} size={14} color="textMuted" />}
-          {(isActive(task) || !task.proof) && <Pill label={label} tone={tone} />}
+          {hasPill && <Pill label={label} tone={tone} />}
           {task.proof && <Thumbnail attachment={task.proof} style={styles.proof} />}
         </View>
       }
