@@ -46,8 +46,8 @@ type Message struct {
 	ID           uuid.UUID       `gorm:"type:uuid;primaryKey"`
 	OrgID        uuid.UUID       `gorm:"type:uuid;not null"`
 	WorkspaceID  uuid.UUID       `gorm:"type:uuid;not null"`
-	TopicID      uuid.UUID       `gorm:"type:uuid;not null;uniqueIndex:messages_by_topic"`
-	Sequence     int64           `gorm:"not null;uniqueIndex:messages_by_topic"`
+	TopicID      uuid.UUID       `gorm:"type:uuid;not null"`
+	Sequence     int64           `gorm:"not null"`
 	SenderID     uuid.UUID       `gorm:"type:uuid;not null"`
 	Kind         api.MessageKind `gorm:"not null"`
 	Body         *string

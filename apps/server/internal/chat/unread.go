@@ -13,12 +13,14 @@ import (
 	"awning/internal/platform"
 )
 
+// hasNewMessages spares the lookup in messages for a topic that is fully read.
+const hasNewMessages = "topics.last_sequence > coalesce(marker.sequence, 0)"
+
 // ListUnread returns the caller's topics that have unread messages from others.
 func (s *Service) ListUnread(ctx context.Context, principal access.Principal) (api.TopicUnreadList, error) {
 	items := []api.TopicUnread{}
-	err := buildUnreadQuery(s.DB.WithContext(ctx), principal).
-		Where("topics.last_sequence > coalesce(marker.sequence, 0) AND unread.count > 0").
-		Order("topics.id").Find(&items).Error
+	err := selectUnreadCounts(s.DB.WithContext(ctx), principal).
+		Where(hasNewMessages + " AND unread.count > 0").Order("topics.id").Find(&items).Error
 	return api.TopicUnreadList{Items: items}, err
 }
 
@@ -43,29 +45,32 @@ func (s *Service) MarkTopicRead(ctx context.Context, principal access.Principal,
 		return api.TopicUnread{}, err
 	}
 	var unread api.TopicUnread
-	err = buildUnreadQuery(s.DB.WithContext(ctx), principal).Where("topics.id = ?", topicID).Take(&unread).Error
+	err = selectUnreadCounts(s.DB.WithContext(ctx), principal).Where("topics.id = ?", topicID).Take(&unread).Error
 	return unread, err
 }
 
+// countUnread stops reading at the badge limit, however many topics have unread messages.
 func (s *Service) countUnread(ctx context.Context, principal access.Principal) (int, error) {
-	list, err := s.ListUnread(ctx, principal)
-	unreadCount := 0
-	for _, item := range list.Items {
-		unreadCount += item.UnreadCount
-	}
-	return min(unreadCount, platform.MaxBadgeCount), err
+	db := s.DB.WithContext(ctx)
+	return platform.CountUpToBadgeLimit(db, selectTopicsWithMarker(db, principal).Select("1").Where(hasNewMessages).
+		Joins("CROSS JOIN LATERAL (?) unread", selectUnreadMessages(db, principal)))
 }
 
-func buildUnreadQuery(db *gorm.DB, principal access.Principal) *gorm.DB {
-	return RestrictToReadable(db.Table("topics"), principal, "topics.workspace_id").
+func selectUnreadCounts(db *gorm.DB, principal access.Principal) *gorm.DB {
+	return selectTopicsWithMarker(db, principal).
 		Select(`topics.id AS topic_id, topics.workspace_id, topics.last_sequence AS covered_sequence,
 			coalesce(marker.sequence, 0) AS last_read_sequence, unread.count AS unread_count`).
-		Joins("LEFT JOIN read_markers marker ON marker.topic_id = topics.id AND marker.member_id = ?", principal.MemberID).
-		Joins(`CROSS JOIN LATERAL (
-			SELECT count(*) FROM (
-				SELECT 1 FROM messages
-				WHERE topic_id = topics.id AND sequence > coalesce(marker.sequence, 0) AND sender_id <> ? AND deleted_at IS NULL
-				ORDER BY sequence LIMIT ?
-			) capped
-		) unread`, principal.MemberID, platform.MaxBadgeCount)
+		Joins("CROSS JOIN LATERAL (SELECT count(*) FROM (?) capped) unread", selectUnreadMessages(db, principal))
+}
+
+func selectTopicsWithMarker(db *gorm.DB, principal access.Principal) *gorm.DB {
+	return RestrictToReadable(db.Table("topics"), principal, "topics.workspace_id").
+		Joins("LEFT JOIN read_markers marker ON marker.topic_id = topics.id AND marker.member_id = ?", principal.MemberID)
+}
+
+// selectUnreadMessages is a subquery for selectTopicsWithMarker. The index messages_by_topic covers it.
+func selectUnreadMessages(db *gorm.DB, principal access.Principal) *gorm.DB {
+	return db.Table("messages").Select("1").
+		Where("topic_id = topics.id AND sequence > coalesce(marker.sequence, 0) AND sender_id <> ? AND deleted_at IS NULL", principal.MemberID).
+		Order("sequence").Limit(platform.MaxBadgeCount)
 }

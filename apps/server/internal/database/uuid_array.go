@@ -7,16 +7,28 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 )
 
 // UUIDArray binds a slice as one uuid[] parameter, for `id = ANY(?)`. GORM expands a plain slice into one
 // parameter for each element, which prepares a new statement for each length.
 type UUIDArray []uuid.UUID
 
-// Value implements driver.Valuer.
+// Value implements driver.Valuer, which keeps GORM from expanding ids. pgx encodes them through pgtype.ArrayGetter.
 func (ids UUIDArray) Value() (driver.Value, error) {
 	return "{" + strings.Join(uuid.UUIDs(ids).Strings(), ",") + "}", nil
 }
+
+// Dimensions implements pgtype.ArrayGetter.
+func (ids UUIDArray) Dimensions() []pgtype.ArrayDimension {
+	return []pgtype.ArrayDimension{{Length: int32(len(ids)), LowerBound: 1}}
+}
+
+// Index implements pgtype.ArrayGetter.
+func (ids UUIDArray) Index(index int) any { return ids[index] }
+
+// IndexType implements pgtype.ArrayGetter.
+func (UUIDArray) IndexType() any { return uuid.UUID{} }
 
 // DeduplicateIDs returns ids sorted and without repeats. The result is never nil.
 func DeduplicateIDs(ids []uuid.UUID) []uuid.UUID {

@@ -58,9 +58,3 @@ func (s *Service) countUnseen(ctx context.Context, principal access.Principal) (
 	}
 	return min(unseenCount, platform.MaxBadgeCount), nil
 }
-
-func countUpToBadgeLimit(db, selection *gorm.DB) (int, error) {
-	var rowCount int
-	err := db.Raw("SELECT count(*) FROM (?) capped", selection.Limit(platform.MaxBadgeCount)).Scan(&rowCount).Error
-	return rowCount, err
-}

@@ -7,6 +7,7 @@ import (
 
 	"awning/internal/access"
 	"awning/internal/broadcast"
+	"awning/internal/platform"
 )
 
 // broadcastSource is the images and videos of the broadcasts that the caller sent or received.
@@ -29,7 +30,7 @@ func (broadcastSource) listItems(db *gorm.DB, principal access.Principal, query 
 func (broadcastSource) listLatestImages(*gorm.DB, access.Principal) ([]item, error) { return nil, nil }
 
 func (broadcastSource) countUnseen(db *gorm.DB, principal access.Principal, seenAt time.Time) (int, error) {
-	return countUpToBadgeLimit(db, selectBroadcastMedia(db, principal).Where("created_at > ? AND sender_id <> ?", seenAt, principal.MemberID))
+	return platform.CountUpToBadgeLimit(db, selectBroadcastMedia(db, principal).Where("created_at > ? AND sender_id <> ?", seenAt, principal.MemberID))
 }
 
 // selectBroadcastMedia selects items in page order. Retraction deletes a broadcast's links, and so its items.

@@ -56,7 +56,7 @@ func (messageSource) listLatestImages(db *gorm.DB, principal access.Principal) (
 func (messageSource) countUnseen(db *gorm.DB, principal access.Principal, seenAt time.Time) (int, error) {
 	media := selectWorkspaceMedia(db).Where("created_at > ? AND sender_id <> ?", seenAt, principal.MemberID).
 		Order("created_at DESC").Limit(platform.MaxBadgeCount)
-	return countUpToBadgeLimit(db, selectForEachWorkspace(db, principal, media))
+	return platform.CountUpToBadgeLimit(db, selectForEachWorkspace(db, principal, media))
 }
 
 // selectWorkspaceMedia starts a subquery for selectForEachWorkspace.

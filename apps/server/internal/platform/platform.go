@@ -2,7 +2,6 @@
 package platform
 
 import (
-	"context"
 	"log/slog"
 
 	"gorm.io/gorm"
@@ -18,12 +17,6 @@ import (
 	"awning/internal/mail"
 	"awning/internal/realtime"
 )
-
-// MaxBadgeCount is where every badge and unread count stops.
-const MaxBadgeCount = 100
-
-// BadgeCounter returns the count on one tab for a member.
-type BadgeCounter func(ctx context.Context, principal access.Principal) (int, error)
 
 // Platform is passed to each feature's Setup, which registers its audiences, events, jobs and badge on it.
 type Platform struct {

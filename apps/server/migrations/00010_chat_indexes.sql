@@ -1,0 +1,4 @@
+-- +goose Up
+-- The included columns let unread counts skip the table, where the messages of one topic lie on many pages.
+DROP INDEX IF EXISTS messages_by_topic;
+CREATE UNIQUE INDEX messages_by_topic ON messages (topic_id, sequence) INCLUDE (sender_id, deleted_at);
