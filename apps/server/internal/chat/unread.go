@@ -13,14 +13,11 @@ import (
 	"awning/internal/platform"
 )
 
-// hasNewMessages spares the lookup in messages for a topic that is fully read.
-const hasNewMessages = "topics.last_sequence > coalesce(marker.sequence, 0)"
-
 // ListUnread returns the caller's topics that have unread messages from others.
 func (s *Service) ListUnread(ctx context.Context, principal access.Principal) (api.TopicUnreadList, error) {
 	items := []api.TopicUnread{}
-	err := selectUnreadCounts(s.DB.WithContext(ctx), principal).
-		Where(hasNewMessages + " AND unread.count > 0").Order("topics.id").Find(&items).Error
+	db := s.DB.WithContext(ctx)
+	err := selectUnreadCounts(db, principal, selectTopicsPastMarker(db, principal)).Where("unread_count > 0").Order("topic_id").Find(&items).Error
 	return api.TopicUnreadList{Items: items}, err
 }
 
@@ -45,32 +42,42 @@ func (s *Service) MarkTopicRead(ctx context.Context, principal access.Principal,
 		return api.TopicUnread{}, err
 	}
 	var unread api.TopicUnread
-	err = selectUnreadCounts(s.DB.WithContext(ctx), principal).Where("topics.id = ?", topicID).Take(&unread).Error
+	db := s.DB.WithContext(ctx)
+	err = selectUnreadCounts(db, principal, selectTopicMarkers(db, principal).Where("topics.id = ?", topicID)).Take(&unread).Error
 	return unread, err
 }
 
 // countUnread stops reading at the badge limit, however many topics have unread messages.
 func (s *Service) countUnread(ctx context.Context, principal access.Principal) (int, error) {
 	db := s.DB.WithContext(ctx)
-	return platform.CountUpToBadgeLimit(db, selectTopicsWithMarker(db, principal).Select("1").Where(hasNewMessages).
-		Joins("CROSS JOIN LATERAL (?) unread", selectUnreadMessages(db, principal)))
+	return platform.CountUpToBadgeLimit(db, selectForEachTopic(db, selectTopicsPastMarker(db, principal), selectUnreadMessages(db, principal)))
 }
 
-func selectUnreadCounts(db *gorm.DB, principal access.Principal) *gorm.DB {
-	return selectTopicsWithMarker(db, principal).
-		Select(`topics.id AS topic_id, topics.workspace_id, topics.last_sequence AS covered_sequence,
-			coalesce(marker.sequence, 0) AS last_read_sequence, unread.count AS unread_count`).
-		Joins("CROSS JOIN LATERAL (SELECT count(*) FROM (?) capped) unread", selectUnreadMessages(db, principal))
+func selectUnreadCounts(db *gorm.DB, principal access.Principal, topicMarkers *gorm.DB) *gorm.DB {
+	unreadCount := db.Table("(?) capped", selectUnreadMessages(db, principal)).Select("count(*) AS unread_count")
+	return selectForEachTopic(db, topicMarkers, unreadCount)
 }
 
-func selectTopicsWithMarker(db *gorm.DB, principal access.Principal) *gorm.DB {
+// selectForEachTopic joins each row of topicMarkers to the rows of subquery. OFFSET 0 keeps PostgreSQL from
+// running subquery before it has filtered the topics.
+func selectForEachTopic(db, topicMarkers, subquery *gorm.DB) *gorm.DB {
+	return db.Table("(? OFFSET 0) topic CROSS JOIN LATERAL (?) unread", topicMarkers, subquery).Select("*")
+}
+
+func selectTopicMarkers(db *gorm.DB, principal access.Principal) *gorm.DB {
 	return RestrictToReadable(db.Table("topics"), principal, "topics.workspace_id").
+		Select(`topics.id AS topic_id, topics.workspace_id, topics.last_sequence AS covered_sequence,
+			coalesce(marker.sequence, 0) AS last_read_sequence`).
 		Joins("LEFT JOIN read_markers marker ON marker.topic_id = topics.id AND marker.member_id = ?", principal.MemberID)
 }
 
-// selectUnreadMessages is a subquery for selectTopicsWithMarker. The index messages_by_topic covers it.
+func selectTopicsPastMarker(db *gorm.DB, principal access.Principal) *gorm.DB {
+	return selectTopicMarkers(db, principal).Where("topics.last_sequence > coalesce(marker.sequence, 0)")
+}
+
+// selectUnreadMessages is a subquery for selectForEachTopic. The index messages_by_topic covers it.
 func selectUnreadMessages(db *gorm.DB, principal access.Principal) *gorm.DB {
 	return db.Table("messages").Select("1").
-		Where("topic_id = topics.id AND sequence > coalesce(marker.sequence, 0) AND sender_id <> ? AND deleted_at IS NULL", principal.MemberID).
+		Where("topic_id = topic.topic_id AND sequence > topic.last_read_sequence AND sender_id <> ? AND deleted_at IS NULL", principal.MemberID).
 		Order("sequence").Limit(platform.MaxBadgeCount)
 }

@@ -18,7 +18,8 @@ func (broadcastSource) listItems(db *gorm.DB, principal access.Principal, query 
 	if query.LocationID != nil || query.Channel != nil || query.WorkspaceID != nil {
 		return nil, nil
 	}
-	page := query.restrictToDates(selectBroadcastMedia(db, principal))
+	page := query.restrictToDates(selectForEachBroadcast(db, principal, selectBroadcastMedia(db).Order("position"))).
+		Order("created_at DESC, id DESC, position")
 	if after := query.After; after != nil {
 		page = page.Where("(created_at, id) <= (?, ?)", after.Time, after.ID).Where("id <> ? OR position > ?", after.ID, after.Position)
 	}
@@ -30,17 +31,20 @@ func (broadcastSource) listItems(db *gorm.DB, principal access.Principal, query 
 func (broadcastSource) listLatestImages(*gorm.DB, access.Principal) ([]item, error) { return nil, nil }
 
 func (broadcastSource) countUnseen(db *gorm.DB, principal access.Principal, seenAt time.Time) (int, error) {
-	return platform.CountUpToBadgeLimit(db, selectBroadcastMedia(db, principal).Where("created_at > ? AND sender_id <> ?", seenAt, principal.MemberID))
+	// Without an order, PostgreSQL can start from the links and skip the broadcasts that have none.
+	media := selectForEachBroadcast(db, principal, selectBroadcastMedia(db))
+	return platform.CountUpToBadgeLimit(db, media.Where("created_at > ? AND sender_id <> ?", seenAt, principal.MemberID))
 }
 
-// selectBroadcastMedia selects items in page order. Retraction deletes a broadcast's links, and so its items.
-func selectBroadcastMedia(db *gorm.DB, principal access.Principal) *gorm.DB {
+// selectBroadcastMedia starts a subquery for selectForEachBroadcast. Retraction deletes a broadcast's links, and so its items.
+func selectBroadcastMedia(db *gorm.DB) *gorm.DB {
+	return db.Table("attachment_links links").Select("position, attachment_id").Joins("JOIN attachments ON attachments.id = attachment_id").
+		Where("links.org_id = broadcasts.org_id AND record_id = broadcasts.id AND audience_kind = 'broadcast' AND kind IN ('image', 'video')")
+}
+
+// selectForEachBroadcast selects the rows of media as items, for each broadcast that the caller can read.
+func selectForEachBroadcast(db *gorm.DB, principal access.Principal, media *gorm.DB) *gorm.DB {
 	return broadcast.RestrictToReadable(db.Table("broadcasts"), principal).
 		Select("'broadcast' AS source, id AS source_id, position, attachment_id, sender_id, created_at, title AS caption").
-		Joins(`CROSS JOIN LATERAL (
-			SELECT position, attachment_id FROM attachment_links JOIN attachments ON attachments.id = attachment_id
-			WHERE record_id = broadcasts.id AND audience_kind = 'broadcast' AND kind IN ('image', 'video')
-			ORDER BY position
-		) media`).
-		Order("created_at DESC, id DESC, position")
+		Joins("CROSS JOIN LATERAL (?) media", media)
 }
