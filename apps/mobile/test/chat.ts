@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLocation, buildMember, buildMessage, buildTopic, buildWorkspace } from './builders';
 import { FakeServer } from './fakes/server';
+import { pressControl } from './press';
 import { renderApp } from './renderApp';
 
 /** A server with "Window displays" in "Stores", shared by Sam, who is signed in, and Maya. */
@@ -85,11 +86,7 @@ export async function openChat(server = new FakeChatServer(), { device = undefin
   return app;
 }
 
-export async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function typeAndSend(text: string) {
   await fireEvent.changeText(screen.getByLabelText('Message'), text);
-  await pressButton('Send');
+  await pressControl('Send');
 }

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeChatServer, openChat, pressButton, typeAndSend } from '../../../test/chat';
+import { FakeChatServer, openChat, typeAndSend } from '../../../test/chat';
 import { ErrorResponse } from '../../../test/fakes/server';
+import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 
 test('a link opens in the browser', async () => {
@@ -19,7 +20,7 @@ test("another member's message cannot be deleted", async () => {
   server.addMessage();
   await openChat(server);
 
-  await pressButton(/^Options: Maya Okafor/);
+  await pressControl(/^Options: Maya Okafor/);
 
   expect(screen.getByRole('button', { name: 'Copy text' })).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
@@ -29,11 +30,11 @@ test('a message deleted offline is hidden at once and deleted on reconnection', 
   const server = new FakeChatServer();
   server.addMessage({ senderId: server.member.id, body: 'Wrong topic' });
   const { setOnline } = await openChat(server);
-  await pressButton(/^Options: Sam Adler/);
+  await pressControl(/^Options: Sam Adler/);
   await setOnline(false);
 
-  await pressButton('Delete');
-  await pressButton('Delete');
+  await pressControl('Delete');
+  await pressControl('Delete');
   await screen.findByText('Message deleted');
   await setOnline(true);
 
@@ -44,9 +45,9 @@ test('a message discarded offline reaches nobody', async () => {
   const { server, setOnline } = await openChat();
   await setOnline(false);
   await typeAndSend('Discarded');
-  await pressButton(/^Options: Sam Adler/);
-  await pressButton('Discard');
-  await pressButton('Discard');
+  await pressControl(/^Options: Sam Adler/);
+  await pressControl('Discard');
+  await pressControl('Discard');
 
   await setOnline(true);
   await typeAndSend('Kept');
@@ -89,11 +90,11 @@ test('a topic that was never opened shows the messages that arrived before going
   const server = new FakeChatServer();
   const { emitEvent, setOnline } = await renderApp({ server });
   await emitEvent('message.new', server.addMessage({ body: 'Van at nine' }));
-  await pressButton(/^Stores.*Van at nine/);
+  await pressControl(/^Stores.*Van at nine/);
   await screen.findByRole('button', { name: /^Window displays/ });
   await setOnline(false);
 
-  await pressButton(/^Window displays/);
+  await pressControl(/^Window displays/);
 
   expect(await screen.findByText('Van at nine')).toBeVisible();
   expect(screen.getByRole('heading', { name: 'Window displays' })).toBeVisible();
@@ -106,7 +107,7 @@ test('history that failed to load can be retried', async () => {
   await screen.findByText(/Couldn't load older messages/);
   server.on('GET /topics/:id/messages', { items: [server.addMessage({ body: 'Loaded' })] });
 
-  await pressButton(/Try again/);
+  await pressControl(/Try again/);
 
   expect(await screen.findByText('Loaded')).toBeVisible();
 });
@@ -117,7 +118,7 @@ test('an archived topic has no composer until its creator restores it', async ()
   await openChat(server);
   expect(screen.queryByLabelText('Message')).toBeNull();
 
-  await pressButton('Restore topic');
+  await pressControl('Restore topic');
 
   expect(await screen.findByLabelText('Message')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeChatServer, openChat, pressButton, typeAndSend } from '../../../test/chat';
+import { FakeChatServer, openChat, typeAndSend } from '../../../test/chat';
+import { pressControl } from '../../../test/press';
 
 async function openChatAtDowntown() {
   const server = new FakeChatServer();
@@ -9,8 +10,8 @@ async function openChatAtDowntown() {
 }
 
 async function attachFromLibrary() {
-  await pressButton('Attach');
-  await pressButton('Photo library');
+  await pressControl('Attach');
+  await pressControl('Photo library');
   await screen.findByPlaceholderText('Add a caption');
 }
 
@@ -29,7 +30,7 @@ test('the text stays when the phone cannot store the message', async () => {
   await fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
   device.storage.setItem = () => Promise.reject(new Error('disk full'));
 
-  await pressButton('Send');
+  await pressControl('Send');
 
   expect(await screen.findByText(/free space/)).toBeVisible();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
@@ -72,8 +73,8 @@ test("a photo's default location can be removed", async () => {
   const { server } = await openChatAtDowntown();
   await attachFromLibrary();
 
-  await pressButton('Remove location');
-  await pressButton('Send');
+  await pressControl('Remove location');
+  await pressControl('Send');
 
   await waitFor(() => expect(server.listSentInputs()).toHaveLength(1));
   expect(server.listSentInputs()[0].locationId).toBeUndefined();
@@ -81,8 +82,8 @@ test("a photo's default location can be removed", async () => {
 
 test('a text can be tagged with a location', async () => {
   await openChat();
-  await pressButton('Attach');
-  await pressButton('Tag a location');
+  await pressControl('Attach');
+  await pressControl('Tag a location');
   await fireEvent.press(await screen.findByRole('radio', { name: 'Downtown' }));
 
   await typeAndSend('The door is stuck');
@@ -95,8 +96,8 @@ test('a reply names its original', async () => {
   const server = new FakeChatServer();
   const original = server.addMessage({ body: 'Which plinth?' });
   await openChat(server);
-  await pressButton(/^Options: Maya Okafor/);
-  await pressButton('Reply');
+  await pressControl(/^Options: Maya Okafor/);
+  await pressControl('Reply');
 
   await typeAndSend('The tall one');
 

@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { FakeChatServer, openChat, pressButton } from '../../../test/chat';
+import { FakeChatServer, openChat } from '../../../test/chat';
+import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 
 function createServerWithUnread(unreadCount: number) {
@@ -27,7 +28,7 @@ test('a message that arrives after the topic was closed raises the badge', async
   const server = createServerWithUnread(0);
   const { emitEvent } = await openChat(server);
   await screen.findByText('Already read');
-  await pressButton('Back');
+  await pressControl('Back');
 
   await emitEvent('message.new', server.addMessage());
 

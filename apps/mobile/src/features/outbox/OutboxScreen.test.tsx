@@ -1,14 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { FakeChatServer, openChat, pressButton, typeAndSend } from '../../../test/chat';
+import { FakeChatServer, openChat, typeAndSend } from '../../../test/chat';
 import { ErrorResponse } from '../../../test/fakes/server';
+import { pressControl } from '../../../test/press';
 
 test('the offline banner opens the list of what is waiting', async () => {
   const { setOnline } = await openChat();
   await setOnline(false);
   await typeAndSend('Van at nine');
 
-  await pressButton(/1 item will send later/);
+  await pressControl(/1 item will send later/);
 
   expect(await screen.findByText('Message in Window displays')).toBeVisible();
   expect(screen.getByText('Van at nine')).toBeVisible();
@@ -19,11 +20,11 @@ test('failed items show their reason and can be retried together', async () => {
   server.on('POST /topics/:id/messages', new ErrorResponse(409, 'topic_archived'));
   await openChat(server);
   await typeAndSend('Van at nine');
-  await pressButton(/1 item didn't go through/);
+  await pressControl(/1 item didn't go through/);
   await screen.findByText('Not sent. This topic has been archived.');
   server.on('POST /topics/:id/messages', ({ body }) => server.addMessage(body));
 
-  await pressButton('Retry all');
+  await pressControl('Retry all');
 
   expect(await screen.findByText('Everything is sent')).toBeVisible();
 });
@@ -32,12 +33,12 @@ test('cancelling an upload deletes its file and sends no message', async () => {
   const server = new FakeChatServer();
   server.on('PUT /attachments/:id/content', () => new Promise(() => undefined));
   const { device } = await openChat(server);
-  await pressButton('Attach');
-  await pressButton('Photo library');
-  await pressButton('Send');
+  await pressControl('Attach');
+  await pressControl('Photo library');
+  await pressControl('Send');
 
-  await pressButton('Cancel upload');
-  await pressButton('Discard');
+  await pressControl('Cancel upload');
+  await pressControl('Discard');
 
   await waitFor(() => expect(device.files.files.size).toBe(0));
   expect(server.listSentInputs()).toEqual([]);

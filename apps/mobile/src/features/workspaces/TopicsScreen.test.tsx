@@ -1,12 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildTopic } from '../../../test/builders';
-import { FakeChatServer, pressButton } from '../../../test/chat';
+import { FakeChatServer } from '../../../test/chat';
+import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 
 async function openTopics(server = new FakeChatServer()) {
   const app = await renderApp({ server });
-  await pressButton(/^Stores/);
+  await pressControl(/^Stores/);
   await screen.findByRole('button', { name: /^Window displays/ });
   return app;
 }
@@ -15,9 +16,9 @@ test('a new topic opens at once', async () => {
   const { server } = await openTopics();
   server.on('POST /workspaces/:id/topics', ({ body }) => (server.topic = buildTopic({ id: 'topic-2', ...body })));
 
-  await pressButton('Create topic');
+  await pressControl('Create topic');
   await fireEvent.changeText(screen.getByLabelText('Title'), 'Deliveries');
-  await pressButton('Create topic');
+  await pressControl('Create topic');
 
   expect(await screen.findByRole('heading', { name: 'Deliveries' })).toBeVisible();
 });
@@ -28,8 +29,8 @@ test('a manager archives a topic from its row', async () => {
   await openTopics(server);
 
   await fireEvent(screen.getByRole('button', { name: /^Window displays/ }), 'longPress');
-  await pressButton('Archive topic');
-  await pressButton('Archive');
+  await pressControl('Archive topic');
+  await pressControl('Archive');
 
   expect(await screen.findByText('No open topics')).toBeVisible();
 });
@@ -37,18 +38,19 @@ test('a manager archives a topic from its row', async () => {
 test("a member cannot rename another member's topic", async () => {
   await openTopics();
 
-  await pressButton(/^Window displays/);
-  await pressButton('Topic options');
+  await pressControl(/^Window displays/);
+  await pressControl('Topic options');
 
   expect(screen.queryByRole('button', { name: 'Rename topic' })).toBeNull();
 });
 
 test('a message brings in a topic from a page that is not loaded', async () => {
   const server = new FakeChatServer();
-  const topics = [server.topic];
-  server.on('GET /workspaces/:id/topics', ({ query }) =>
-    query.cursor ? { items: [], nextCursor: 'more' } : { items: topics, nextCursor: 'more' },
+  const olderTopics = Array.from({ length: 60 }, (_, index) =>
+    buildTopic({ id: `older-${index}`, title: 'Older', lastMessageAt: '2026-01-01T00:00:00Z' }),
   );
+  const topics = [server.topic, ...olderTopics];
+  server.on('GET /workspaces/:id/topics', () => ({ items: topics, nextCursor: 'more' }));
   const { emitEvent } = await openTopics(server);
   topics.unshift(buildTopic({ id: 'topic-2', title: 'Deliveries' }));
 
@@ -59,10 +61,10 @@ test('a message brings in a topic from a page that is not loaded', async () => {
 
 test("a topic's row shows its draft", async () => {
   await openTopics();
-  await pressButton(/^Window displays/);
+  await pressControl(/^Window displays/);
 
   await fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(await screen.findByText('Draft: Half a thought')).toBeVisible();
 });

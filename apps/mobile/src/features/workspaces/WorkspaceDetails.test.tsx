@@ -1,7 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMember } from '../../../test/builders';
-import { FakeChatServer, pressButton } from '../../../test/chat';
+import { FakeChatServer } from '../../../test/chat';
+import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 
 async function openDetails(role: string) {
@@ -21,9 +22,9 @@ test('a manager adds a member', async () => {
     memberIds: [...server.workspace.memberIds, ...body.memberIds],
   }));
 
-  await pressButton('Add people');
+  await pressControl('Add people');
   await fireEvent.press(await screen.findByRole('checkbox', { name: /Priya Raman/ }));
-  await pressButton(/^Done/);
+  await pressControl(/^Done/);
 
   expect(await screen.findByRole('button', { name: 'Remove Priya Raman' })).toBeVisible();
 });
@@ -32,8 +33,8 @@ test('a manager removes a member after confirming', async () => {
   const { server } = await openDetails('manager');
   server.on('DELETE /workspaces/:id/members/:memberId', () => void (server.workspace.memberIds = [server.member.id]));
 
-  await pressButton('Remove Maya Okafor');
-  await pressButton('Remove');
+  await pressControl('Remove Maya Okafor');
+  await pressControl('Remove');
 
   await waitFor(() => expect(screen.queryByText('Maya Okafor')).toBeNull());
 });
@@ -42,9 +43,9 @@ test('a manager renames the workspace', async () => {
   const { server } = await openDetails('manager');
   server.on('PATCH /workspaces/:id', ({ body }) => ({ ...server.workspace, ...body, version: 2 }));
 
-  await pressButton('Rename');
+  await pressControl('Rename');
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Shops');
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('heading', { name: 'Shops' })).toBeVisible();
 });
@@ -59,8 +60,8 @@ test('leaving returns to Home without the workspace', async () => {
   const { server } = await openDetails('member');
   server.on('POST /workspaces/:id/leave', () => server.emitEvent('access.changed', { id: server.workspace.id }));
 
-  await pressButton('Leave workspace');
-  await pressButton('Leave');
+  await pressControl('Leave workspace');
+  await pressControl('Leave');
 
   expect(await screen.findByText('No workspaces yet')).toBeVisible();
 });
