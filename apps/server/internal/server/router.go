@@ -1,7 +1,6 @@
 package server
 
 import (
-	"compress/gzip"
 	"errors"
 	"net"
 	"net/http"
@@ -13,21 +12,20 @@ import (
 
 	"awning/internal/api"
 	"awning/internal/apperror"
-	"awning/internal/contract"
 	"awning/internal/platform"
 )
 
-// minCompressedBytes is about one packet, below which compression saves no time.
-const minCompressedBytes = 1024
-
-func newRouter(platform *platform.Platform, handlers api.StrictServerInterface, metrics *metrics) http.Handler {
+func newRouter(platform *platform.Platform, handlers api.StrictServerInterface, metrics *metrics) (http.Handler, error) {
 	router := echo.New()
 	router.Logger = platform.Logger
 	router.IPExtractor = newIPExtractor(platform.Config.TrustedProxies)
 	router.HTTPErrorHandler = writeError
 	router.Use(newObservingMiddleware(platform.Logger, metrics), middleware.RecoverWithConfig(middleware.RecoverConfig{DisableStackAll: true}))
 	router.Use(newBodyTimeoutMiddleware(platform.Config.BodyIdleTimeout))
-	compress := middleware.GzipWithConfig(middleware.GzipConfig{Level: gzip.BestSpeed, MinLength: minCompressedBytes})
+	compress, err := newCompressionMiddleware()
+	if err != nil {
+		return nil, err
+	}
 
 	operationMiddlewares := map[string][]echo.MiddlewareFunc{}
 	for _, operation := range platform.Contract.Operations {
@@ -40,13 +38,7 @@ func newRouter(platform *platform.Platform, handlers api.StrictServerInterface, 
 		}
 	}
 	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handlers, nil), api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
-	return router
-}
-
-// isJSONRead selects the responses worth compressing. Writes answer with one small record, and files need their Range offsets.
-func isJSONRead(operation contract.Operation) bool {
-	response := operation.Route.Operation.Responses.Status(http.StatusOK)
-	return operation.Route.Method == http.MethodGet && response != nil && response.Value.Content["application/json"] != nil
+	return router, nil
 }
 
 // newIPExtractor believes X-Forwarded-For only from trustedProxies.

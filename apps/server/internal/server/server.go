@@ -70,5 +70,10 @@ func New(dependencies Dependencies) (*Server, error) {
 		p.Sockets.Close()
 		return nil, err
 	}
-	return &Server{Platform: p, Services: services, Handler: newRouter(p, newHandlers(p, services), metrics), metrics: metrics}, nil
+	router, err := newRouter(p, newHandlers(p, services), metrics)
+	if err != nil {
+		p.Sockets.Close()
+		return nil, err
+	}
+	return &Server{Platform: p, Services: services, Handler: router, metrics: metrics}, nil
 }
