@@ -27,6 +27,7 @@ jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
 }));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-media-library', () => ({}));
 jest.mock('expo-notifications', () => {
   const subscribe = () => ({ remove: () => undefined });
