@@ -25,7 +25,7 @@ test('voice recording', async ({ openPhone }) => {
   await phone.getButton('Record a voice note').hover();
   await phone.page.mouse.down();
   await expect(phone.getText('0:01')).toBeVisible();
-  await phone.page.screenshot({ path: `screenshots/${phone.page.viewportSize().width}/media-voice-held-light.png` });
+  await phone.page.screenshot({ path: phone.getScreenshotPath('media-voice-held-light') });
   await phone.page.mouse.move(0, 0);
   await phone.page.mouse.up();
 

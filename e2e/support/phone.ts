@@ -2,13 +2,18 @@ import { join } from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
+import { emulateFontScale } from './fontScale';
+
 export const PHOTO_PATH = join(__dirname, '../fixtures/window.jpg');
 
 /** The preview in one browser context. */
 export class Phone {
   private isOnline = true;
 
-  constructor(readonly page: Page) {}
+  constructor(
+    readonly page: Page,
+    private readonly fontScale = 1,
+  ) {}
 
   /** Opens the app, signed in when `token` is given. */
   async launch(token?: string) {
@@ -22,6 +27,7 @@ export class Phone {
       if (initialToken && !sessionStorage.getItem('hasLaunched')) localStorage.setItem('token', initialToken);
       sessionStorage.setItem('hasLaunched', 'true');
     }, token);
+    if (this.fontScale !== 1) await this.page.addInitScript(emulateFontScale, this.fontScale);
     await this.page.goto('/');
     await this.waitForNavigator();
   }
@@ -84,13 +90,18 @@ export class Phone {
     await chooser.setFiles(files);
   }
 
-  /** Saves screenshots/<width>/<name>-light.png and -dark.png. */
+  /** Returns screenshots/<width>/<name>.png. With large text, the directory is <width>-large-text. */
+  getScreenshotPath(name: string) {
+    return `screenshots/${this.page.viewportSize().width}${this.fontScale > 1 ? '-large-text' : ''}/${name}.png`;
+  }
+
+  /** Saves <name>-light.png and <name>-dark.png. */
   async captureScreen(name: string) {
     await this.page.mouse.move(0, 0);
     for (const colorScheme of ['dark', 'light']) {
       await this.page.emulateMedia({ colorScheme });
       await this.waitForStablePicture();
-      await this.page.screenshot({ path: `screenshots/${this.page.viewportSize().width}/${name}-${colorScheme}.png` });
+      await this.page.screenshot({ path: this.getScreenshotPath(`${name}-${colorScheme}`) });
     }
   }
 
