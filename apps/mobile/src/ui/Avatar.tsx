@@ -12,7 +12,7 @@ function getInitials(name: string, isGroup: boolean): string {
 }
 
 function getColor(name: string): string | undefined {
-  const hash = [...name].reduce((sum, character) => (sum * 31 + (character.codePointAt(0) ?? 0)) % 9973, 0);
+  const hash = [...name].reduce((sum, character) => (sum * 17 + (character.codePointAt(0) ?? 0)) % 9973, 0);
   return avatarColors[hash % avatarColors.length];
 }
 

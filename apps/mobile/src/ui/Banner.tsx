@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { radii, sizes, spacing, tones, type Tone } from './tokens';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface BannerProps {
   tone: Tone;
@@ -19,17 +20,29 @@ interface BannerProps {
 export function Banner({ tone, icon, text, action, isRounded }: BannerProps) {
   const color = tones[tone].text;
   const style = [styles.banner, isRounded && styles.rounded, { backgroundColor: useColors()[tones[tone].surface] }];
+  const isStacked = useHasLargeText() && isRounded;
+  // A plain banner does not scroll away, so it must leave room for the content.
+  const maxFontScale = isRounded ? 2 : 1.3;
   const content = (
     <>
       <Icon icon={icon} size={18} color={color} />
-      <Text variant="secondary" weight="medium" color={color} aria-live="polite" style={styles.text}>
-        {text}
-      </Text>
-      {action && (
-        <Text variant="secondary" weight="bold" color={color}>
-          {action.label}
+      <View style={[styles.labels, !isStacked && styles.inlineLabels]}>
+        <Text
+          variant="secondary"
+          weight="medium"
+          color={color}
+          aria-live="polite"
+          maxFontSizeMultiplier={maxFontScale}
+          style={!isStacked && styles.inlineText}
+        >
+          {text}
         </Text>
-      )}
+        {action && (
+          <Text variant="secondary" weight="bold" color={color} maxFontSizeMultiplier={maxFontScale}>
+            {action.label}
+          </Text>
+        )}
+      </View>
     </>
   );
   if (!action) return <View style={style}>{content}</View>;
@@ -49,5 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   rounded: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radii.control },
-  text: { flex: 1 },
+  labels: { flex: 1, columnGap: spacing.sm },
+  inlineLabels: { flexDirection: 'row', alignItems: 'center' },
+  inlineText: { flex: 1 },
 });

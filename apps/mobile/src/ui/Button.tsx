@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 import { radii, sizes, spacing, type ColorName } from './tokens';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 const VARIANTS = {
   primary: { text: 'onPrimary', surface: 'primary' },
@@ -26,6 +27,7 @@ export interface ButtonProps {
 export function Button({ label, onPress, variant = 'primary', icon, disabled, isBusy }: ButtonProps) {
   const colors = useColors();
   const { text, surface } = VARIANTS[variant];
+  const hasRoomForIcon = !useHasLargeText();
   return (
     <Touchable
       label={label}
@@ -34,8 +36,12 @@ export function Button({ label, onPress, variant = 'primary', icon, disabled, is
       onPress={() => !isBusy && onPress()}
       style={[styles.button, { backgroundColor: colors[surface] }]}
     >
-      {isBusy ? <ActivityIndicator color={colors[text]} /> : icon && <Icon icon={icon} color={text} />}
-      <Text weight="semibold" color={text} align="center" style={styles.label}>
+      {isBusy ? (
+        <ActivityIndicator color={colors[text]} />
+      ) : (
+        icon && hasRoomForIcon && <Icon icon={icon} color={text} />
+      )}
+      <Text weight="semibold" color={text} align="center" maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
     </Touchable>

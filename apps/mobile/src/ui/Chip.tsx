@@ -29,6 +29,7 @@ export function Chip({ label, accessibilityLabel, isSelected = false, icon, trai
           weight={isSelected ? 'semibold' : 'medium'}
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={styles.label}
         >
           {label}

@@ -10,7 +10,12 @@ export function ComposerInput({ button, ...inputProps }: TextInputProps & { butt
   const styles = useStyles();
   return (
     <View style={styles.capsule}>
-      <TextInput multiline {...inputProps} style={[styles.input, !button && styles.inputWithoutButton]} />
+      <TextInput
+        multiline
+        maxFontSizeMultiplier={1.6}
+        {...inputProps}
+        style={[styles.input, !button && styles.inputWithoutButton]}
+      />
       {button}
     </View>
   );

@@ -22,7 +22,7 @@ export function EmptyState({ icon, tone, title, text, children }: EmptyStateProp
       <Text role="heading" variant="header" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text color="textMuted" align="center">
+      <Text color="textMuted" align="center" style={styles.text}>
         {text}
       </Text>
       <View style={styles.actions}>{children}</View>
@@ -32,6 +32,7 @@ export function EmptyState({ icon, tone, title, text, children }: EmptyStateProp
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: 32, paddingTop: 64, paddingBottom: spacing.xl },
-  title: { marginTop: spacing.md },
+  title: { alignSelf: 'stretch', marginTop: spacing.md },
+  text: { alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch', gap: 10, marginTop: spacing.lg },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { spacing, type ColorName } from './tokens';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -25,20 +26,24 @@ export function ListRow({
   trailing,
   ...touchableProps
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? 2 : 1;
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text weight={isEmphasized ? 'bold' : 'medium'} color={titleColor} numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="secondary" color={isEmphasized ? 'text' : 'textMuted'} numberOfLines={1}>
-            {subtitle}
+      <View style={[styles.body, hasLargeText && styles.wrappingBody]}>
+        <View style={hasLargeText ? styles.wideText : styles.text}>
+          <Text weight={isEmphasized ? 'bold' : 'medium'} color={titleColor} numberOfLines={lineCount}>
+            {title}
           </Text>
-        )}
+          {subtitle !== undefined && (
+            <Text variant="secondary" color={isEmphasized ? 'text' : 'textMuted'} numberOfLines={lineCount}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   if (!touchableProps.onPress) return <View style={styles.row}>{content}</View>;
@@ -58,5 +63,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: spacing.md },
   text: { flex: 1 },
+  // A trailing element that is wider than an icon button moves below the text.
+  wrappingBody: { flexWrap: 'wrap', rowGap: spacing.xs },
+  wideText: { flexGrow: 1, flexBasis: '72%' },
 });

@@ -18,7 +18,14 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps) {
   return (
     <View style={[styles.pill, { backgroundColor: useColors()[surface] }]}>
       {icon && <Icon icon={icon} size={13} color={text} />}
-      <Text variant="caption" weight="semibold" color={text} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={text}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -24,6 +24,7 @@ export function SearchField(props: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         {...props}
         style={styles.input}
       />

@@ -4,6 +4,7 @@ import { Text } from './Text';
 import { createStyles } from './theme';
 import { radii, spacing } from './tokens';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -13,8 +14,10 @@ interface SegmentedControlProps<Value extends string> {
 
 export function SegmentedControl<Value extends string>({ options, value, onChange }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const widthStyle = hasLargeText || options.length > 2 ? styles.fitted : styles.equal;
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, hasLargeText && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -24,9 +27,15 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             aria-selected={isSelected}
             hitSlop={spacing.xs}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, options.length > 2 ? styles.fitted : styles.equal, isSelected && styles.selected]}
+            style={[styles.segment, widthStyle, isSelected && styles.selected]}
           >
-            <Text variant="secondary" weight="semibold" color={isSelected ? 'text' : 'textMuted'} align="center">
+            <Text
+              variant="secondary"
+              weight="semibold"
+              color={isSelected ? 'text' : 'textMuted'}
+              align="center"
+              maxFontSizeMultiplier={1.3}
+            >
               {option.label}
             </Text>
           </Touchable>
@@ -38,6 +47,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
 
 const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.surfaceVariant },
+  wrappingTrack: { flexWrap: 'wrap' },
   equal: { flex: 1 },
   // Equal thirds of a phone are too narrow for a label of two words.
   fitted: { flexGrow: 1, flexShrink: 1 },

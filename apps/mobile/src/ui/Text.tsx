@@ -10,6 +10,17 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
+/** Headings grow less than body text, as the system's own text styles do, so that a word still fits a line. */
+const MAX_FONT_SCALES: Record<keyof typeof typography, number> = {
+  display: 1.4,
+  title: 1.6,
+  header: 1.7,
+  heading: 1.9,
+  body: 2,
+  secondary: 2,
+  caption: 2,
+};
+
 export function Text({ variant = 'body', weight, color = 'text', align, style, ...props }: TextProps) {
   const colors = useColors();
   const appearance = {
@@ -17,5 +28,11 @@ export function Text({ variant = 'body', weight, color = 'text', align, style, .
     textAlign: align,
     fontFamily: weight ? fonts[weight] : typography[variant].fontFamily,
   };
-  return <NativeText maxFontSizeMultiplier={2} {...props} style={[typography[variant], appearance, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...props}
+      style={[typography[variant], appearance, style]}
+    />
+  );
 }

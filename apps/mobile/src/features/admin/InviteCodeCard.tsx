@@ -20,6 +20,7 @@ export function InviteCodeCard({ invite, now }: { invite: Invite; now: number })
         selectable
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.1}
         accessibilityLabel={`Invite code ${[...invite.code].join(' ')}`}
         style={styles.code}
       >

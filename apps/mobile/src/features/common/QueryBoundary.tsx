@@ -63,7 +63,7 @@ export function QueryBoundary<Data>({
           <Banner
             tone="danger"
             icon={CircleAlert}
-            text="Couldn't refresh. Showing what was saved."
+            text="Couldn't refresh. May be out of date."
             action={{ label: 'Retry', onPress: query.refetch }}
           />
         )}

@@ -3,6 +3,7 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 interface QuickActionCardProps {
   icon: LucideIcon;
@@ -14,8 +15,14 @@ interface QuickActionCardProps {
 
 export function QuickActionCard({ icon, title, subtitle, disabled, onPress }: QuickActionCardProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <Touchable label={`${title}, ${subtitle}`} disabled={disabled} onPress={onPress} style={styles.card}>
+    <Touchable
+      label={`${title}, ${subtitle}`}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.card, hasLargeText && styles.wideCard]}
+    >
       <Icon icon={icon} size={22} color="primary" />
       <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
@@ -35,5 +42,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
+  wideCard: { minWidth: '40%' },
   title: { marginTop: 6, fontSize: 13 },
 }));

@@ -57,8 +57,8 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // The minimum width lets the longest label take room from the others on a narrow phone.
-  tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: 1, paddingTop: 9, paddingBottom: 6 },
+  // Tabs are equally wide, except on a narrow phone, where the longest label takes room from the others.
+  tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 1, paddingTop: 9, paddingBottom: 6 },
   label: { fontSize: 11 },
   badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 5 },
 }));

@@ -62,6 +62,7 @@ export function InviteCodeScreen({ navigation, route: { params } }: ScreenProps<
         enterKeyHint="go"
         validate={validateCode}
         onSubmitEditing={() => submit.run()}
+        maxFontSizeMultiplier={1.4}
         style={styles.code}
       />
     </OnboardingForm>

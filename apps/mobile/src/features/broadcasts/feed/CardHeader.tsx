@@ -38,6 +38,6 @@ export function CardHeader({ broadcast, status, trailing }: CardHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  audience: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
+  audience: { flex: 1, minWidth: 64 },
 });

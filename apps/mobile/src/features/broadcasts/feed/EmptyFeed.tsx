@@ -37,12 +37,7 @@ export function EmptyFeed({ filter }: { filter: BroadcastFilter }) {
       title={filter === 'sent' ? "You haven't sent any yet" : 'No broadcasts yet'}
       text="Tell everyone or chosen teams at once, and see who has read it."
     >
-      <Button
-        label="Write a broadcast"
-        variant="secondary"
-        disabled={isReadOnly}
-        onPress={() => navigation.navigate('ComposeBroadcast')}
-      />
+      <Button label="Write a broadcast" disabled={isReadOnly} onPress={() => navigation.navigate('ComposeBroadcast')} />
     </EmptyState>
   );
 }
