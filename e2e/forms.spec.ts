@@ -75,7 +75,7 @@ test('an expense with a receipt is queued offline, survives a restart and is sto
 
   await phone.restart();
   await openForms(phone, 'My submissions');
-  await expect(phone.getText('Queued')).toBeVisible();
+  await expect(phone.getText('Waiting to send')).toBeVisible();
   await phone.setOnline(true);
 
   await expect(phone.getText('Pending')).toBeVisible();

@@ -104,7 +104,7 @@ test('history that failed to load can be retried', async () => {
   const server = new FakeChatServer();
   server.on('GET /topics/:id/messages', new ErrorResponse(500, 'internal_error'));
   await openChat(server);
-  await screen.findByText(/Couldn't load older messages/);
+  await screen.findByText("Couldn't load this");
   server.on('GET /topics/:id/messages', { items: [server.addMessage({ body: 'Loaded' })] });
 
   await pressControl(/Try again/);

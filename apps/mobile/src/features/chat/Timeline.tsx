@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react';
 
+import { selectIsOffline } from '../../sync/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { ListSkeleton } from '../../ui/Skeleton';
+import { LoadFailure } from '../common/QueryBoundary';
 import { useAction } from '../common/useAction';
 import { selectFirstUnreadSequence } from '../workspaces/unread';
 import type { ComposerHandle } from './Composer';
@@ -32,6 +34,7 @@ export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps)
   const [anchor, setAnchor] = useState({ sequence: sequence ?? firstUnreadSequence, jumpCount: 0 });
   const [highlightedSequence, setHighlightedSequence] = useState(sequence);
   const isCached = useAppSelector((state) => selectCanShowTopic(state, topicId, anchor.sequence));
+  const isOffline = useAppSelector(selectIsOffline);
   const hasUnsentMessages = useAppSelector((state) =>
     selectPendingMessages(state).some(({ payload }) => payload.topicId === topicId),
   );
@@ -66,7 +69,9 @@ export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps)
   const showLatest = () => moveTo(undefined);
   useImperativeHandle(ref, () => ({ showLatest }));
 
-  if (!isCached && !loader.isError && !hasUnsentMessages) return <ListSkeleton />;
+  if (!isCached && !hasUnsentMessages) {
+    return loader.isError ? <LoadFailure isOffline={isOffline} onRetry={loader.load} /> : <ListSkeleton />;
+  }
   return (
     <RowActionsProvider composerRef={composerRef} onShowMessage={showMessage.run}>
       <MessageList

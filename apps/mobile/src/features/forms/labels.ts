@@ -55,5 +55,5 @@ export function getTemplateTile(builtIn: BuiltInForm | undefined): { icon: Lucid
 
 /** Returns the Pill props of a submission that is still in the outbox. */
 export function getQueuePill({ failureCode }: { failureCode?: string }): { label: string; tone: Tone } {
-  return failureCode ? { label: 'Not sent', tone: 'danger' } : { label: 'Queued', tone: 'info' };
+  return failureCode ? { label: 'Not sent', tone: 'danger' } : { label: 'Waiting to send', tone: 'info' };
 }

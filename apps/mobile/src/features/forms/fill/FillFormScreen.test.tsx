@@ -57,7 +57,7 @@ test('sends a form with photos that was submitted offline, once, after its uploa
     await waitFor(() => expect(screen.getAllByRole('button', { name: /^Remove/ })).toHaveLength(photoCount));
   }
   await pressButton('Submit');
-  await screen.findByText('Queued');
+  await screen.findByText('Waiting to send');
 
   await setOnline(true);
 

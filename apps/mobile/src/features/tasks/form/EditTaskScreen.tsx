@@ -35,7 +35,7 @@ export function EditTaskScreen({ route, navigation }: ScreenProps<'EditTask'>) {
       <TaskForm
         draftKey={`task-edit:${task.id}`}
         initialValues={getValuesFromTask(task)}
-        submitLabel={failureCode ? 'Send again' : 'Save changes'}
+        submitLabel={failureCode ? 'Send again' : 'Save'}
         onSubmit={failureCode ? replaceRefusedTask : saveChanges}
       />
     </MemberScreen>

@@ -80,7 +80,7 @@ test('an edit sends only what changed', async () => {
   await (await renderApp({ server })).navigate('EditTask', { task });
 
   await fireEvent.changeText(screen.getByLabelText('Title'), 'Refill');
-  await pressButton('Save changes');
+  await pressButton('Save');
 
   expect(await server.waitForBody('PATCH /tasks/:id')).toEqual({ clientId: expect.any(String), title: 'Refill' });
 });

@@ -134,7 +134,7 @@ export function TaskForm({ draftKey, initialValues, submitLabel, onSubmit }: Tas
       <Field label="Attachments" isOptional>
         <AttachmentStrip
           attachments={values.attachments}
-          addAction={{ label: 'Add', onPress: picker.openMenu }}
+          addAction={{ label: 'Attach', onPress: picker.openMenu }}
           onRemove={(removedId) =>
             updateDraft({ attachments: values.attachments.filter(({ id }) => id !== removedId) })
           }

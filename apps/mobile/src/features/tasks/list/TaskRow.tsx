@@ -81,7 +81,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
 });
 
 const useStyles = createStyles((colors) => ({
-  trailing: { maxWidth: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  trailing: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   proof: { width: 44, height: 44, marginVertical: -1, borderRadius: spacing.sm },
   unseenDot: {
     position: 'absolute',
@@ -90,6 +90,6 @@ const useStyles = createStyles((colors) => ({
     width: 8,
     height: 8,
     borderRadius: 4,
-    backgroundColor: colors.badge,
+    backgroundColor: colors.primary,
   },
 }));
