@@ -6,6 +6,11 @@ export function emulateFontScale(fontScale: number) {
   localStorage.setItem('fontScale', String(fontScale));
   const scaledElements = new WeakSet();
 
+  // A phone's flexbox defaults for text differ from a browser's, which shows once a word is wider than its container.
+  const phoneDefaults = new CSSStyleSheet();
+  phoneDefaults.replaceSync(':where([dir="auto"]) { min-width: 0; flex-shrink: 0 }');
+  document.adoptedStyleSheets = [phoneDefaults];
+
   function getMaxScale(element) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
     let fiber = element[fiberKey]?.return;
@@ -31,8 +36,6 @@ export function emulateFontScale(fontScale: number) {
       const scale = Math.min(fontScale, getMaxScale(element));
       if (scale === 1) continue;
       element.style.fontSize = `${fontSize * scale}px`;
-      // A phone breaks a word that is wider than its container, and a browser does so only without a minimum width.
-      if (getComputedStyle(element).minWidth === 'auto') element.style.minWidth = '0';
       if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
     }
   }

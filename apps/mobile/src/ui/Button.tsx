@@ -27,20 +27,16 @@ export interface ButtonProps {
 export function Button({ label, onPress, variant = 'primary', icon, disabled, isBusy }: ButtonProps) {
   const colors = useColors();
   const { text, surface } = VARIANTS[variant];
-  const hasRoomForIcon = !useHasLargeText();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       label={label}
       aria-busy={isBusy}
       disabled={disabled}
       onPress={() => !isBusy && onPress()}
-      style={[styles.button, { backgroundColor: colors[surface] }]}
+      style={[styles.button, hasLargeText && styles.narrowPadding, { backgroundColor: colors[surface] }]}
     >
-      {isBusy ? (
-        <ActivityIndicator color={colors[text]} />
-      ) : (
-        icon && hasRoomForIcon && <Icon icon={icon} color={text} />
-      )}
+      {isBusy ? <ActivityIndicator color={colors[text]} /> : icon && !hasLargeText && <Icon icon={icon} color={text} />}
       <Text weight="semibold" color={text} align="center" maxFontSizeMultiplier={1.5} style={styles.label}>
         {label}
       </Text>
@@ -59,5 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  narrowPadding: { paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });

@@ -13,12 +13,19 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, color = 'textMuted', action }: SectionHeaderProps) {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="secondary" weight="semibold" color={color} style={styles.title}>
+      <Text
+        role="heading"
+        variant="secondary"
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={1.6}
+        style={styles.title}
+      >
         {title}
       </Text>
       {action && (
         <Touchable hitSlop={spacing.md} onPress={action.onPress}>
-          <Text variant="secondary" weight="semibold" color="primary">
+          <Text variant="secondary" weight="semibold" color="primary" maxFontSizeMultiplier={1.6}>
             {action.label}
           </Text>
         </Touchable>

@@ -34,8 +34,9 @@ function useSetupSteps() {
   if (!hasDirectory || !invites || !workspaces) return undefined;
   return [
     { title: 'Add your locations', route: 'Locations', isDone: locationCount > 0 },
-    { title: 'Invite your team', route: 'CreateInvite', isDone: memberCount > 1 || invites.length > 0 },
     { title: 'Create a workspace', route: 'CreateWorkspace', isDone: workspaces.length > 0 },
+    // Inviting comes last, because an invite can place people in a location and a workspace.
+    { title: 'Invite your team', route: 'CreateInvite', isDone: memberCount > 1 || invites.length > 0 },
   ] as const;
 }
 

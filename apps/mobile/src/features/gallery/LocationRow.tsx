@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useAppNavigation } from '../common/feature';
 import { Thumbnail } from '../media/Thumbnail';
 import { CHANNEL_LABELS, useMember } from '../org/directory';
@@ -25,6 +26,7 @@ const FRESHNESS_PILLS = {
 export function LocationRow({ row, now }: { row: OverviewRow; now: number }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const { location, image } = row;
   const sender = useMember(image?.senderId);
   const subtitle = [CHANNEL_LABELS[location.channel], sender?.displayName].filter(Boolean).join(' · ');
@@ -34,7 +36,7 @@ export function LocationRow({ row, now }: { row: OverviewRow; now: number }) {
       label={`${location.name}, ${subtitle}, ${status}`}
       feedback="highlight"
       onPress={() => navigation.navigate('LocationPhotos', { locationId: location.id })}
-      style={styles.row}
+      style={[styles.row, hasLargeText && styles.wrappingRow]}
     >
       {image ? (
         <Thumbnail attachment={image.attachment} style={styles.picture} />
@@ -43,7 +45,7 @@ export function LocationRow({ row, now }: { row: OverviewRow; now: number }) {
           <Icon icon={ImageOff} size={24} color="textMuted" />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, hasLargeText && styles.wideText]}>
         <Text variant="heading" numberOfLines={2}>
           {location.name}
         </Text>
@@ -87,6 +89,8 @@ const useStyles = createStyles((colors) => ({
   picture: { width: '35%', aspectRatio: 1.38, borderRadius: radii.control },
   noPicture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceVariant },
   text: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs, paddingVertical: spacing.md },
+  wideText: { minWidth: '80%' },
   status: { flexDirection: 'row', marginTop: 6 },
   skeletonRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   skeletonLines: { gap: spacing.sm },

@@ -52,7 +52,7 @@ export function ResultRow({ result, now, onPress }: { result: SearchResult; now:
             style={styles.text}
           />
           {result.createdAt && (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
               {formatRowTime(result.createdAt, now)}
             </Text>
           )}

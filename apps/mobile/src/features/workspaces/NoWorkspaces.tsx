@@ -24,8 +24,12 @@ export function NoWorkspaces() {
   return (
     <EmptyState
       icon={MessagesSquare}
-      title="Create your first workspace"
-      text="A workspace brings a group of people together, like Stores or Wholesale."
+      title={isAdmin ? 'Create your first workspace' : 'No workspaces yet'}
+      text={
+        isAdmin
+          ? 'A workspace brings a group of people together, like Stores or Wholesale.'
+          : 'Ask an admin to add you to the ones your team uses, or create one.'
+      }
     >
       <Button
         label="Create workspace"

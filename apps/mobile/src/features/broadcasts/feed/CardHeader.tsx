@@ -32,7 +32,7 @@ export function CardHeader({ broadcast, status, trailing }: CardHeaderProps) {
       <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.audience}>
         To {useAudienceName(broadcast)}
       </Text>
-      {trailing}
+      <View style={styles.trailing}>{trailing}</View>
     </View>
   );
 }
@@ -40,4 +40,5 @@ export function CardHeader({ broadcast, status, trailing }: CardHeaderProps) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
   audience: { flex: 1, minWidth: 64 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { pluralize } from '../../../ui/strings';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import type { ControlProps } from './controlProps';
 
 const ENDPOINTS = [
@@ -17,10 +18,11 @@ const ENDPOINTS = [
 export function DateRangeControl({ frame, entry, onChange }: ControlProps) {
   const boxStyles = useInputBoxStyles();
   const { pickDate } = useDateSheet();
+  const hasLargeText = useHasLargeText();
   const { start, end } = entry;
   return (
     <Field {...frame} hint={start && end && pluralize(countDays({ start, end }), 'day')}>
-      <View style={styles.row}>
+      <View style={[styles.endpoints, !hasLargeText && styles.row]}>
         {ENDPOINTS.map(({ name, label }) => {
           const date = entry[name];
           const dateText = date ? formatCalendarDate(date) : 'Choose';
@@ -28,7 +30,7 @@ export function DateRangeControl({ frame, entry, onChange }: ControlProps) {
             <Touchable
               key={name}
               label={`${frame.label}, ${label}: ${dateText}`}
-              style={[boxStyles.box, styles.endpoint, !!frame.error && boxStyles.invalid]}
+              style={[boxStyles.box, styles.endpoint, !hasLargeText && styles.half, !!frame.error && boxStyles.invalid]}
               onPress={() =>
                 pickDate({
                   title: label,
@@ -52,6 +54,8 @@ export function DateRangeControl({ frame, entry, onChange }: ControlProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  endpoint: { flex: 1, paddingVertical: spacing.sm },
+  endpoints: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  endpoint: { paddingVertical: spacing.sm },
+  half: { flex: 1 },
 });

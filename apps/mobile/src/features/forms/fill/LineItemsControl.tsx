@@ -8,6 +8,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { TextInput } from '../../../ui/TextInput';
 import { createStyles } from '../../../ui/theme';
 import { sizes, spacing } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { AddRow } from '../AddRow';
 import { LineTable } from '../LineTable';
 import { listFilledLines, type LineEntry } from '../rules/entries';
@@ -32,13 +33,14 @@ interface LineRowProps {
 
 function LineRow({ line, name, errors, currency, autoFocus, onChange, onRemove }: LineRowProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const amountRef = useRef<NativeTextInput>(null);
   const amountProps = useAmountInput(line.amountText, currency);
   const descriptionError = errors.description && DESCRIPTION_ERROR_TEXTS[errors.description];
   const amountError = getFieldErrorText('money', errors.amount, { typedText: line.amountText, currency });
   return (
     <View style={styles.line}>
-      <View style={styles.inputs}>
+      <View style={[styles.inputs, hasLargeText && styles.wrappingInputs]}>
         <TextInput
           accessibilityLabel={`${name} description`}
           placeholder="What was it?"
@@ -48,7 +50,7 @@ function LineRow({ line, name, errors, currency, autoFocus, onChange, onRemove }
           onSubmitEditing={() => amountRef.current?.focus()}
           value={line.description}
           onChangeText={(description) => onChange({ ...line, description })}
-          style={styles.description}
+          style={[styles.description, hasLargeText && styles.wideDescription]}
         />
         <TextInput
           {...amountProps}
@@ -111,6 +113,8 @@ const useStyles = createStyles((colors) => ({
   line: { paddingLeft: 14, borderBottomWidth: 1, borderBottomColor: colors.border },
   inputs: { flexDirection: 'row', alignItems: 'center' },
   description: { flex: 3, minHeight: sizes.input, paddingHorizontal: 0 },
+  wrappingInputs: { flexWrap: 'wrap' },
+  wideDescription: { minWidth: '95%' },
   amount: { flex: 2, minHeight: sizes.input, paddingHorizontal: 0, marginLeft: spacing.sm, textAlign: 'right' },
   errors: { gap: spacing.xs, paddingRight: 14, paddingBottom: 10 },
 }));

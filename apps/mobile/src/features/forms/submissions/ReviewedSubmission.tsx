@@ -40,7 +40,8 @@ export function ReviewedSubmission({ submission }: { submission: Submission }) {
     setLastDecision(decision);
     if (validateNote(decision)) {
       noteRef.current?.focus();
-      scrollRef.current?.scrollToEnd();
+      // The error renders below the note, so the end moves in the next frame.
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
       return;
     }
     Keyboard.dismiss();

@@ -7,6 +7,7 @@ import { formatDayAndTime } from '../../../ui/dates';
 import { Pill } from '../../../ui/Pill';
 import { Text } from '../../../ui/Text';
 import { spacing, tones, type Tone } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useServerNow } from '../../common/account';
 import { useLocation, useMember, useMemberName } from '../../org/directory';
 import { STATUS_PILLS } from '../labels';
@@ -21,10 +22,11 @@ export function SubmitterRow({ submitterId, createdAt, pill }: SubmitterRowProps
   const name = useMemberName(submitterId);
   const location = useLocation(useMember(submitterId)?.locationId);
   const time = formatDayAndTime(createdAt, useServerNow());
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
       <Avatar name={name} size={44} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
         <Text variant="heading" numberOfLines={2}>
           {name}
         </Text>
@@ -65,4 +67,6 @@ export function DecisionCard({ submission }: { submission: Submission }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap' },
+  wideTexts: { minWidth: '70%' },
 });

@@ -10,6 +10,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { Pill } from '../../../ui/Pill';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useAppNavigation } from '../../common/feature';
 import { useMemberName } from '../../org/directory';
 import { getQueuePill, getTemplateTile, STATUS_PILLS } from '../labels';
@@ -18,7 +19,7 @@ import { summarizeAnswers } from './answerTexts';
 
 function Trailing({ time, children }: { time: string; children: ReactNode }) {
   return (
-    <View style={styles.trailing}>
+    <View style={useHasLargeText() ? styles.trailingRow : styles.trailingColumn}>
       <Text variant="caption" color="textMuted">
         {time}
       </Text>
@@ -69,4 +70,7 @@ export function ReviewRow({ submission, now }: { submission: Submission; now: nu
   );
 }
 
-const styles = StyleSheet.create({ trailing: { alignItems: 'flex-end', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  trailingColumn: { alignItems: 'flex-end', gap: spacing.xs },
+  trailingRow: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

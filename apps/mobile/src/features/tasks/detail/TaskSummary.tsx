@@ -14,6 +14,7 @@ import { Pill } from '../../../ui/Pill';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing, type ColorName } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useAppNavigation } from '../../common/feature';
 import { LinkedText } from '../../common/LinkedText';
 import { AttachmentView } from '../../media/AttachmentView';
@@ -31,13 +32,21 @@ interface FactProps {
 }
 
 function Fact({ icon, label, value, color = 'text' }: FactProps) {
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.fact}>
+    <View style={[styles.fact, hasLargeText && styles.wrappingFact]}>
       <Icon icon={icon} size={18} color="textMuted" />
       <Text variant="secondary" color="textMuted">
         {label}
       </Text>
-      <Text variant="secondary" weight="medium" color={color} align="right" numberOfLines={2} style={styles.value}>
+      <Text
+        variant="secondary"
+        weight="medium"
+        color={color}
+        numberOfLines={2}
+        align={hasLargeText ? undefined : 'right'}
+        style={hasLargeText ? styles.wideValue : styles.value}
+      >
         {value}
       </Text>
     </View>
@@ -108,4 +117,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   value: { flex: 1, minWidth: 0 },
+  wrappingFact: { flexWrap: 'wrap', rowGap: 0 },
+  wideValue: { width: '100%' },
 });
