@@ -50,6 +50,45 @@ test('an interrupted download is not cached', async () => {
   expect(await new File(await expoDownloads.downloadFile(request)).text()).toBe('whole');
 });
 
+describe('the idle timeout', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  /** Starts a download that never finishes, and returns the options that Expo received. */
+  function startEndlessDownload(overrides) {
+    downloadFileAsync.mockImplementationOnce(() => new Promise(() => undefined));
+    void expoDownloads.downloadFile(buildRequest(overrides));
+    return downloadFileAsync.mock.lastCall[2];
+  }
+
+  test('cancels a download that receives nothing for 30 seconds', () => {
+    const { signal } = startEndlessDownload();
+
+    jest.advanceTimersByTime(30_000);
+
+    expect(signal.aborted).toBe(true);
+  });
+
+  test('restarts with each received byte', () => {
+    const { signal, onProgress } = startEndlessDownload();
+
+    jest.advanceTimersByTime(20_000);
+    onProgress({ bytesWritten: 1 });
+    jest.advanceTimersByTime(20_000);
+
+    expect(signal.aborted).toBe(false);
+  });
+
+  test('leaves the caller able to cancel', () => {
+    const controller = new AbortController();
+    const { signal } = startEndlessDownload({ signal: controller.signal });
+
+    controller.abort();
+
+    expect(signal.aborted).toBe(true);
+  });
+});
+
 test('a local file is copied and stays in place', async () => {
   const localFile = new File(Paths.document, randomUUID());
   localFile.write('local');

@@ -5,15 +5,38 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import type { Downloads } from '../downloads';
+import type { DownloadRequest, Downloads } from '../downloads';
 import { getDownloadDirectory, toSafeFileName } from './files';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
+const IDLE_TIMEOUT_MS = 30_000;
 
 const shareFile = (uri: string, mimeType: string) => shareAsync(uri, { mimeType });
 
+/** Rejects once no bytes have arrived for IDLE_TIMEOUT_MS. */
+async function downloadWithTimeout({ source, signal, onProgress }: DownloadRequest, destination: File): Promise<void> {
+  const idleController = new AbortController();
+  const startIdleTimer = () => setTimeout(() => idleController.abort(), IDLE_TIMEOUT_MS);
+  let idleTimer = startIdleTimer();
+  try {
+    await File.downloadFileAsync(source.uri, destination, {
+      headers: source.headers,
+      // Expo adds AbortSignal.any to React Native.
+      signal: signal ? AbortSignal.any([signal, idleController.signal]) : idleController.signal,
+      onProgress({ bytesWritten }) {
+        clearTimeout(idleTimer);
+        idleTimer = startIdleTimer();
+        onProgress?.(bytesWritten);
+      },
+    });
+  } finally {
+    clearTimeout(idleTimer);
+  }
+}
+
 export const expoDownloads: Downloads = {
-  async downloadFile({ cacheKey, fileName, source, signal, onProgress }) {
+  async downloadFile(request) {
+    const { cacheKey, fileName, source } = request;
     const directory = new Directory(getDownloadDirectory(), cacheKey);
     directory.create({ idempotent: true });
     const file = new File(directory, toSafeFileName(fileName));
@@ -22,16 +45,8 @@ export const expoDownloads: Downloads = {
     // The file gets its name only when it is whole, so an interrupted download is never taken for a cached one.
     const partialFile = new File(directory, randomUUID());
     try {
-      if (source.uri.startsWith('file:')) {
-        await new File(source.uri).copy(partialFile);
-      } else {
-        const reportProgress = ({ bytesWritten }: { bytesWritten: number }) => onProgress?.(bytesWritten);
-        await File.downloadFileAsync(source.uri, partialFile, {
-          headers: source.headers,
-          signal,
-          onProgress: reportProgress,
-        });
-      }
+      if (source.uri.startsWith('file:')) await new File(source.uri).copy(partialFile);
+      else await downloadWithTimeout(request, partialFile);
     } catch (error) {
       if (partialFile.exists) partialFile.delete();
       throw error;
