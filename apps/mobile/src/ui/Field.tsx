@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -39,6 +39,11 @@ export function Field({ label, isOptional, hint, error, children }: FieldProps &
 
 /** Renders nothing without `text`. */
 export function ErrorText({ text }: { text?: string }) {
+  useEffect(() => {
+    // Only Android has live regions.
+    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+
   if (!text) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.error}>
