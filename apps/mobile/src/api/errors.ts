@@ -41,6 +41,7 @@ const COMMON_ERROR_TEXTS: ErrorTexts = {
   invalid_character: "The text contains a character that can't be saved. Retype it and try again.",
   file_too_large: 'Files can be up to 100 MB.',
   file_missing: 'The file is no longer on this phone.',
+  storage_failed: "This couldn't be saved. Check that your phone has free space.",
   upload_failed: "The upload didn't get through.",
   dependency_failed: "It depends on something else that wasn't sent.",
 };

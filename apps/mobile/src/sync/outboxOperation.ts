@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import type { ApiError } from '../api/errors';
 import { selectOutboxItems, type LocalAttachment, type OutboxItem } from './outboxSlice';
 import type { AppState, AppThunk } from './types';
 
@@ -27,7 +28,10 @@ export interface OutboxOperation<Payload> {
   undo?(item: OutboxItem<Payload>): AppThunk<Promise<unknown>>;
 }
 
-/** Queues a write and resolves to its clientId once it is on disk. Clear the user's input only after that. */
+/**
+ * Queues a write and resolves to its clientId once it is on disk. Clear the user's input only after that.
+ * It makes no request, so its only error is `storage_failed`.
+ */
 export function enqueue<Payload>(
   operation: OutboxOperation<Payload>,
   request: OutboxRequest<Payload>,
@@ -35,7 +39,11 @@ export function enqueue<Payload>(
   return async (_dispatch, _getState, { outbox, device }) => {
     const { payload, attachments = [], dependencyIds = [], clientId = device.generateUuid() } = request;
     const queueKey = operation.getQueueKey(payload, clientId);
-    await outbox.add({ clientId, operation: operation.name, queueKey, payload, attachments, dependencyIds });
+    try {
+      await outbox.add({ clientId, operation: operation.name, queueKey, payload, attachments, dependencyIds });
+    } catch (error) {
+      throw { status: 0, code: 'storage_failed', message: String(error) } satisfies ApiError;
+    }
     return clientId;
   };
 }

@@ -27,8 +27,6 @@ import { EMPTY_TOPIC_DRAFT, getTopicKey } from '../workspaces/topicDraft';
 import { LengthCounter, LocationTag, ReplyPreview } from './ComposerAccessories';
 import { getLocationId, sendDraft, sendVoiceNote } from './sendDraft';
 
-const STORAGE_ERROR_TEXT = "This couldn't be saved. Check that your phone has free space.";
-
 export interface ComposerHandle {
   startReply(messageId: string): void;
 }
@@ -56,15 +54,11 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
   const openAttachMenu = () =>
     showMenu({ items: [...picker.menuItems, { label: 'Tag a location', icon: MapPin, onPress: openLocationPicker }] });
 
-  // Queueing makes no request, so the only failure is the phone's storage.
-  const send = useAction(
-    async () => {
-      triggerHaptic();
-      await dispatch(sendDraft(topicId));
-      onSent();
-    },
-    { errorTexts: { network_error: STORAGE_ERROR_TEXT } },
-  );
+  const send = useAction(async () => {
+    triggerHaptic();
+    await dispatch(sendDraft(topicId));
+    onSent();
+  });
 
   useImperativeHandle(ref, () => ({
     startReply(replyTo) {
