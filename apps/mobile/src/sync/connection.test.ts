@@ -64,6 +64,32 @@ test('a half-open socket is replaced', async () => {
   expect(listNames(store)).toContain('Missed');
 });
 
+test('a request that stalled on the previous network does not delay the reconnection', async () => {
+  const { server, device, store, setOnline } = await startSync();
+  server.on('GET /me', () => new Promise(() => undefined));
+  device.lifecycle.emit(true);
+  await jest.advanceTimersByTimeAsync(100);
+  setOnline(false);
+  server.on('GET /me', () => server.getMe());
+
+  setOnline(true);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(store.getState().connection.status).toBe('online');
+});
+
+test('a phone with a full disk still connects', async () => {
+  const { device, store, setOnline } = await startSync();
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  device.storage.setItem = () => Promise.reject(new Error('disk full'));
+  setOnline(false);
+
+  setOnline(true);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(store.getState().connection.status).toBe('online');
+});
+
 test('events arrive by polling when no socket opens', async () => {
   const { server, store } = await startWithDirectory();
   server.acceptsSockets = false;

@@ -78,8 +78,8 @@ export class Connection {
   }
 
   /** Fetches `me` again, and reconnects when the membership has changed. */
-  async refreshAccount(): Promise<void> {
-    const hasMemberChanged = await this.accountQueue.run(() => this.store.dispatch(loadAccount()));
+  async refreshAccount(signal?: AbortSignal): Promise<void> {
+    const hasMemberChanged = await this.accountQueue.run(() => this.store.dispatch(loadAccount(signal)));
     if (hasMemberChanged && this.isStarted()) this.reconnectNow();
   }
 
@@ -105,7 +105,8 @@ export class Connection {
     this.disconnect();
     const { signal } = (this.attempt = new AbortController());
     try {
-      await this.refreshAccount();
+      // The signal keeps a request that stalled on the previous network from delaying the next attempt.
+      await this.refreshAccount(signal);
       if (signal.aborted) return;
       const { token, me } = this.store.getState().account;
       if (token && me?.member) await this.synchronize(token, signal);

@@ -46,7 +46,9 @@ export function catchUp(signal: AbortSignal): AppThunk<Promise<void>> {
     try {
       for (let hasMore = true; hasMore;) {
         const after = getState().connection.cursor;
-        const page = await dispatch(callEndpoint(api.endpoints.listEvents, { after, limit: CATCH_UP_PAGE_SIZE }));
+        const page = await dispatch(
+          callEndpoint(api.endpoints.listEvents, { after, limit: CATCH_UP_PAGE_SIZE }, signal),
+        );
         if (signal.aborted) return;
         dispatch(applyEvents(page.items, page.lastSequence));
         hasMore = page.hasMore;

@@ -6,11 +6,20 @@ import { cursorSet } from './connectionSlice';
 import { draftsLoaded } from './drafts';
 import type { AppThunk } from './types';
 
+function clearMemory(): AppThunk {
+  return (dispatch) => {
+    dispatch(memberUnloaded());
+    dispatch(baseApi.util.resetApiState());
+  };
+}
+
 /** Loads the outbox, drafts and cache of `me`'s membership, and erases what remains of the user's earlier ones. */
 export function loadMemberData({ user, member, eventSequence }: Account['me']): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device, memberStorage, outbox, cacheWriter }) => {
     await memberStorage.eraseMemberships(user.id, member?.id);
     if (!member) return;
+    // A response or a write that finished after the previous member was unloaded is still in the store.
+    dispatch(clearMemory());
     memberStorage.setOwner({ userId: user.id, memberId: member.id });
     const [cache, drafts] = await Promise.all([
       readCache(device.files, member.id),
@@ -31,8 +40,7 @@ export function unloadMemberData(): AppThunk<Promise<void>> {
     outbox.setOnline(false);
     memberStorage.setOwner(undefined);
     const writerStopped = cacheWriter.stop();
-    dispatch(memberUnloaded());
-    dispatch(baseApi.util.resetApiState());
+    dispatch(clearMemory());
     await writerStopped;
     await device.files.deleteCaches();
   };

@@ -20,6 +20,10 @@ async function startWithLocalData() {
   return app;
 }
 
+function respondAfter(delayMs, body) {
+  return new Promise((resolve) => setTimeout(() => resolve(body), delayMs));
+}
+
 function listStoredData({ storage, files }) {
   return [
     ...[...storage.entries.keys()].filter((key) => key.startsWith('member/')),
@@ -105,6 +109,35 @@ test('the outbox is never sent as another member', async () => {
   await settleTimers();
 
   expect(app.server.messages).toEqual([]);
+});
+
+test("a response that arrives after sign-out stays out of the next member's data", async () => {
+  const { server, store, sendText } = await startSync();
+  server.acceptsSockets = false;
+  server.dropSockets();
+  server.on('POST /topics/:id/messages', (request) => respondAfter(1000, server.storeMessage(request)));
+  await sendText('Private');
+  await jest.advanceTimersByTimeAsync(0);
+  await store.dispatch(signOut());
+  await settleTimers();
+  server.member = buildMember();
+
+  await store.dispatch(signIn('new-token'));
+  await settleTimers();
+
+  expect(store.getState().messages).toEqual({});
+});
+
+test("a sign-out that timed out does not revoke the next user's session", async () => {
+  const { server, store } = await startSync();
+  server.on('DELETE /push-token', () => respondAfter(20_000, {}));
+  void store.dispatch(signOut());
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  await store.dispatch(signIn('new-token'));
+  await settleTimers();
+
+  expect(server.listRequests('POST /auth/sign-out')).toEqual([]);
 });
 
 test('a renewed token replaces the stored one', async () => {

@@ -55,11 +55,14 @@ export function signIn(token: string): AppThunk<Promise<void>> {
 /** Revokes the session when the server answers, and erases the member's data from the phone either way. */
 export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { features, connection, memberStorage }) => {
-    const userId = getState().account.me?.user.id;
+    const { token, me } = getState().account;
     connection.stop();
     const revocation = Promise.allSettled(
       features.flatMap(({ onSignOut }) => (onSignOut ? [dispatch(onSignOut)] : [])),
-    ).then(() => dispatch(callEndpoint(api.endpoints.signOut, undefined)));
+    ).then(async () => {
+      // After the timeout, the current token may be that of the next user.
+      if (getState().account.token === token) await dispatch(callEndpoint(api.endpoints.signOut, undefined));
+    });
     let timer: ReturnType<typeof setTimeout> | undefined;
     await Promise.race([
       Promise.allSettled([revocation]),
@@ -67,7 +70,7 @@ export function signOut(): AppThunk<Promise<void>> {
     ]);
     clearTimeout(timer);
     await dispatch(endSession());
-    if (userId) await memberStorage.eraseMemberships(userId);
+    if (me) await memberStorage.eraseMemberships(me.user.id);
   };
 }
 
@@ -93,11 +96,11 @@ export function refreshAccount(): AppThunk<Promise<void>> {
 }
 
 /** Fetches and stores `me`, and resolves to whether the membership changed. Only Connection calls it, one at a time. */
-export function loadAccount(): AppThunk<Promise<boolean>> {
+export function loadAccount(signal?: AbortSignal): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { device }) => {
     const { token, me: previous } = getState().account;
     if (!token) return false;
-    const [result] = await Promise.allSettled([dispatch(callEndpoint(api.endpoints.getMe, undefined))]);
+    const [result] = await Promise.allSettled([dispatch(callEndpoint(api.endpoints.getMe, undefined, signal))]);
     if (getState().account.token !== token) return false;
     if (result.status === 'rejected') {
       if (toApiError(result.reason).code !== 'unauthenticated') throw result.reason;
@@ -115,7 +118,10 @@ export function loadAccount(): AppThunk<Promise<boolean>> {
     }
     if (hasMemberChanged || !previous) await dispatch(loadMemberData(me));
     dispatch(accountLoaded(account));
-    await device.storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
+    // A full disk must not keep the app offline. The next start corrects an outdated account.
+    await device.storage
+      .setItem(ACCOUNT_KEY, JSON.stringify(account))
+      .catch((error: unknown) => console.warn('cannot store the account', error));
     if (renewedToken) {
       await device.secureStorage.setItem(TOKEN_KEY, renewedToken);
       dispatch(tokenRenewed(renewedToken));
