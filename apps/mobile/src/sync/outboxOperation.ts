@@ -42,7 +42,7 @@ export function enqueue<Payload>(
     try {
       await outbox.add({ clientId, operation: operation.name, queueKey, payload, attachments, dependencyIds });
     } catch (error) {
-      throw { status: 0, code: 'storage_failed', message: String(error) } satisfies ApiError;
+      throw Object.assign(new Error(String(error)), { status: 0, code: 'storage_failed' }) satisfies ApiError;
     }
     return clientId;
   };

@@ -1,4 +1,5 @@
 import type { Workspace } from '../../api/api.gen';
+import { useAppSelector } from '../../sync/hooks';
 import { Avatar } from '../../ui/Avatar';
 import { Fab } from '../../ui/Fab';
 import { List } from '../../ui/List';
@@ -8,6 +9,7 @@ import { useAppNavigation } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { HomeHighlights } from '../home/HomeHighlights';
 import { TabScreen } from '../home/TabScreen';
+import { selectMemberCount } from '../org/sortedDirectory';
 import { useIsReadOnly } from '../org/trial';
 import { ActivityRow } from './ActivityRow';
 import { NoWorkspaces } from './NoWorkspaces';
@@ -25,6 +27,8 @@ export function WorkspacesTab() {
   const isAdmin = useHasRole('admin');
   const isReadOnly = useIsReadOnly();
   const hasWorkspaces = Boolean(query.currentData?.length);
+  // Directives and tasks reach a member without a workspace too. A founder who is still alone gets only the setup.
+  const hasColleagues = useAppSelector(selectMemberCount) > 1;
   const manageAction = { label: 'Manage', onPress: () => navigation.navigate('ManageWorkspaces') };
   return (
     <TabScreen title={useOrg().name}>
@@ -36,7 +40,7 @@ export function WorkspacesTab() {
             keyExtractor={(workspace) => workspace.id}
             ListHeaderComponent={
               <>
-                <HomeHighlights hasCards={hasWorkspaces} />
+                <HomeHighlights hasCards={hasWorkspaces || hasColleagues} />
                 {hasWorkspaces && <SectionHeader title="Workspaces" action={isAdmin ? manageAction : undefined} />}
               </>
             }
