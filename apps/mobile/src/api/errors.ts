@@ -28,6 +28,11 @@ export function isAccessError({ code }: ApiError): boolean {
   return code === 'not_found' || code === 'forbidden';
 }
 
+/** Rethrows any error except `not_found`. Catch the reversal of a write that may never have been stored with it. */
+export function ignoreNotFound(error: unknown): void {
+  if (toApiError(error).code !== 'not_found') throw error;
+}
+
 /** What users read for each error code. */
 export type ErrorTexts = Partial<Record<string, string>>;
 

@@ -1,5 +1,5 @@
 import { api, type BroadcastInput } from '../../api/api.gen';
-import { toApiError } from '../../api/errors';
+import { ignoreNotFound } from '../../api/errors';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { createItemSelector, enqueue, type OutboxOperation } from '../../sync/outboxOperation';
 import { storeBroadcasts, storeNewBroadcasts, storeOwnReceipts } from './broadcastCache';
@@ -25,7 +25,7 @@ export const retractOperation: OutboxOperation<BroadcastReference> = {
         );
       } catch (error) {
         // A discarded broadcast that never reached the server needs no retraction.
-        if (toApiError(error).code !== 'not_found') throw error;
+        ignoreNotFound(error);
       }
     },
 };
@@ -43,12 +43,7 @@ export const sendOperation: OutboxOperation<SendBroadcastPayload> = {
       const broadcastInput = { ...payload, clientId, attachmentIds: attachments.map(({ id }) => id) };
       dispatch(storeNewBroadcasts([await dispatch(callEndpoint(api.endpoints.sendBroadcast, { broadcastInput }))]));
     },
-  undo:
-    ({ clientId, failureCode }) =>
-    async (dispatch) => {
-      // A refused broadcast was not stored, and after the trial its retraction would be refused too.
-      if (!failureCode) await dispatch(enqueue(retractOperation, { payload: { broadcastId: clientId } }));
-    },
+  undo: ({ clientId }) => enqueue(retractOperation, { payload: { broadcastId: clientId } }),
 };
 
 export const markReadOperation: OutboxOperation<BroadcastReference> = {

@@ -1,5 +1,5 @@
 import { api, type MessageInput } from '../../api/api.gen';
-import { toApiError } from '../../api/errors';
+import { ignoreNotFound } from '../../api/errors';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { createItemSelector, enqueue, type OutboxOperation } from '../../sync/outboxOperation';
 import type { AppState } from '../../sync/types';
@@ -29,7 +29,7 @@ export const deleteMessageOperation: OutboxOperation<DeleteMessagePayload> = {
         dispatch(updateLastMessages([message]));
       } catch (error) {
         // A discarded message that never reached the server needs no deletion.
-        if (toApiError(error).code !== 'not_found') throw error;
+        ignoreNotFound(error);
       }
     },
 };

@@ -1,5 +1,5 @@
 import { api, type Submission } from '../../api/api.gen';
-import { toApiError } from '../../api/errors';
+import { ignoreNotFound } from '../../api/errors';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { createItemSelector, enqueue, type OutboxOperation } from '../../sync/outboxOperation';
 import { storeOwnSubmission, storeSubmissions } from './cacheUpdates';
@@ -22,7 +22,7 @@ export const withdrawOperation: OutboxOperation<{ submissionId: string }> = {
       try {
         dispatch(storeSubmissions([await dispatch(callEndpoint(api.endpoints.setSubmissionStatus, request))]));
       } catch (error) {
-        if (toApiError(error).code !== 'not_found') throw error;
+        ignoreNotFound(error);
       }
     },
 };
@@ -37,12 +37,7 @@ export const submitOperation: OutboxOperation<SubmittedForm> = {
       const submissionInput = { clientId, templateId, templateVersion, values, currency };
       dispatch(storeOwnSubmission(await dispatch(callEndpoint(api.endpoints.createSubmission, { submissionInput }))));
     },
-  undo:
-    ({ clientId, failureCode }) =>
-    async (dispatch) => {
-      // The server never refuses the repeat of a stored write, so a failed item was not stored.
-      if (!failureCode) await dispatch(enqueue(withdrawOperation, { payload: { submissionId: clientId } }));
-    },
+  undo: ({ clientId }) => enqueue(withdrawOperation, { payload: { submissionId: clientId } }),
 };
 
 export const selectQueuedSubmissions = createItemSelector(submitOperation);

@@ -101,9 +101,9 @@ export const taskOperation: OutboxOperation<TaskItem['payload']> = {
   describe: describeWrite,
   send: sendWrite,
   undo:
-    ({ payload, failureCode }) =>
+    ({ payload }) =>
     async (dispatch) => {
-      if (payload.kind !== 'create' || failureCode) return;
+      if (payload.kind !== 'create') return;
       const { taskId, taskTitle } = payload;
       await dispatch(enqueue(taskOperation, { payload: { taskId, taskTitle, kind: 'status', status: 'cancelled' } }));
     },
