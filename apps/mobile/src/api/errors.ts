@@ -13,6 +13,14 @@ export function toApiError(error: unknown): ApiError {
   return isApiError ? (error as ApiError) : createNetworkError(String(error));
 }
 
+/** Converts a request to what a `queryFn` returns. */
+export function toQueryResult<Data>(request: Promise<Data>): Promise<{ data: Data } | { error: ApiError }> {
+  return request.then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: toApiError(error) }),
+  );
+}
+
 /** Whether the same request can succeed later without a change. */
 export function isTransientError({ status }: ApiError): boolean {
   return status === 0 || status === 408 || status === 429 || status >= 500;

@@ -33,8 +33,12 @@ export const connectionSlice = createSlice({
     },
   },
   extraReducers: (builder) => builder.addCase(memberUnloaded, () => initialState),
-  selectors: { selectIsOffline: (state) => state.status === 'offline' },
+  selectors: {
+    selectIsOnline: (state) => state.status === 'online',
+    selectIsOffline: (state) => state.status === 'offline',
+    selectCatchUpCount: (state) => state.catchUpCount,
+  },
 });
 
 export const { statusChanged, cursorSet, eventsApplied, catchUpFinished } = connectionSlice.actions;
-export const { selectIsOffline } = connectionSlice.selectors;
+export const { selectIsOnline, selectIsOffline, selectCatchUpCount } = connectionSlice.selectors;

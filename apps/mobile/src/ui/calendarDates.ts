@@ -1,6 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A day as `yyyy-MM-dd`, the same in every time zone. Two of them compare as strings. */
 export type CalendarDate = string;
@@ -39,5 +38,5 @@ export function formatCalendarRange({ start, end }: CalendarRange): string {
 }
 
 export function countDays({ start, end }: CalendarRange): number {
-  return (Date.parse(end) - Date.parse(start)) / DAY_MS + 1;
+  return (Date.parse(end) - Date.parse(start)) / millisecondsInDay + 1;
 }

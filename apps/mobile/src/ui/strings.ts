@@ -19,6 +19,10 @@ export function pluralize(count: number, singular: string, plural = `${singular}
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
 
+export function formatPeopleCount(count: number): string {
+  return pluralize(count, 'person', 'people');
+}
+
 export function getFirstName(displayName: string): string {
   return displayName.split(' ')[0] ?? displayName;
 }

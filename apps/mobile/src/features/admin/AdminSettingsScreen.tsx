@@ -8,13 +8,12 @@ import Users from 'lucide-react-native/icons/users';
 
 import { useAppSelector } from '../../sync/hooks';
 import { SectionHeader } from '../../ui/SectionHeader';
-import { pluralize } from '../../ui/strings';
+import { formatPeopleCount, pluralize } from '../../ui/strings';
 import { useOrg } from '../common/account';
 import type { ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { SettingsInset, SettingsList, SettingsRow } from '../org/SettingsList';
 import { selectLocations, selectMemberCount, selectTeams } from '../org/sortedDirectory';
-import { formatPeopleCount } from './labels';
 import { TrialCard } from './TrialCard';
 
 export function AdminSettingsScreen({ navigation }: ScreenProps<'AdminSettings'>) {

@@ -7,13 +7,13 @@ import { callEndpoint } from '../../sync/callEndpoint';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import type { AppThunk } from '../../sync/types';
 import { SelectField } from '../../ui/SelectField';
+import { formatPeopleCount } from '../../ui/strings';
 import type { ScreenProps } from '../common/feature';
 import { updateDirectory, useDirectory } from '../org/directory';
 import { EditorScreen } from '../org/EditorScreen';
 import { NameField } from '../org/NameField';
 import { useMemberPicker } from '../org/pickers';
 import { selectActiveMembers } from '../org/sortedDirectory';
-import { formatPeopleCount } from './labels';
 import { MemberNames } from './MemberNames';
 
 function subtractIds(ids: string[], excludedIds: string[]): string[] {

@@ -12,12 +12,12 @@ import type { LucideIcon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
+import { formatPeopleCount } from '../../ui/strings';
 import type { ScreenProps } from '../common/feature';
 import { CHANNEL_LABELS, formatLocation } from '../org/directory';
 import { selectLocations } from '../org/sortedDirectory';
 import { useIsReadOnly } from '../org/trial';
 import { AdminListScreen } from './AdminListScreen';
-import { formatPeopleCount } from './labels';
 import { selectMemberCounts } from './memberCounts';
 import { SearchableList } from './SearchableList';
 

@@ -5,12 +5,12 @@ import { useAppSelector } from '../../sync/hooks';
 import { Avatar } from '../../ui/Avatar';
 import { ListRow } from '../../ui/ListRow';
 import { Pill } from '../../ui/Pill';
+import { formatPeopleCount } from '../../ui/strings';
 import { ROLE_LABELS } from '../common/account';
 import type { ScreenProps } from '../common/feature';
 import { useDirectory } from '../org/directory';
 import { selectActiveMembers } from '../org/sortedDirectory';
 import { AdminListScreen } from './AdminListScreen';
-import { formatPeopleCount } from './labels';
 import { SearchableList } from './SearchableList';
 import { useMemberFilters } from './useMemberFilters';
 

@@ -5,11 +5,12 @@ import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
+import { formatPeopleCount } from '../../ui/strings';
 import type { ScreenProps } from '../common/feature';
 import { selectTeams } from '../org/sortedDirectory';
 import { useIsReadOnly } from '../org/trial';
 import { AdminListScreen } from './AdminListScreen';
-import { formatPeopleCount, getName } from './labels';
+import { getName } from './labels';
 import { selectMemberCounts } from './memberCounts';
 import { SearchableList } from './SearchableList';
 

@@ -1,5 +1,5 @@
 import { api, type Invite, type InviteInput } from '../../api/api.gen';
-import { toApiError } from '../../api/errors';
+import { toQueryResult } from '../../api/errors';
 import { fetchAllPages } from '../../api/paging';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { patchQueries } from '../../sync/patchQueries';
@@ -10,9 +10,8 @@ const inviteApi = api.injectEndpoints({
   endpoints: (build) => ({
     getAllInvites: build.query<Invite[], void>({
       queryFn: (_arg, { dispatch }) =>
-        fetchAllPages((params) => (dispatch as AppDispatch)(callEndpoint(api.endpoints.listInvites, params))).then(
-          (data) => ({ data }),
-          (error: unknown) => ({ error: toApiError(error) }),
+        toQueryResult(
+          fetchAllPages((params) => (dispatch as AppDispatch)(callEndpoint(api.endpoints.listInvites, params))),
         ),
     }),
   }),

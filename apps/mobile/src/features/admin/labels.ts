@@ -1,5 +1,4 @@
 import type { Role } from '../../api/api.gen';
-import { pluralize } from '../../ui/strings';
 import { ROLE_LABELS } from '../common/account';
 
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
@@ -13,10 +12,6 @@ export const ROLE_OPTIONS = (Object.keys(ROLE_LABELS) as Role[]).map((role) => (
   title: ROLE_LABELS[role],
   subtitle: ROLE_DESCRIPTIONS[role],
 }));
-
-export function formatPeopleCount(count: number): string {
-  return pluralize(count, 'person', 'people');
-}
 
 /** Joins the names of those `records` whose ID is in `ids`. It returns undefined when there are none. */
 export function formatNames(records: { id: string; name: string }[], ids: string[]): string | undefined {

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import type { Message } from '../../api/api.gen';
+import { selectIsOnline } from '../../sync/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { useCurrentMember } from '../common/account';
 import { useIsOnScreen } from '../common/useIsOnScreen';
@@ -24,7 +25,7 @@ export function useReadMarker(topicId: string, visibleSequence: number | undefin
  */
 export function useDividerSequence(topicId: string, isAtLatest: boolean): number | undefined {
   const firstUnreadSequence = useAppSelector((state) => selectFirstUnreadSequence(state, topicId));
-  const isLive = useAppSelector((state) => state.connection.status === 'online');
+  const isLive = useAppSelector(selectIsOnline);
   const isFollowing = useIsOnScreen() && isLive && isAtLatest;
   const [dividerSequence, setDividerSequence] = useState(firstUnreadSequence);
   if (dividerSequence === undefined && firstUnreadSequence !== undefined && !isFollowing) {

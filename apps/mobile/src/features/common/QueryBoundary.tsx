@@ -4,7 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { isAccessError, toApiError } from '../../api/errors';
-import { selectIsOffline } from '../../sync/connectionSlice';
+import { selectCatchUpCount, selectIsOffline } from '../../sync/connectionSlice';
 import { useAppSelector } from '../../sync/hooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -29,7 +29,7 @@ interface QueryBoundaryProps<Data> {
 
 /** Repeats a failed query after each reconnection. */
 export function useRetryOnReconnect(query: Pick<Query<unknown>, 'isError' | 'refetch'>): void {
-  const catchUpCount = useAppSelector((state) => state.connection.catchUpCount);
+  const catchUpCount = useAppSelector(selectCatchUpCount);
   const retryIfFailed = useEffectEvent(() => query.isError && query.refetch());
   // On mount the query's own hook fetches, and refetch throws until that hook's effect has run.
   const [initialCatchUpCount] = useState(catchUpCount);

@@ -8,6 +8,7 @@ import {
 } from '../../api/api.gen';
 import { patchQueries } from '../../sync/patchQueries';
 import type { AppThunk } from '../../sync/types';
+import { isPhotoOrVideo } from '../media/attachment';
 import { selectDirectory } from '../org/directory';
 import { galleryApi } from './galleryApi';
 import { getItemId, isNewer, listBroadcastItems, listMessageItems, matchesQuery } from './items';
@@ -89,7 +90,7 @@ export function addBroadcasts(broadcasts: Broadcast[]): AppThunk {
 
 export function removeMessages(messages: Message[]): AppThunk {
   return (dispatch) => {
-    const mediaIds = messages.filter(({ kind }) => kind === 'image' || kind === 'video').map(({ id }) => id);
+    const mediaIds = messages.filter(isPhotoOrVideo).map(({ id }) => id);
     if (mediaIds.length === 0) return;
     dispatch(removeItems((item) => mediaIds.includes(item.sourceId)));
     void dispatch(refetchLatestImages());

@@ -1,11 +1,10 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { GalleryItem, Location } from '../../api/api.gen';
 import { compareNames, pluralize } from '../../ui/strings';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const STALE_AGE_MS = 7 * DAY_MS;
+const STALE_AGE_MS = 7 * millisecondsInDay;
 
 export const SORT_LABELS = { newest: 'Newest photo', oldest: 'Longest without a photo', name: 'Name' };
 
@@ -43,7 +42,7 @@ export function getFreshness(row: OverviewRow, now: number): 'today' | 'recent' 
 
 /** "Just now", "4 min ago", "1 hour ago", "Yesterday", "9 days ago". */
 export function formatAge(createdAt: string, now: number): string {
-  const minuteCount = Math.floor((now - Date.parse(createdAt)) / MINUTE_MS);
+  const minuteCount = Math.floor((now - Date.parse(createdAt)) / millisecondsInMinute);
   const dayCount = differenceInCalendarDays(now, createdAt);
   if (minuteCount < 1) return 'Just now';
   if (minuteCount < 60) return `${minuteCount} min ago`;

@@ -1,4 +1,4 @@
-import type { Attachment } from '../../api/api.gen';
+import type { Attachment, Message } from '../../api/api.gen';
 import type { LocalAttachment } from '../../sync/outboxSlice';
 
 /** An attachment on the server, or one that is still on the phone. Either way its `id` goes into the request. */
@@ -10,7 +10,7 @@ export function isLocalAttachment(attachment: AnyAttachment): attachment is Loca
   return 'isLocal' in attachment;
 }
 
-export function isPhotoOrVideo({ kind }: AnyAttachment): boolean {
+export function isPhotoOrVideo({ kind }: AnyAttachment | Message): boolean {
   return kind === 'image' || kind === 'video';
 }
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useDevice } from '../../device/DeviceContext';
+import { selectCatchUpCount } from '../../sync/connectionSlice';
 import { useAppSelector } from '../../sync/hooks';
 import { useFeatures } from '../common/feature';
 
@@ -12,7 +13,7 @@ export function useIconBadge(): void {
   const { notifications } = useDevice();
   const tabs = useFeatures().flatMap(({ tab }) => (tab && tab.name !== UNCOUNTED_TAB_NAME ? tab : []));
   const badgeCount = useAppSelector((state) => tabs.reduce((sum, tab) => sum + tab.selectBadgeCount(state), 0));
-  const catchUpCount = useAppSelector((state) => state.connection.catchUpCount);
+  const catchUpCount = useAppSelector(selectCatchUpCount);
 
   // A push changes the icon while the app sleeps. Its count is newer than the cache, and older than a catch-up.
   useEffect(() => {

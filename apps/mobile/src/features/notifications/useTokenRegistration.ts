@@ -4,6 +4,7 @@ import { api } from '../../api/api.gen';
 import { useDevice } from '../../device/DeviceContext';
 import type { PushToken } from '../../device/notifications';
 import { callEndpoint } from '../../sync/callEndpoint';
+import { selectCatchUpCount } from '../../sync/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 
 /**
@@ -13,7 +14,7 @@ import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 export function useTokenRegistration(): void {
   const { notifications } = useDevice();
   const dispatch = useAppDispatch();
-  const catchUpCount = useAppSelector((state) => state.connection.catchUpCount);
+  const catchUpCount = useAppSelector(selectCatchUpCount);
   const registeredToken = useRef<string>(undefined);
 
   // Each catch-up shows that the server answers, so it is also the moment to repeat a failed attempt.

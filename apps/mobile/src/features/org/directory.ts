@@ -1,5 +1,5 @@
 import { api, type Channel, type Location, type Member, type Team } from '../../api/api.gen';
-import { toApiError } from '../../api/errors';
+import { toQueryResult } from '../../api/errors';
 import { fetchAllPages } from '../../api/paging';
 import { pickNewer } from '../../api/versions';
 import { callEndpoint } from '../../sync/callEndpoint';
@@ -40,11 +40,7 @@ async function fetchDirectory(dispatch: AppDispatch): Promise<Directory> {
 export const directoryApi = api.injectEndpoints({
   endpoints: (build) => ({
     getDirectory: build.query<Directory, void>({
-      queryFn: (_arg, { dispatch }) =>
-        fetchDirectory(dispatch).then(
-          (data) => ({ data }),
-          (error: unknown) => ({ error: toApiError(error) }),
-        ),
+      queryFn: (_arg, { dispatch }) => toQueryResult(fetchDirectory(dispatch)),
     }),
   }),
 });

@@ -1,10 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { selectOrg, useOrg, useServerNow } from '../common/account';
 import { storeOrg } from './membership';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Whether the trial has ended. Every control that sends, creates or submits is then disabled. */
 export function useIsReadOnly(): boolean {
@@ -13,7 +12,7 @@ export function useIsReadOnly(): boolean {
 
 /** The days from `now` to `endsAt`, rounded up. */
 export function countDaysLeft(endsAt: string, now: number): number {
-  return Math.max(Math.ceil((Date.parse(endsAt) - now) / DAY_MS), 0);
+  return Math.max(Math.ceil((Date.parse(endsAt) - now) / millisecondsInDay), 0);
 }
 
 /** The days left by the server's clock, or undefined when the organization is not on trial. */

@@ -5,6 +5,7 @@ import { selectIsOffline } from '../../sync/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { retryOutboxItem } from '../../sync/outboxOperation';
 import { selectOutboxItems } from '../../sync/outboxSlice';
+import { reconnect } from '../../sync/session';
 import { Banner } from '../../ui/Banner';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
@@ -22,7 +23,6 @@ export function OutboxScreen() {
   const isReadOnly = useIsReadOnly();
   const waitingItems = items.filter((item) => !item.failureCode);
 
-  const reconnect = () => dispatch((_dispatch, _getState, { connection }) => connection.reconnectNow());
   const retryAll = () => failedItems.forEach(({ clientId }) => void dispatch(retryOutboxItem(clientId)));
 
   return (
@@ -32,7 +32,7 @@ export function OutboxScreen() {
           tone="warning"
           icon={CloudOff}
           text="You're offline. Everything here is saved on your phone."
-          action={{ label: 'Reconnect', onPress: reconnect }}
+          action={{ label: 'Reconnect', onPress: () => dispatch(reconnect()) }}
         />
       )}
       <List

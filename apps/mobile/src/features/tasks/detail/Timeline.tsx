@@ -1,5 +1,4 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectIsOffline } from '../../../sync/connectionSlice';
@@ -9,7 +8,7 @@ import { SkeletonBlock } from '../../../ui/Skeleton';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
 import { useRetryOnReconnect } from '../../common/QueryBoundary';
-import { useIsOnScreen } from '../../common/useIsOnScreen';
+import { useSeenEffect } from '../../common/useSeenEffect';
 import { markTasksSeen } from '../seen';
 import { selectActivities, selectUnseenTaskIds, type TaskView } from '../selectors';
 import { taskApi } from '../taskApi';
@@ -20,10 +19,9 @@ import { UnsentEntries } from './UnsentEntries';
 function useSeenMarker({ id, version }: TaskView, hasEntries: boolean): void {
   const dispatch = useAppDispatch();
   const isUnseen = useAppSelector((state) => selectUnseenTaskIds(state).has(id));
-  const isBeingSeen = useIsOnScreen() && hasEntries && isUnseen;
-  useEffect(() => {
-    if (isBeingSeen) dispatch(markTasksSeen([{ id, version }]));
-  }, [dispatch, isBeingSeen, id, version]);
+  useSeenEffect(hasEntries && isUnseen ? `${id}:${version}` : undefined, () =>
+    dispatch(markTasksSeen([{ id, version }])),
+  );
 }
 
 export function Timeline({ task, isStored, now }: { task: TaskView; isStored: boolean; now: number }) {
