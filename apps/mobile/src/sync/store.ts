@@ -2,7 +2,6 @@ import { combineReducers, configureStore, type Middleware, type Reducer, type Un
 
 import { baseApi, cacheRestored, requestRefused, writeAccepted } from '../api/baseApi';
 import { isSessionError } from '../api/errors';
-import type { Device } from '../device/types';
 import { accountSlice } from './accountSlice';
 import { cacheDropped, memberUnloaded } from './actions';
 import { CacheWriter } from './cache';

@@ -10,15 +10,14 @@ import Users from 'lucide-react-native/icons/users';
 import type { Invite } from '../../api/api.gen';
 import { useDevice } from '../../device/DeviceContext';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
-import { Button } from '../../ui/Button';
 import { formatFullDate } from '../../ui/dates';
-import { EmptyState } from '../../ui/EmptyState';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { useToast } from '../../ui/Toast';
 import { ROLE_LABELS, useOrg, useServerNow } from '../common/account';
 import { useAppNavigation, type ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
+import { UnavailableState } from '../common/UnavailableState';
 import { useAction } from '../common/useAction';
 import { useConfirmedAction } from '../common/useConfirmedAction';
 import { useCopyText } from '../common/useCopyText';
@@ -107,12 +106,8 @@ function InviteDetails({ invite }: { invite: Invite }) {
   );
 }
 
-export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>) {
-  const revokedState = (
-    <EmptyState icon={Ban} tone="neutral" title="Invite revoked" text="Its code no longer works.">
-      <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-    </EmptyState>
-  );
+export function InviteScreen({ route }: ScreenProps<'Invite'>) {
+  const revokedState = <UnavailableState icon={Ban} title="Invite revoked" text="Its code no longer works." />;
   return (
     <MemberScreen title="Invite">
       <QueryBoundary query={useInvitesQuery()}>

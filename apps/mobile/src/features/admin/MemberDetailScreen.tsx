@@ -3,14 +3,13 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { api, type Member } from '../../api/api.gen';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { useAppDispatch } from '../../sync/hooks';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
 import { useCurrentMember } from '../common/account';
 import { useAppNavigation, type ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
+import { UnavailableState } from '../common/UnavailableState';
 import { useConfirmedAction } from '../common/useConfirmedAction';
 import { updateDirectory, useMember } from '../org/directory';
 import { MemberHeading } from '../org/MemberHeading';
@@ -52,16 +51,14 @@ function RemovalRow({ member }: { member: Member }) {
   );
 }
 
-export function MemberDetailScreen({ navigation, route }: ScreenProps<'MemberDetail'>) {
+export function MemberDetailScreen({ route }: ScreenProps<'MemberDetail'>) {
   const member = useMember(route.params.memberId);
   const isCurrentMember = useCurrentMember().id === member?.id;
   const isReadOnly = useIsReadOnly();
   if (!member?.active) {
     return (
       <MemberScreen title="Member">
-        <EmptyState icon={UserMinus} tone="neutral" title="No longer a member" text="A new invite brings them back.">
-          <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-        </EmptyState>
+        <UnavailableState icon={UserMinus} title="No longer a member" text="A new invite brings them back." />
       </MemberScreen>
     );
   }

@@ -1,9 +1,7 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
+import { NoMatches } from '../../ui/NoMatches';
 import { SearchField } from '../../ui/SearchField';
 import { createSearchFilter } from '../../ui/strings';
 import { QueryBoundary } from '../common/QueryBoundary';
@@ -38,9 +36,7 @@ export function SearchableList<Item extends { id: string }>(props: SearchableLis
   }
 
   const noMatches = (
-    <EmptyState icon={SearchX} tone="neutral" title="No matches" text="Check the spelling, or try fewer filters.">
-      <Button label="Clear filters" variant="secondary" onPress={clearFilters} />
-    </EmptyState>
+    <NoMatches text="Check the spelling, or try fewer filters." clearLabel="Clear filters" onClear={clearFilters} />
   );
   return (
     <QueryBoundary query={query}>

@@ -1,6 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { isAccessError, toApiError } from '../../api/errors';
@@ -10,7 +9,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListSkeleton } from '../../ui/Skeleton';
-import { useAppNavigation } from './feature';
+import { UnavailableState } from './UnavailableState';
 
 export interface Query<Data> {
   currentData?: Data;
@@ -45,16 +44,11 @@ export function QueryBoundary<Data>({
   missingText = "It was removed, or you don't have access to it.",
   children,
 }: QueryBoundaryProps<Data>) {
-  const navigation = useAppNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   useRetryOnReconnect(query);
 
   if (query.isError && isAccessError(toApiError(query.error))) {
-    return (
-      <EmptyState icon={EyeOff} tone="neutral" title="No longer available" text={missingText}>
-        <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-      </EmptyState>
-    );
+    return <UnavailableState text={missingText} />;
   }
   if (query.currentData !== undefined) {
     return (
@@ -74,7 +68,7 @@ export function QueryBoundary<Data>({
   return query.isError ? <LoadFailure isOffline={isOffline} onRetry={query.refetch} /> : skeleton;
 }
 
-export function LoadFailure({ isOffline, onRetry }: { isOffline: boolean; onRetry: () => unknown }) {
+function LoadFailure({ isOffline, onRetry }: { isOffline: boolean; onRetry: () => unknown }) {
   return (
     <EmptyState
       icon={isOffline ? CloudOff : CircleAlert}

@@ -1,11 +1,9 @@
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useMemo } from 'react';
 
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import type { ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
+import { UnavailableState } from '../common/UnavailableState';
 import { MediaViewer } from '../media/viewer/MediaViewer';
 import { galleryApi } from './galleryApi';
 import { ItemDetails } from './ItemDetails';
@@ -21,16 +19,7 @@ export function GalleryViewerScreen({ route, navigation }: ScreenProps<'GalleryV
     return (
       <MemberScreen>
         <QueryBoundary query={query}>
-          {() => (
-            <EmptyState
-              icon={EyeOff}
-              tone="neutral"
-              title="No longer available"
-              text="It was deleted, or you no longer have access to it."
-            >
-              <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-            </EmptyState>
-          )}
+          {() => <UnavailableState text="It was deleted, or you no longer have access to it." />}
         </QueryBoundary>
       </MemberScreen>
     );

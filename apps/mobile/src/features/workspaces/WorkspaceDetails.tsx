@@ -1,7 +1,6 @@
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState } from 'react';
@@ -9,13 +8,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Member, Workspace } from '../../api/api.gen';
 import { Avatar } from '../../ui/Avatar';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import type { LucideIcon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
+import { NoMatches } from '../../ui/NoMatches';
 import { SearchField } from '../../ui/SearchField';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { compareNames, createSearchFilter, pluralize } from '../../ui/strings';
@@ -149,13 +147,7 @@ export function WorkspaceDetails({ workspace, query }: { workspace: Workspace; q
       keyExtractor={(member) => member.id}
       renderItem={renderMember}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        searchText === '' ? null : (
-          <EmptyState icon={SearchX} tone="neutral" title="No matches" text="Check the spelling, or try fewer letters.">
-            <Button label="Clear search" variant="secondary" onPress={() => setSearchText('')} />
-          </EmptyState>
-        )
-      }
+      ListEmptyComponent={searchText === '' ? null : <NoMatches onClear={() => setSearchText('')} />}
     />
   );
 }

@@ -1,12 +1,11 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { Fragment, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../BottomBar';
 import { Button } from '../Button';
 import { ChoiceRow } from '../ChoiceRow';
-import { EmptyState } from '../EmptyState';
 import { List } from '../List';
+import { NoMatches } from '../NoMatches';
 import { SearchField } from '../SearchField';
 import { SectionHeader } from '../SectionHeader';
 import { createSearchFilter } from '../strings';
@@ -101,11 +100,7 @@ export function PickerContent({
         extraData={selection}
         keyExtractor={(row) => row.id}
         renderItem={({ item, index }) => renderRow(item, index)}
-        ListEmptyComponent={
-          <EmptyState icon={SearchX} tone="neutral" title="No matches" text="Check the spelling, or try fewer letters.">
-            <Button label="Clear search" variant="secondary" onPress={() => setSearchText('')} />
-          </EmptyState>
-        }
+        ListEmptyComponent={<NoMatches onClear={() => setSearchText('')} />}
       />
       {isMultiple && <BottomBar>{doneButton}</BottomBar>}
     </>

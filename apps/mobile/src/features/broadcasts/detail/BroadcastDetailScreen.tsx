@@ -2,15 +2,14 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 
 import type { Broadcast } from '../../../api/api.gen';
 import { useAppSelector } from '../../../sync/hooks';
-import { Button } from '../../../ui/Button';
 import { formatDayAndTime } from '../../../ui/dates';
-import { EmptyState } from '../../../ui/EmptyState';
 import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
 import { radii } from '../../../ui/tokens';
 import { useServerNow } from '../../common/account';
-import { useAppNavigation, type ScreenProps } from '../../common/feature';
+import type { ScreenProps } from '../../common/feature';
 import { MemberScreen } from '../../common/MemberScreen';
 import { QueryBoundary } from '../../common/QueryBoundary';
+import { UnavailableState } from '../../common/UnavailableState';
 import { useAudienceName } from '../audience';
 import { useBroadcastQuery } from '../broadcastApi';
 import { getKindLabel } from '../labels';
@@ -32,13 +31,8 @@ function DetailSkeleton() {
 }
 
 function RetractedBroadcast({ broadcast }: { broadcast: Broadcast }) {
-  const navigation = useAppNavigation();
   const text = `${useRetractionText(broadcast)} There is nothing you need to do.`;
-  return (
-    <EmptyState icon={Undo2} tone="neutral" title="Withdrawn" text={text}>
-      <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-    </EmptyState>
-  );
+  return <UnavailableState icon={Undo2} title="Withdrawn" text={text} />;
 }
 
 function DetailBody({ broadcast }: { broadcast: Broadcast }) {

@@ -1,11 +1,9 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Broadcast, ReceiptStatus } from '../../../api/api.gen';
-import { Button } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
 import { KeyboardAvoidingBody } from '../../../ui/KeyboardAvoidingBody';
+import { NoMatches } from '../../../ui/NoMatches';
 import { SearchField } from '../../../ui/SearchField';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/tokens';
@@ -28,9 +26,7 @@ function RecipientSearch({ broadcast }: { broadcast: Broadcast }) {
     { value: 'completed', label: getCompletionLabel(broadcast) },
   ] as const;
   const noMatches = (
-    <EmptyState icon={SearchX} tone="neutral" title="No matches" text="Check the spelling, or look in the other list.">
-      <Button label="Clear search" variant="secondary" onPress={() => setSearchText('')} />
-    </EmptyState>
+    <NoMatches text="Check the spelling, or look in the other list." onClear={() => setSearchText('')} />
   );
 
   return (

@@ -6,8 +6,6 @@ import { Keyboard } from 'react-native';
 import type { FormTemplate } from '../../../api/api.gen';
 import { useAppDispatch, useAppSelector } from '../../../sync/hooks';
 import { enqueue } from '../../../sync/outboxOperation';
-import { Button } from '../../../ui/Button';
-import { EmptyState } from '../../../ui/EmptyState';
 import { FormBody } from '../../../ui/FormBody';
 import { triggerHaptic } from '../../../ui/haptics';
 import { IconButton } from '../../../ui/IconButton';
@@ -16,6 +14,7 @@ import { useOrg } from '../../common/account';
 import { useAppNavigation, type ScreenProps } from '../../common/feature';
 import { MemberScreen } from '../../common/MemberScreen';
 import { QueryBoundary } from '../../common/QueryBoundary';
+import { UnavailableState } from '../../common/UnavailableState';
 import { useAction } from '../../common/useAction';
 import { isLocalAttachment } from '../../media/attachment';
 import { SubmitBar } from '../../org/SubmitBar';
@@ -98,7 +97,7 @@ function ClearButton({ templateId }: { templateId: string }) {
   return <IconButton icon={Trash} color="textMuted" label="Clear form" onPress={confirmClear} />;
 }
 
-export function FillFormScreen({ route, navigation }: ScreenProps<'FillForm'>) {
+export function FillFormScreen({ route }: ScreenProps<'FillForm'>) {
   const query = useTemplatesQuery();
   const template = query.data?.items.find(({ id, status }) => id === route.params.templateId && status === 'published');
   return (
@@ -112,9 +111,7 @@ export function FillFormScreen({ route, navigation }: ScreenProps<'FillForm'>) {
           template ? (
             <FillForm template={template} />
           ) : (
-            <EmptyState icon={Archive} tone="neutral" title="No longer available" text="This form has been retired.">
-              <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
-            </EmptyState>
+            <UnavailableState icon={Archive} text="This form has been retired." />
           )
         }
       </QueryBoundary>
