@@ -68,5 +68,3 @@ export function createStore({ apiUrl, device, features }: Pick<Services, 'apiUrl
   store.subscribe(() => cacheWriter.scheduleWrite());
   return store;
 }
-
-export type AppStore = ReturnType<typeof createStore>;

@@ -5,7 +5,7 @@ import { FakeNotifications } from './notifications';
 import { FakeLinks } from './links';
 import { createFakeMediaAdapters } from './media';
 
-export class InMemoryStorage {
+class InMemoryStorage {
   entries = new Map<string, string>();
   getItem = async (key) => this.entries.get(key) ?? null;
   setItem = async (key, value) => void this.entries.set(key, value);
@@ -16,7 +16,7 @@ export class InMemoryStorage {
 }
 
 /** A connectivity or lifecycle adapter whose changes the test emits. */
-export class FakeEmitter {
+class FakeEmitter {
   private listeners = new Set<(value: boolean) => void>();
 
   subscribe(listener) {
