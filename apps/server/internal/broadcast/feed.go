@@ -8,6 +8,7 @@ import (
 
 	"awning/internal/access"
 	"awning/internal/api"
+	"awning/internal/database"
 	"awning/internal/pagination"
 	"awning/internal/platform"
 )
@@ -52,11 +53,7 @@ func (s *Service) GetBroadcast(ctx context.Context, principal access.Principal, 
 	if err != nil {
 		return api.Broadcast{}, err
 	}
-	items, err := presentForCaller(db, principal, []Broadcast{broadcast})
-	if err != nil {
-		return api.Broadcast{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(presentForCaller(db, principal, []Broadcast{broadcast}))
 }
 
 // countPending counts the caller's unread announcements and unacknowledged directives.

@@ -10,6 +10,7 @@ import (
 	"awning/internal/access"
 	"awning/internal/api"
 	"awning/internal/attachment"
+	"awning/internal/database"
 	"awning/internal/pagination"
 	"awning/internal/platform"
 )
@@ -34,11 +35,7 @@ func (s *Service) GetSubmission(ctx context.Context, principal access.Principal,
 	if err != nil {
 		return api.Submission{}, err
 	}
-	items, err := presentSubmissions(db, []Submission{submission})
-	if err != nil {
-		return api.Submission{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(presentSubmissions(db, []Submission{submission}))
 }
 
 // countBadge counts what awaits the caller's decision, and decisions that the caller has not seen.

@@ -106,11 +106,7 @@ func (s *Service) changeTemplate(ctx context.Context, initial Template, change t
 	if err != nil {
 		return api.FormTemplate{}, err
 	}
-	items, err := presentTemplates(s.DB.WithContext(ctx), template.OrgID, []Template{template})
-	if err != nil {
-		return api.FormTemplate{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(presentTemplates(s.DB.WithContext(ctx), template.OrgID, []Template{template}))
 }
 
 // setDraft keeps no draft that equals the published version, so that a repeated save and publish adds no version.

@@ -34,11 +34,7 @@ func getMember(db *gorm.DB, orgID, memberID uuid.UUID) (api.Member, error) {
 	if err := db.Take(&member, "org_id = ? AND id = ?", orgID, memberID).Error; err != nil {
 		return api.Member{}, err
 	}
-	items, err := presentMembers(db, []Member{member})
-	if err != nil {
-		return api.Member{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(presentMembers(db, []Member{member}))
 }
 
 func presentMembers(db *gorm.DB, members []Member) ([]api.Member, error) {

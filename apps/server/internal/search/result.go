@@ -8,6 +8,7 @@ import (
 
 	"awning/internal/api"
 	"awning/internal/attachment"
+	"awning/internal/database"
 	"awning/internal/pagination"
 )
 
@@ -32,12 +33,7 @@ func getResultKey(result result) pagination.Key {
 }
 
 func presentResults(db *gorm.DB, results []result, words []string) ([]api.SearchResult, error) {
-	var attachmentIDs []uuid.UUID
-	for _, result := range results {
-		if result.AttachmentID != nil {
-			attachmentIDs = append(attachmentIDs, *result.AttachmentID)
-		}
-	}
+	attachmentIDs := database.CollectIDs(results, func(result result) *uuid.UUID { return result.AttachmentID })
 	attachments, err := attachment.LoadByID(db, attachmentIDs)
 	if err != nil {
 		return nil, err

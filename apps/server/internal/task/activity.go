@@ -11,6 +11,7 @@ import (
 	"awning/internal/api"
 	"awning/internal/apperror"
 	"awning/internal/attachment"
+	"awning/internal/database"
 	"awning/internal/event"
 	"awning/internal/pagination"
 )
@@ -41,11 +42,7 @@ func (s *Service) AddComment(ctx context.Context, principal access.Principal, ta
 	if err := db.Take(&comment, "id = ? AND author_id = ?", input.ClientID, principal.MemberID).Error; err != nil {
 		return api.TaskActivity{}, err
 	}
-	items, err := presentActivities(db, []Activity{comment})
-	if err != nil {
-		return api.TaskActivity{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(presentActivities(db, []Activity{comment}))
 }
 
 func (s *Service) linkCommentAttachment(db *gorm.DB, principal access.Principal, task *Task, comment Activity) error {

@@ -10,6 +10,7 @@ import (
 	"awning/internal/access"
 	"awning/internal/api"
 	"awning/internal/chat"
+	"awning/internal/database"
 	"awning/internal/pagination"
 )
 
@@ -27,11 +28,7 @@ func (s *Service) GetTask(ctx context.Context, principal access.Principal, taskI
 	if err != nil {
 		return api.Task{}, err
 	}
-	items, err := presentTasks(db, []Task{task})
-	if err != nil {
-		return api.Task{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(presentTasks(db, []Task{task}))
 }
 
 // ListTasks returns one page of the tasks in which the caller has role.

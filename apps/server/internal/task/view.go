@@ -6,6 +6,7 @@ import (
 
 	"awning/internal/api"
 	"awning/internal/attachment"
+	"awning/internal/database"
 )
 
 const firstVersion = 1
@@ -56,12 +57,7 @@ func presentTasks(db *gorm.DB, tasks []Task) ([]api.Task, error) {
 }
 
 func presentActivities(db *gorm.DB, activities []Activity) ([]api.TaskActivity, error) {
-	var attachmentIDs []uuid.UUID
-	for _, activity := range activities {
-		if activity.AttachmentID != nil {
-			attachmentIDs = append(attachmentIDs, *activity.AttachmentID)
-		}
-	}
+	attachmentIDs := database.CollectIDs(activities, func(activity Activity) *uuid.UUID { return activity.AttachmentID })
 	attachments, err := attachment.LoadByID(db, attachmentIDs)
 	if err != nil {
 		return nil, err
