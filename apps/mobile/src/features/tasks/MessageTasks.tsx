@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import type { Message } from '../../api/api.gen';
+import { selectIsOnline } from '../../sync/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import type { AppThunk } from '../../sync/types';
 import { Icon } from '../../ui/Icon';
@@ -57,7 +58,7 @@ function TaskChip({ task }: { task: TaskView }) {
 export function MessageTasks({ message }: { message: Message }) {
   const dispatch = useAppDispatch();
   const tasks = useAppSelector((state) => selectTasksByMessageId(state)[message.id], shallowEqual);
-  const isOnline = useAppSelector((state) => state.connection.status === 'online');
+  const isOnline = useAppSelector(selectIsOnline);
 
   useEffect(() => {
     if (isOnline) dispatch(loadTopicTasks(message.topicId));
