@@ -68,7 +68,7 @@ export function QueryBoundary<Data>({
   return query.isError ? <LoadFailure isOffline={isOffline} onRetry={query.refetch} /> : skeleton;
 }
 
-function LoadFailure({ isOffline, onRetry }: { isOffline: boolean; onRetry: () => unknown }) {
+export function LoadFailure({ isOffline, onRetry }: { isOffline: boolean; onRetry: () => unknown }) {
   return (
     <EmptyState
       icon={isOffline ? CloudOff : CircleAlert}
