@@ -1,7 +1,8 @@
 import type { Broadcast, GalleryItem, GalleryPage, Message } from '../../api/api.gen';
-import { isPhotoOrVideo } from '../media/attachment';
 import type { Directory } from '../org/directory';
 import type { GalleryQuery } from './galleryApi';
+
+const MEDIA_KINDS = ['image', 'video'];
 
 export function getItemId(item: GalleryItem): string {
   return `${item.sourceId}:${item.attachment.id}`;
@@ -14,8 +15,8 @@ export function flattenItems(pages: GalleryPage[]): GalleryItem[] {
 
 /** Returns the item that GET /gallery lists for a message, if any. */
 export function listMessageItems(message: Message): GalleryItem[] {
-  const { id, senderId, createdAt, attachment, body, locationId, workspaceId, topicId, sequence } = message;
-  if (!attachment || !isPhotoOrVideo(message)) return [];
+  const { id, kind, senderId, createdAt, attachment, body, locationId, workspaceId, topicId, sequence } = message;
+  if (!attachment || !MEDIA_KINDS.includes(kind)) return [];
   return [
     {
       source: 'message',
@@ -35,7 +36,7 @@ export function listMessageItems(message: Message): GalleryItem[] {
 /** Returns the items that GET /gallery lists for a broadcast. */
 export function listBroadcastItems({ id, senderId, createdAt, title, attachments }: Broadcast): GalleryItem[] {
   return attachments
-    .filter(isPhotoOrVideo)
+    .filter((attachment) => MEDIA_KINDS.includes(attachment.kind))
     .map((attachment) => ({ source: 'broadcast', sourceId: id, senderId, createdAt, attachment, caption: title }));
 }
 

@@ -1,11 +1,14 @@
 import { api, type Topic, type TopicPage, type Workspace } from '../../api/api.gen';
-import { toQueryResult } from '../../api/errors';
+import { toApiError } from '../../api/errors';
 import { CURSOR_PAGING, fetchAllPages } from '../../api/paging';
 import { callEndpoint } from '../../sync/callEndpoint';
 import type { AppDispatch } from '../../sync/types';
 
 function fetchWorkspaces(dispatch: AppDispatch, endpoint: typeof api.endpoints.listWorkspaces) {
-  return toQueryResult(fetchAllPages((params) => dispatch(callEndpoint(endpoint, params))));
+  return fetchAllPages((params) => dispatch(callEndpoint(endpoint, params))).then(
+    (data) => ({ data }),
+    (error: unknown) => ({ error: toApiError(error) }),
+  );
 }
 
 export const workspaceApi = api

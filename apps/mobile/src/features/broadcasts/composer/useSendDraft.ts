@@ -2,11 +2,10 @@ import { useAppDispatch } from '../../../sync/hooks';
 import { enqueue } from '../../../sync/outboxOperation';
 import { triggerHaptic } from '../../../ui/haptics';
 import { useSheets } from '../../../ui/sheets/useSheets';
-import { formatPeopleCount } from '../../../ui/strings';
 import { useAppNavigation } from '../../common/feature';
 import { useAction } from '../../common/useAction';
 import { useAudienceName } from '../audience';
-import { getKindLabel } from '../labels';
+import { formatPeopleCount, getKindLabel } from '../labels';
 import { sendOperation } from '../outboxOperations';
 import { buildPayload, useBroadcastDraft } from './draft';
 
