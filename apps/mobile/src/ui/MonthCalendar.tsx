@@ -123,7 +123,7 @@ const CIRCLE_SIZE = 38;
 
 const useStyles = createStyles((colors) => ({
   // The height of six weeks keeps the month buttons in position between months.
-  calendar: { minHeight: 7 * sizes.touchTarget + spacing.xl, paddingLeft: spacing.sm, paddingRight: spacing.sm },
+  calendar: { minHeight: 7 * sizes.touchTarget + spacing.xl, paddingLeft: spacing.xs, paddingRight: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
   weekdays: { paddingVertical: spacing.xs },
