@@ -18,7 +18,7 @@ export function loadMemberData({ user, member, eventSequence }: Account['me']): 
   return async (dispatch, _getState, { device, memberStorage, outbox, cacheWriter }) => {
     await memberStorage.eraseMemberships(user.id, member?.id);
     if (!member) return;
-    // A response or a write that finished after the previous member was unloaded is still in the store.
+    // A write that reached the disk after the previous member was unloaded is still in the store.
     dispatch(clearMemory());
     memberStorage.setOwner({ userId: user.id, memberId: member.id });
     const [cache, drafts] = await Promise.all([

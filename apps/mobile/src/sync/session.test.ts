@@ -20,8 +20,8 @@ async function startWithLocalData() {
   return app;
 }
 
-function respondAfter(delayMs, body) {
-  return new Promise((resolve) => setTimeout(() => resolve(body), delayMs));
+function resolveAfter(delayMs) {
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
 function listStoredData({ storage, files }) {
@@ -111,26 +111,23 @@ test('the outbox is never sent as another member', async () => {
   expect(app.server.messages).toEqual([]);
 });
 
-test("a response that arrives after sign-out stays out of the next member's data", async () => {
-  const { server, store, sendText } = await startSync();
-  server.acceptsSockets = false;
-  server.dropSockets();
-  server.on('POST /topics/:id/messages', (request) => respondAfter(1000, server.storeMessage(request)));
-  await sendText('Private');
-  await jest.advanceTimersByTimeAsync(0);
-  await store.dispatch(signOut());
+test('a write that is stored during sign-out is never sent as the next member', async () => {
+  const { server, device, store, sendText } = await startSync();
+  jest.spyOn(device.storage, 'setItem').mockImplementationOnce(() => resolveAfter(1000));
+  void sendText('Private');
+  void store.dispatch(signOut());
   await settleTimers();
   server.member = buildMember();
 
   await store.dispatch(signIn('new-token'));
   await settleTimers();
 
-  expect(store.getState().messages).toEqual({});
+  expect(server.messages).toEqual([]);
 });
 
 test("a sign-out that timed out does not revoke the next user's session", async () => {
   const { server, store } = await startSync();
-  server.on('DELETE /push-token', () => respondAfter(20_000, {}));
+  server.on('DELETE /push-token', () => resolveAfter(20_000));
   void store.dispatch(signOut());
   await jest.advanceTimersByTimeAsync(10_000);
 
