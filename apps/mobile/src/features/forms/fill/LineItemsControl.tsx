@@ -114,7 +114,7 @@ const useStyles = createStyles((colors) => ({
   inputs: { flexDirection: 'row', alignItems: 'center' },
   description: { flex: 3, minHeight: sizes.input, paddingHorizontal: 0 },
   wrappingInputs: { flexWrap: 'wrap' },
-  wideDescription: { minWidth: '95%' },
+  wideDescription: { minWidth: '100%' },
   amount: { flex: 2, minHeight: sizes.input, paddingHorizontal: 0, marginLeft: spacing.sm, textAlign: 'right' },
   errors: { gap: spacing.xs, paddingRight: 14, paddingBottom: 10 },
 }));
