@@ -8,7 +8,7 @@ export function emulateFontScale(fontScale: number) {
 
   // A phone's flexbox defaults for text differ from a browser's, which shows once a word is wider than its container.
   const phoneDefaults = new CSSStyleSheet();
-  phoneDefaults.replaceSync(':where([dir="auto"]) { min-width: 0; flex-shrink: 0 }');
+  phoneDefaults.replaceSync(':where([dir="auto"]) { min-width: 0; max-width: 100%; flex-shrink: 0 }');
   document.adoptedStyleSheets = [phoneDefaults];
 
   function getMaxScale(element) {
