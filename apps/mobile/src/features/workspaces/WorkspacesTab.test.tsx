@@ -13,6 +13,15 @@ test('a member without a workspace gets the quick action cards', async () => {
   expect(await screen.findByText('Due today')).toBeVisible();
 });
 
+test('a manager without a workspace is told to ask an admin', async () => {
+  const server = new FakeServer();
+  server.member.role = 'manager';
+
+  await renderApp({ server });
+
+  expect(await screen.findByText(/Ask an admin to add you/)).toBeVisible();
+});
+
 test('a founder who is still alone gets no quick action cards', async () => {
   const server = new FakeServer();
   server.member.role = 'admin';
