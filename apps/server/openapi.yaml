@@ -740,8 +740,8 @@ paths:
     post:
       operationId: sendMessage
       summary: Send a message.
-      description: Errors include 409 `topic_archived`, `attachment_missing` and
-        `message_withdrawn`, and 429 `rate_limited`.
+      description: Errors include 409 `topic_archived`, `conversation_closed`,
+        `attachment_missing` and `message_withdrawn`, and 429 `rate_limited`.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -816,6 +816,45 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/TopicUnreadList"
+        default:
+          $ref: "#/components/responses/Error"
+  /conversations:
+    get:
+      operationId: listConversations
+      summary: List the caller's direct conversations.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Topics in ID order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TopicPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: openConversation
+      summary: Return the caller's conversation with a member, and create it when
+        there is none.
+      description: A conversation is a topic with `participantIds`, and takes the
+        message and read marker routes.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ConversationInput"
+      responses:
+        "200":
+          description: The only conversation of the two.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Topic"
         default:
           $ref: "#/components/responses/Error"
   /form-templates:
@@ -1555,6 +1594,89 @@ paths:
                 $ref: "#/components/schemas/Location"
         default:
           $ref: "#/components/responses/Error"
+  /preferences:
+    get:
+      operationId: getPreferences
+      summary: Read the caller's mutes, quiet hours and blocks.
+      x-access: member
+      responses:
+        "200":
+          description: The preferences.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Preferences"
+        default:
+          $ref: "#/components/responses/Error"
+  /preferences/mutes/{id}:
+    put:
+      operationId: setMute
+      summary: Mute or unmute a workspace, a topic or a conversation.
+      description: A mute stops notifications, except for mentions. Unread counts do
+        not change.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MuteInput"
+      responses:
+        "200":
+          description: The preferences.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Preferences"
+        default:
+          $ref: "#/components/responses/Error"
+  /preferences/quiet-hours:
+    put:
+      operationId: setQuietHours
+      summary: Set or clear the daily period without notifications.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/QuietHoursInput"
+      responses:
+        "200":
+          description: The preferences.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Preferences"
+        default:
+          $ref: "#/components/responses/Error"
+  /preferences/blocks/{id}:
+    put:
+      operationId: setBlock
+      summary: Block or unblock direct messages from a member.
+      description: A block closes the conversation in both directions. It affects
+        nothing else.
+      x-access: member
+      x-allowed-when-expired: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BlockInput"
+      responses:
+        "200":
+          description: The preferences.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Preferences"
+        default:
+          $ref: "#/components/responses/Error"
   /push-token:
     put:
       operationId: registerPushToken
@@ -1582,6 +1704,93 @@ paths:
       responses:
         "204":
           description: The session has no token.
+        default:
+          $ref: "#/components/responses/Error"
+  /messages/{id}/reactions:
+    put:
+      operationId: setReaction
+      summary: Add or remove one of the caller's reactions.
+      description: A deleted message stays without reactions. Errors include 409
+        `topic_archived` and `conversation_closed`.
+      x-access: member
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReactionInput"
+      responses:
+        "200":
+          description: The message.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Message"
+        default:
+          $ref: "#/components/responses/Error"
+  /messages/{id}/reports:
+    post:
+      operationId: reportMessage
+      summary: Report another member's message to the admins.
+      description: Nothing changes while the caller has an open report of the message,
+        or when it is deleted.
+      x-access: member
+      x-allowed-when-expired: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportInput"
+      responses:
+        "200":
+          description: The message is reported.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportReference"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports:
+    get:
+      operationId: listReports
+      summary: List the open reports.
+      x-access: admin
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: Reports with the newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /reports/{id}/resolution:
+    put:
+      operationId: resolveReport
+      summary: Remove the reported message or dismiss the report.
+      description: This closes every open report of the message. The opposite of an
+        earlier resolution is 409 `report_resolved`.
+      x-access: admin
+      x-allowed-when-expired: true
+      parameters:
+        - $ref: "#/components/parameters/ID"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportResolutionInput"
+      responses:
+        "204":
+          description: The report is closed.
         default:
           $ref: "#/components/responses/Error"
   /search:
@@ -2179,6 +2388,66 @@ components:
             type:
               type: string
               enum:
+                - preferences.updated
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Preferences"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - message.updated
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/Message"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - report.created
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/ReportReference"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
+                - report.resolved
+            sequence:
+              type: integer
+              format: int64
+            data:
+              $ref: "#/components/schemas/ReportReference"
+        - type: object
+          required:
+            - type
+            - sequence
+            - data
+          properties:
+            type:
+              type: string
+              enum:
                 - task.updated
             sequence:
               type: integer
@@ -2694,6 +2963,17 @@ components:
         createdBy:
           type: string
           format: uuid
+        participantIds:
+          description: >
+            The two members of a direct conversation, whose `workspaceId` is its
+            own ID. It is `archived` while one
+
+            of them blocks the other or is not a member.
+          type: array
+          items:
+            type: string
+            format: uuid
+          x-go-type-skip-optional-pointer: true
         lastMessageAt:
           type: string
           format: date-time
@@ -2789,6 +3069,16 @@ components:
           format: uuid
         quote:
           $ref: "#/components/schemas/MessageQuote"
+        mentions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Mention"
+          x-go-type-skip-optional-pointer: true
+        reactions:
+          type: array
+          items:
+            $ref: "#/components/schemas/Reaction"
+          x-go-type-skip-optional-pointer: true
         deletedAt:
           type: string
           format: date-time
@@ -2798,6 +3088,20 @@ components:
         version:
           type: integer
           format: int64
+    Mention:
+      type: object
+      required:
+        - memberId
+        - text
+      properties:
+        memberId:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 2
+          maxLength: 100
+          description: The part of the body that names the member.
     MessageQuote:
       type: object
       description: The message that a reply answers.
@@ -2869,6 +3173,13 @@ components:
         replyTo:
           type: string
           format: uuid
+        mentions:
+          description: A mention whose text is not in the body is dropped.
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/Mention"
+          x-go-type-skip-optional-pointer: true
     MessageSendFrame:
       description: The data of a `message.send` frame.
       allOf:
@@ -2938,6 +3249,10 @@ components:
           type: integer
           format: int64
           description: The topic sequence that `unreadCount` covers.
+        mentionSequence:
+          type: integer
+          format: int64
+          description: The latest unread message that mentions the caller.
     TopicUnreadList:
       type: object
       required:
@@ -2947,6 +3262,14 @@ components:
           type: array
           items:
             $ref: "#/components/schemas/TopicUnread"
+    ConversationInput:
+      type: object
+      required:
+        - memberId
+      properties:
+        memberId:
+          type: string
+          format: uuid
     FormTemplateChange:
       type: object
       description: A template changed. Its content depends on the reader's role, so
@@ -3766,6 +4089,87 @@ components:
             $ref: "#/components/schemas/Location"
         nextCursor:
           type: string
+    Preferences:
+      type: object
+      required:
+        - id
+        - mutedIds
+        - blockedMemberIds
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The ID of the member.
+        mutedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        blockedMemberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        quietHours:
+          $ref: "#/components/schemas/QuietHours"
+        version:
+          type: integer
+          format: int64
+    QuietHours:
+      type: object
+      description: Minutes count from local midnight. The start is inclusive, and an
+        earlier end is on the next day.
+      required:
+        - startMinute
+        - endMinute
+        - timeZone
+      properties:
+        startMinute:
+          type: integer
+          minimum: 0
+          maximum: 1439
+        endMinute:
+          type: integer
+          minimum: 0
+          maximum: 1439
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+          description: An IANA name.
+    QuietHoursInput:
+      type: object
+      required:
+        - clientId
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        quietHours:
+          $ref: "#/components/schemas/QuietHours"
+    MuteInput:
+      type: object
+      required:
+        - clientId
+        - isMuted
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        isMuted:
+          type: boolean
+    BlockInput:
+      type: object
+      required:
+        - clientId
+        - isBlocked
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        isBlocked:
+          type: boolean
     PushPlatform:
       type: string
       enum:
@@ -3784,6 +4188,129 @@ components:
           pattern: ^[!-~]+$
         platform:
           $ref: "#/components/schemas/PushPlatform"
+    ReactionKind:
+      type: string
+      enum:
+        - like
+        - love
+        - laugh
+        - celebrate
+        - thanks
+        - done
+    Reaction:
+      type: object
+      required:
+        - kind
+        - memberIds
+      properties:
+        kind:
+          $ref: "#/components/schemas/ReactionKind"
+        memberIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: In the order of reacting.
+    ReactionInput:
+      type: object
+      required:
+        - clientId
+        - kind
+        - isActive
+      properties:
+        clientId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/ReactionKind"
+        isActive:
+          type: boolean
+    ReportReason:
+      type: string
+      enum:
+        - harassment
+        - inappropriate
+        - spam
+        - other
+    ReportResolution:
+      type: string
+      enum:
+        - removed
+        - dismissed
+    ReportInput:
+      type: object
+      required:
+        - clientId
+        - reason
+      properties:
+        clientId:
+          type: string
+          format: uuid
+          description: Becomes the ID of the report.
+        reason:
+          $ref: "#/components/schemas/ReportReason"
+    ReportResolutionInput:
+      type: object
+      required:
+        - resolution
+      properties:
+        resolution:
+          $ref: "#/components/schemas/ReportResolution"
+    ReportReference:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+    Report:
+      type: object
+      description: Holds one message, and nothing of its topic or of the message that
+        it quotes.
+      required:
+        - id
+        - reporterId
+        - reason
+        - createdAt
+        - senderId
+        - sentAt
+        - isMessageDeleted
+      properties:
+        id:
+          type: string
+          format: uuid
+        reporterId:
+          type: string
+          format: uuid
+        reason:
+          $ref: "#/components/schemas/ReportReason"
+        createdAt:
+          type: string
+          format: date-time
+        senderId:
+          type: string
+          format: uuid
+        sentAt:
+          type: string
+          format: date-time
+        isMessageDeleted:
+          type: boolean
+        body:
+          type: string
+        attachment:
+          $ref: "#/components/schemas/Attachment"
+    ReportPage:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Report"
+        nextCursor:
+          type: string
     SearchType:
       type: string
       enum:

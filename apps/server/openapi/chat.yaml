@@ -178,7 +178,7 @@ paths:
     post:
       operationId: sendMessage
       summary: Send a message.
-      description: Errors include 409 `topic_archived`, `attachment_missing` and `message_withdrawn`, and 429 `rate_limited`.
+      description: Errors include 409 `topic_archived`, `conversation_closed`, `attachment_missing` and `message_withdrawn`, and 429 `rate_limited`.
       x-access: member
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -308,6 +308,13 @@ components:
         title: { type: string }
         archived: { type: boolean }
         createdBy: { type: string, format: uuid }
+        participantIds:
+          description: |
+            The two members of a direct conversation, whose `workspaceId` is its own ID. It is `archived` while one
+            of them blocks the other or is not a member.
+          type: array
+          items: { type: string, format: uuid }
+          x-go-type-skip-optional-pointer: true
         lastMessageAt: { type: string, format: date-time, description: 'The creation time until the first message.' }
         lastMessage: { $ref: '#/components/schemas/Message' }
         version: { type: integer, format: int64 }
@@ -345,9 +352,19 @@ components:
         locationId: { type: string, format: uuid }
         replyTo: { type: string, format: uuid }
         quote: { $ref: '#/components/schemas/MessageQuote' }
+        mentions:
+          { type: array, items: { $ref: '#/components/schemas/Mention' }, x-go-type-skip-optional-pointer: true }
+        reactions:
+          { type: array, items: { $ref: '#/components/schemas/Reaction' }, x-go-type-skip-optional-pointer: true }
         deletedAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
         version: { type: integer, format: int64 }
+    Mention:
+      type: object
+      required: [memberId, text]
+      properties:
+        memberId: { type: string, format: uuid }
+        text: { type: string, minLength: 2, maxLength: 100, description: 'The part of the body that names the member.' }
     MessageQuote:
       type: object
       description: The message that a reply answers.
@@ -378,6 +395,12 @@ components:
         attachmentId: { type: string, format: uuid }
         locationId: { type: string, format: uuid }
         replyTo: { type: string, format: uuid }
+        mentions:
+          description: A mention whose text is not in the body is dropped.
+          type: array
+          maxItems: 50
+          items: { $ref: '#/components/schemas/Mention' }
+          x-go-type-skip-optional-pointer: true
     MessageSendFrame:
       description: The data of a `message.send` frame.
       allOf:
@@ -413,6 +436,8 @@ components:
         lastReadSequence: { type: integer, format: int64 }
         unreadCount: { type: integer, description: 'Stops at 100.' }
         coveredSequence: { type: integer, format: int64, description: 'The topic sequence that `unreadCount` covers.' }
+        mentionSequence:
+          { type: integer, format: int64, description: 'The latest unread message that mentions the caller.' }
     TopicUnreadList:
       type: object
       required: [items]

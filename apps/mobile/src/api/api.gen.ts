@@ -186,6 +186,19 @@ const injectedRtkApi = api.injectEndpoints({
     listUnread: build.query<ListUnreadApiResponse, ListUnreadApiArg>({
       query: () => ({ url: `/unread` }),
     }),
+    listConversations: build.mutation<ListConversationsApiResponse, ListConversationsApiArg>({
+      query: (queryArg) => ({
+        url: `/conversations`,
+        method: 'GET',
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    openConversation: build.mutation<OpenConversationApiResponse, OpenConversationApiArg>({
+      query: (queryArg) => ({ url: `/conversations`, method: 'POST', body: queryArg.conversationInput }),
+    }),
     listFormTemplates: build.query<ListFormTemplatesApiResponse, ListFormTemplatesApiArg>({
       query: () => ({ url: `/form-templates` }),
     }),
@@ -360,11 +373,45 @@ const injectedRtkApi = api.injectEndpoints({
     deleteLocation: build.mutation<DeleteLocationApiResponse, DeleteLocationApiArg>({
       query: (queryArg) => ({ url: `/locations/${queryArg.id}`, method: 'DELETE' }),
     }),
+    getPreferences: build.query<GetPreferencesApiResponse, GetPreferencesApiArg>({
+      query: () => ({ url: `/preferences` }),
+    }),
+    setMute: build.mutation<SetMuteApiResponse, SetMuteApiArg>({
+      query: (queryArg) => ({ url: `/preferences/mutes/${queryArg.id}`, method: 'PUT', body: queryArg.muteInput }),
+    }),
+    setQuietHours: build.mutation<SetQuietHoursApiResponse, SetQuietHoursApiArg>({
+      query: (queryArg) => ({ url: `/preferences/quiet-hours`, method: 'PUT', body: queryArg.quietHoursInput }),
+    }),
+    setBlock: build.mutation<SetBlockApiResponse, SetBlockApiArg>({
+      query: (queryArg) => ({ url: `/preferences/blocks/${queryArg.id}`, method: 'PUT', body: queryArg.blockInput }),
+    }),
     registerPushToken: build.mutation<RegisterPushTokenApiResponse, RegisterPushTokenApiArg>({
       query: (queryArg) => ({ url: `/push-token`, method: 'PUT', body: queryArg.pushTokenInput }),
     }),
     unregisterPushToken: build.mutation<UnregisterPushTokenApiResponse, UnregisterPushTokenApiArg>({
       query: () => ({ url: `/push-token`, method: 'DELETE' }),
+    }),
+    setReaction: build.mutation<SetReactionApiResponse, SetReactionApiArg>({
+      query: (queryArg) => ({ url: `/messages/${queryArg.id}/reactions`, method: 'PUT', body: queryArg.reactionInput }),
+    }),
+    reportMessage: build.mutation<ReportMessageApiResponse, ReportMessageApiArg>({
+      query: (queryArg) => ({ url: `/messages/${queryArg.id}/reports`, method: 'POST', body: queryArg.reportInput }),
+    }),
+    listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+      query: (queryArg) => ({
+        url: `/reports`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    resolveReport: build.mutation<ResolveReportApiResponse, ResolveReportApiArg>({
+      query: (queryArg) => ({
+        url: `/reports/${queryArg.id}/resolution`,
+        method: 'PUT',
+        body: queryArg.reportResolutionInput,
+      }),
     }),
     listSearchResults: build.query<ListSearchResultsApiResponse, ListSearchResultsApiArg>({
       query: (queryArg) => ({
@@ -622,6 +669,17 @@ export type MarkTopicReadApiArg = {
 };
 export type ListUnreadApiResponse = /** status 200 One item for each such topic. */ TopicUnreadList;
 export type ListUnreadApiArg = void;
+export type ListConversationsApiResponse = /** status 200 Topics in ID order. */ TopicPage;
+export type ListConversationsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type OpenConversationApiResponse = /** status 200 The only conversation of the two. */ Topic;
+export type OpenConversationApiArg = {
+  conversationInput: ConversationInput;
+};
 export type ListFormTemplatesApiResponse =
   /** status 200 The built-in templates, then the others by name. */ FormTemplateList;
 export type ListFormTemplatesApiArg = void;
@@ -799,12 +857,50 @@ export type DeleteLocationApiResponse = /** status 200 The deleted location. */ 
 export type DeleteLocationApiArg = {
   id: string;
 };
+export type GetPreferencesApiResponse = /** status 200 The preferences. */ Preferences;
+export type GetPreferencesApiArg = void;
+export type SetMuteApiResponse = /** status 200 The preferences. */ Preferences;
+export type SetMuteApiArg = {
+  id: string;
+  muteInput: MuteInput;
+};
+export type SetQuietHoursApiResponse = /** status 200 The preferences. */ Preferences;
+export type SetQuietHoursApiArg = {
+  quietHoursInput: QuietHoursInput;
+};
+export type SetBlockApiResponse = /** status 200 The preferences. */ Preferences;
+export type SetBlockApiArg = {
+  id: string;
+  blockInput: BlockInput;
+};
 export type RegisterPushTokenApiResponse = unknown;
 export type RegisterPushTokenApiArg = {
   pushTokenInput: PushTokenInput;
 };
 export type UnregisterPushTokenApiResponse = unknown;
 export type UnregisterPushTokenApiArg = void;
+export type SetReactionApiResponse = /** status 200 The message. */ Message;
+export type SetReactionApiArg = {
+  id: string;
+  reactionInput: ReactionInput;
+};
+export type ReportMessageApiResponse = /** status 200 The message is reported. */ ReportReference;
+export type ReportMessageApiArg = {
+  id: string;
+  reportInput: ReportInput;
+};
+export type ListReportsApiResponse = /** status 200 Reports with the newest first. */ ReportPage;
+export type ListReportsApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type ResolveReportApiResponse = unknown;
+export type ResolveReportApiArg = {
+  id: string;
+  reportResolutionInput: ReportResolutionInput;
+};
 export type ListSearchResultsApiResponse =
   /** status 200 Form templates, then the other results with the newest first. */ SearchPage;
 export type ListSearchResultsApiArg = {
@@ -949,6 +1045,17 @@ export type MessageQuote = {
   excerpt?: string;
   deleted: boolean;
 };
+export type Mention = {
+  memberId: string;
+  /** The part of the body that names the member. */
+  text: string;
+};
+export type ReactionKind = 'like' | 'love' | 'laugh' | 'celebrate' | 'thanks' | 'done';
+export type Reaction = {
+  kind: ReactionKind;
+  /** In the order of reacting. */
+  memberIds: string[];
+};
 export type Message = {
   id: string;
   clientId: string;
@@ -964,6 +1071,8 @@ export type Message = {
   locationId?: string;
   replyTo?: string;
   quote?: MessageQuote;
+  mentions?: Mention[];
+  reactions?: Reaction[];
   deletedAt?: string;
   createdAt: string;
   version: number;
@@ -985,6 +1094,10 @@ export type Topic = {
   title: string;
   archived: boolean;
   createdBy: string;
+  /** The two members of a direct conversation, whose `workspaceId` is its own ID. It is `archived` while one
+    of them blocks the other or is not a member.
+     */
+  participantIds?: string[];
   /** The creation time until the first message. */
   lastMessageAt: string;
   lastMessage?: Message;
@@ -1089,6 +1202,23 @@ export type Location = {
   channel: Channel;
   deletedAt?: string;
   version: number;
+};
+export type QuietHours = {
+  startMinute: number;
+  endMinute: number;
+  /** An IANA name. */
+  timeZone: string;
+};
+export type Preferences = {
+  /** The ID of the member. */
+  id: string;
+  mutedIds: string[];
+  blockedMemberIds: string[];
+  quietHours?: QuietHours;
+  version: number;
+};
+export type ReportReference = {
+  id: string;
 };
 export type TaskStatus = 'open' | 'in_progress' | 'done' | 'cancelled';
 export type Task = {
@@ -1220,6 +1350,26 @@ export type ServerEvent =
       data: Location;
     }
   | {
+      type: 'preferences.updated';
+      sequence: number;
+      data: Preferences;
+    }
+  | {
+      type: 'message.updated';
+      sequence: number;
+      data: Message;
+    }
+  | {
+      type: 'report.created';
+      sequence: number;
+      data: ReportReference;
+    }
+  | {
+      type: 'report.resolved';
+      sequence: number;
+      data: ReportReference;
+    }
+  | {
       type: 'task.updated';
       sequence: number;
       data: Task;
@@ -1343,6 +1493,8 @@ export type MessageInput = {
   attachmentId?: string;
   locationId?: string;
   replyTo?: string;
+  /** A mention whose text is not in the body is dropped. */
+  mentions?: Mention[];
 };
 export type TopicUnread = {
   topicId: string;
@@ -1352,12 +1504,17 @@ export type TopicUnread = {
   unreadCount: number;
   /** The topic sequence that `unreadCount` covers. */
   coveredSequence: number;
+  /** The latest unread message that mentions the caller. */
+  mentionSequence?: number;
 };
 export type ReadMarkerInput = {
   sequence: number;
 };
 export type TopicUnreadList = {
   items: TopicUnread[];
+};
+export type ConversationInput = {
+  memberId: string;
 };
 export type FormDefinition = {
   name: string;
@@ -1531,11 +1688,53 @@ export type LocationChanges = {
   name?: string;
   channel?: Channel;
 };
+export type MuteInput = {
+  clientId: string;
+  isMuted: boolean;
+};
+export type QuietHoursInput = {
+  clientId: string;
+  quietHours?: QuietHours;
+};
+export type BlockInput = {
+  clientId: string;
+  isBlocked: boolean;
+};
 export type PushPlatform = 'ios' | 'android';
 export type PushTokenInput = {
   /** The APNs or FCM device token. */
   token: string;
   platform: PushPlatform;
+};
+export type ReactionInput = {
+  clientId: string;
+  kind: ReactionKind;
+  isActive: boolean;
+};
+export type ReportReason = 'harassment' | 'inappropriate' | 'spam' | 'other';
+export type ReportInput = {
+  /** Becomes the ID of the report. */
+  clientId: string;
+  reason: ReportReason;
+};
+export type Report = {
+  id: string;
+  reporterId: string;
+  reason: ReportReason;
+  createdAt: string;
+  senderId: string;
+  sentAt: string;
+  isMessageDeleted: boolean;
+  body?: string;
+  attachment?: Attachment;
+};
+export type ReportPage = {
+  items: Report[];
+  nextCursor?: string;
+};
+export type ReportResolution = 'removed' | 'dismissed';
+export type ReportResolutionInput = {
+  resolution: ReportResolution;
 };
 export type SearchType = 'message' | 'file' | 'task' | 'form' | 'broadcast';
 export type SearchSource = 'message' | 'task' | 'formTemplate' | 'formSubmission' | 'broadcast';
@@ -1650,6 +1849,8 @@ export const {
   useDeleteMessageMutation,
   useMarkTopicReadMutation,
   useListUnreadQuery,
+  useListConversationsMutation,
+  useOpenConversationMutation,
   useListFormTemplatesQuery,
   useCreateFormTemplateMutation,
   useSaveFormDraftMutation,
@@ -1688,8 +1889,16 @@ export const {
   useCreateLocationMutation,
   useUpdateLocationMutation,
   useDeleteLocationMutation,
+  useGetPreferencesQuery,
+  useSetMuteMutation,
+  useSetQuietHoursMutation,
+  useSetBlockMutation,
   useRegisterPushTokenMutation,
   useUnregisterPushTokenMutation,
+  useSetReactionMutation,
+  useReportMessageMutation,
+  useListReportsQuery,
+  useResolveReportMutation,
   useListSearchResultsQuery,
   useListTasksQuery,
   useCreateTaskMutation,

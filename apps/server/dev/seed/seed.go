@@ -64,6 +64,7 @@ func SeedIfEmpty(ctx context.Context, dependencies server.Dependencies) (err err
 	s.seedBroadcasts()
 	s.seedTasks()
 	s.seedForms()
+	s.seedDirectMessages()
 	return nil
 }
 

@@ -98,6 +98,21 @@ func (h Handler) ListUnread(ctx context.Context, _ api.ListUnreadRequestObject) 
 	return api.ListUnread200JSONResponse(list), err
 }
 
+func (h Handler) ListConversations(ctx context.Context, request api.ListConversationsRequestObject) (api.ListConversationsResponseObject, error) {
+	page, err := h.Service.ListConversations(ctx, access.GetPrincipal(ctx), pagination.Params(request.Params))
+	return api.ListConversations200JSONResponse(page), err
+}
+
+func (h Handler) OpenConversation(ctx context.Context, request api.OpenConversationRequestObject) (api.OpenConversationResponseObject, error) {
+	topic, err := h.Service.OpenConversation(ctx, access.GetPrincipal(ctx), request.Body.MemberID)
+	return api.OpenConversation200JSONResponse(topic), err
+}
+
+func (h Handler) SetReaction(ctx context.Context, request api.SetReactionRequestObject) (api.SetReactionResponseObject, error) {
+	message, err := h.Service.SetReaction(ctx, access.GetPrincipal(ctx), request.ID, *request.Body)
+	return api.SetReaction200JSONResponse(message), err
+}
+
 func (s *Service) handleSendFrame(ctx context.Context, principal access.Principal, data json.RawMessage) (api.FrameAck, error) {
 	var frame api.MessageSendFrame
 	if err := s.Contract.DecodeSchema("MessageSendFrame", data, &frame); err != nil {
@@ -110,6 +125,7 @@ func (s *Service) handleSendFrame(ctx context.Context, principal access.Principa
 		AttachmentID: frame.AttachmentID,
 		LocationID:   frame.LocationID,
 		ReplyTo:      frame.ReplyTo,
+		Mentions:     frame.Mentions,
 	})
 	return api.FrameAck{ClientID: frame.ClientID, ID: message.ID, Message: message}, err
 }

@@ -14,6 +14,8 @@ import (
 func (s *Service) RegisterMembershipHooks(orgs *org.Service) {
 	orgs.SetWorkspaces(inviteWorkspaces{})
 	s.RegisterRemovalHook(leaveAllWorkspaces)
+	s.RegisterRemovalHook(refreshMemberConversations)
+	s.RegisterJoinHook(refreshMemberConversations)
 }
 
 // inviteWorkspaces implements org.Workspaces.

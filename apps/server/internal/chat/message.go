@@ -99,8 +99,19 @@ func (s *Service) DeleteMessage(ctx context.Context, principal access.Principal,
 	return presentMessage(s.DB.WithContext(ctx), message)
 }
 
+// RemoveMessage erases the content of any message of orgID. It performs no access check. A repeat changes nothing.
+func (s *Service) RemoveMessage(tx *event.Tx, orgID, messageID uuid.UUID) error {
+	var message Message
+	err := tx.Clauses(database.ForUpdate).Take(&message, "org_id = ? AND id = ?", orgID, messageID).Error
+	if err != nil || message.DeletedAt != nil {
+		return err
+	}
+	return s.eraseMessage(tx, &message)
+}
+
 func (s *Service) eraseMessage(tx *event.Tx, message *Message) error {
 	message.Body, message.AttachmentID, message.LocationID, message.ReplyTo, message.SearchText = nil, nil, nil, nil, ""
+	message.Mentions, message.Reactions = nil, nil
 	message.DeletedAt = new(s.Clock.Now())
 	message.Version++
 	if err := tx.Select("*").Updates(message).Error; err != nil {

@@ -47,6 +47,8 @@ func PresentMessages(db *gorm.DB, messages []Message) ([]api.Message, error) {
 			AttachmentID: message.AttachmentID,
 			LocationID:   message.LocationID,
 			ReplyTo:      message.ReplyTo,
+			Mentions:     message.Mentions,
+			Reactions:    message.Reactions,
 			DeletedAt:    message.DeletedAt,
 			CreatedAt:    message.CreatedAt,
 			Version:      message.Version,

@@ -39,6 +39,9 @@ type Topic struct {
 	LastMessageID *uuid.UUID `gorm:"type:uuid"`
 	LastSequence  int64      `gorm:"not null"`
 	Version       int64      `gorm:"not null"`
+	// FirstMemberID and SecondMemberID, in ascending order, are set in a direct conversation only.
+	FirstMemberID  *uuid.UUID `gorm:"type:uuid"`
+	SecondMemberID *uuid.UUID `gorm:"type:uuid"`
 }
 
 // Message has the sender's clientId as its ID. Deletion clears the content and keeps the row, so sequences have no gaps.
@@ -54,6 +57,9 @@ type Message struct {
 	AttachmentID *uuid.UUID `gorm:"type:uuid"`
 	LocationID   *uuid.UUID `gorm:"type:uuid"`
 	ReplyTo      *uuid.UUID `gorm:"type:uuid"`
+	// Mentions and Reactions are NULL when empty. They are columns so that a page of messages needs no further query.
+	Mentions  []api.Mention  `gorm:"type:jsonb;serializer:json"`
+	Reactions []api.Reaction `gorm:"type:jsonb;serializer:json"`
 	// SearchText is the body and the file name after text.NormalizeForSearch.
 	SearchText string `gorm:"not null"`
 	DeletedAt  *time.Time

@@ -26,7 +26,7 @@ var (
 )
 
 // SendMessage appends a message to a topic, once for each clientId. It returns 403 trial_expired,
-// 409 topic_archived, attachment_missing or message_withdrawn, and 429 rate_limited.
+// 409 topic_archived, conversation_closed, attachment_missing or message_withdrawn, and 429 rate_limited.
 func (s *Service) SendMessage(ctx context.Context, principal access.Principal, topicID uuid.UUID, input api.MessageInput) (api.Message, error) {
 	if err := s.sendLimiter.checkLimit(principal.MemberID, s.Clock.Now()); err != nil {
 		return api.Message{}, err
@@ -44,6 +44,7 @@ func (s *Service) SendMessage(ctx context.Context, principal access.Principal, t
 	}
 	if input.Body != nil && strings.TrimSpace(*input.Body) != "" {
 		message.Body = input.Body
+		message.Mentions = filterMentions(input.Mentions, *input.Body)
 		message.SearchText = text.NormalizeForSearch(*input.Body)
 	}
 
@@ -95,7 +96,7 @@ func (s *Service) assignSequence(db *gorm.DB, principal access.Principal, messag
 		return apperror.NotFound("topic")
 	}
 	if err == nil && isArchived {
-		return errTopicArchived
+		return getArchivedError(*message)
 	}
 	return err
 }

@@ -19,6 +19,7 @@ const (
 	eventTopicUpdated     event.Type = "topic.updated"
 	eventTopicRead        event.Type = "topic.read"
 	eventMessageNew       event.Type = "message.new"
+	eventMessageUpdated   event.Type = "message.updated"
 	eventMessageDeleted   event.Type = "message.deleted"
 )
 
@@ -36,6 +37,7 @@ func Setup(platform *platform.Platform, attachments *attachment.Service) *Servic
 
 	resolveMessages := event.ResolveRows(PresentMessages, func(message api.Message) uuid.UUID { return message.ID })
 	event.RegisterResolver(s.Events, eventMessageNew, resolveMessages)
+	event.RegisterResolver(s.Events, eventMessageUpdated, resolveMessages)
 	event.RegisterResolver(s.Events, eventMessageDeleted, resolveMessages)
 	event.RegisterResolver(s.Events, eventWorkspaceUpdated, event.ResolveRows(presentWorkspaces, func(workspace api.Workspace) uuid.UUID { return workspace.ID }))
 	event.RegisterResolver(s.Events, eventTopicUpdated, event.ResolveRows(presentTopics, func(topic api.Topic) uuid.UUID { return topic.ID }))

@@ -71,6 +71,9 @@ func (s *Service) UpdateTopic(ctx context.Context, principal access.Principal, t
 		if err != nil {
 			return err
 		}
+		if topic.FirstMemberID != nil {
+			return apperror.Forbidden("topic %s is a direct conversation", topicID)
+		}
 		if topic.CreatedBy != principal.MemberID && !principal.HasRole(api.RoleManager) {
 			return apperror.Forbidden("only the creator, a manager or an admin can change topic %s", topicID)
 		}
@@ -100,13 +103,14 @@ func findTopic(db *gorm.DB, principal access.Principal, topicID uuid.UUID) (Topi
 
 func presentTopic(topic Topic) api.Topic {
 	return api.Topic{
-		ID:            topic.ID,
-		WorkspaceID:   topic.WorkspaceID,
-		Title:         topic.Title,
-		Archived:      topic.Archived,
-		CreatedBy:     topic.CreatedBy,
-		LastMessageAt: topic.LastMessageAt,
-		Version:       topic.Version,
+		ID:             topic.ID,
+		WorkspaceID:    topic.WorkspaceID,
+		Title:          topic.Title,
+		Archived:       topic.Archived,
+		CreatedBy:      topic.CreatedBy,
+		ParticipantIDs: topic.listParticipantIDs(),
+		LastMessageAt:  topic.LastMessageAt,
+		Version:        topic.Version,
 	}
 }
 

@@ -55,7 +55,7 @@ func (s *Service) countUnread(ctx context.Context, principal access.Principal) (
 
 func selectUnreadCounts(db *gorm.DB, principal access.Principal, topicMarkers *gorm.DB) *gorm.DB {
 	unreadCount := db.Table("(?) capped", selectUnreadMessages(db, principal)).Select("count(*) AS unread_count")
-	return selectForEachTopic(db, topicMarkers, unreadCount)
+	return selectForEachTopic(db, topicMarkers, unreadCount).Select("*, (?) AS mention_sequence", selectMentionSequence(principal.MemberID))
 }
 
 // selectForEachTopic joins each row of topicMarkers to the rows of subquery. OFFSET 0 keeps PostgreSQL from

@@ -64,9 +64,11 @@ func selectWorkspaceMedia(db *gorm.DB) *gorm.DB {
 	return db.Table("messages").Select("created_at, id").Where(isMediaMessage + " AND workspace_id = membership.workspace_id")
 }
 
-// selectForEachWorkspace concatenates the rows of media for each of the caller's workspaces.
+// selectForEachWorkspace concatenates the rows of media for each of the caller's workspaces. The join leaves out
+// direct conversations, which have memberships and no row in workspaces.
 func selectForEachWorkspace(db *gorm.DB, principal access.Principal, media *gorm.DB) *gorm.DB {
-	return db.Table("workspace_members membership").Select("media.*").Joins("CROSS JOIN LATERAL (?) media", media).
+	return db.Table("workspace_members membership").Select("media.*").
+		Joins("JOIN workspaces ON workspaces.id = membership.workspace_id").Joins("CROSS JOIN LATERAL (?) media", media).
 		Where("membership.member_id = ? AND membership.org_id = ?", principal.MemberID, principal.OrgID)
 }
 

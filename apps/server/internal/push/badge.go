@@ -5,6 +5,8 @@ import (
 	"fmt"
 	"maps"
 	"strconv"
+
+	"awning/internal/access"
 )
 
 const (
@@ -22,19 +24,28 @@ func (s *Service) addBadge(ctx context.Context, data map[string]string, recipien
 	if !recipient.NeedsBadge {
 		return data, nil
 	}
-	badgeCount := 0
-	for _, tabName := range iconBadgeTabs {
-		if countBadge, ok := s.BadgeCounters[tabName]; ok {
-			tabCount, err := countBadge(ctx, recipient.Principal)
-			if err != nil {
-				return nil, fmt.Errorf("count the %s badge: %w", tabName, err)
-			}
-			badgeCount += tabCount
-		}
+	badgeCount, err := s.CountIconBadge(ctx, recipient.Principal)
+	if err != nil {
+		return nil, err
 	}
 	dataWithBadge := map[string]string{badgeKey: strconv.Itoa(badgeCount)}
 	maps.Copy(dataWithBadge, data)
 	return dataWithBadge, nil
+}
+
+// CountIconBadge returns the number on the member's app icon.
+func (s *Service) CountIconBadge(ctx context.Context, principal access.Principal) (int, error) {
+	badgeCount := 0
+	for _, tabName := range iconBadgeTabs {
+		if countBadge, ok := s.BadgeCounters[tabName]; ok {
+			tabCount, err := countBadge(ctx, principal)
+			if err != nil {
+				return 0, fmt.Errorf("count the %s badge: %w", tabName, err)
+			}
+			badgeCount += tabCount
+		}
+	}
+	return badgeCount, nil
 }
 
 // SplitBadge separates the data that a Sender receives into the icon badge count, nil when absent, and the rest.

@@ -69,7 +69,11 @@ func (s *Service) sendToRecipients(ctx context.Context, delivery *Delivery) (fir
 	if err != nil || len(notification.RecipientIDs) == 0 {
 		return err
 	}
-	recipients, err := s.listRecipients(ctx, *delivery, notification.RecipientIDs)
+	recipientIDs, err := s.FilterRecipients(ctx, notification.RecipientIDs)
+	if err != nil {
+		return err
+	}
+	recipients, err := s.listRecipients(ctx, *delivery, recipientIDs)
 	if err != nil {
 		return err
 	}

@@ -35,11 +35,16 @@ type Notification struct {
 // the actor and whoever has already seen the change, and returns no recipients when the content is gone.
 type Composer func(ctx context.Context, e event.Event) (Notification, error)
 
+// RecipientFilter returns those of memberIDs who may be notified now. The others never get this notification.
+type RecipientFilter func(ctx context.Context, memberIDs []uuid.UUID) ([]uuid.UUID, error)
+
 // Service queues and delivers notifications.
 type Service struct {
 	*platform.Platform
 	sender    Sender
 	composers map[event.Type]Composer
+	// FilterRecipients applies to every notification. Set it during setup only.
+	FilterRecipients RecipientFilter
 }
 
 // Setup registers the feature on platform and returns its service. A nil sender turns push off.

@@ -17,8 +17,10 @@ import (
 	"awning/internal/idempotency"
 	"awning/internal/org"
 	"awning/internal/platform"
+	"awning/internal/preference"
 	"awning/internal/push"
 	"awning/internal/realtime"
+	"awning/internal/report"
 	"awning/internal/search"
 	"awning/internal/task"
 )
@@ -37,6 +39,8 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 		broadcast.Models,
 		form.Models,
 		gallery.Models,
+		preference.Models,
+		report.Models,
 	))
 }
 
@@ -52,6 +56,8 @@ type Services struct {
 	Forms       *form.Service
 	Gallery     *gallery.Service
 	Search      *search.Service
+	Preferences *preference.Service
+	Reports     *report.Service
 }
 
 func setUpServices(platform *platform.Platform, pushSender push.Sender) Services {
@@ -68,6 +74,8 @@ func setUpServices(platform *platform.Platform, pushSender push.Sender) Services
 	s.Forms = form.Setup(platform, s.Attachments, s.Push)
 	s.Gallery = gallery.Setup(platform)
 	s.Search = search.Setup(platform)
+	s.Preferences = preference.Setup(platform, s.Chat, s.Push)
+	s.Reports = report.Setup(platform, s.Chat, s.Attachments, s.Push)
 	return s
 }
 
@@ -83,6 +91,8 @@ type (
 	formHandler       = form.Handler
 	galleryHandler    = gallery.Handler
 	searchHandler     = search.Handler
+	preferenceHandler = preference.Handler
+	reportHandler     = report.Handler
 )
 
 // handlers implements api.StrictServerInterface.
@@ -100,6 +110,8 @@ type handlers struct {
 	formHandler
 	galleryHandler
 	searchHandler
+	preferenceHandler
+	reportHandler
 }
 
 func newHandlers(platform *platform.Platform, services Services) handlers {
@@ -117,5 +129,7 @@ func newHandlers(platform *platform.Platform, services Services) handlers {
 		formHandler:       formHandler{Service: services.Forms},
 		galleryHandler:    galleryHandler{Service: services.Gallery},
 		searchHandler:     searchHandler{Service: services.Search},
+		preferenceHandler: preferenceHandler{Service: services.Preferences},
+		reportHandler:     reportHandler{Service: services.Reports},
 	}
 }

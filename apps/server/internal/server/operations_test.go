@@ -30,6 +30,7 @@ var writesAllowedWhenExpired = []string{
 	"signOut", "markTopicRead", "registerPushToken", "unregisterPushToken",
 	"markBroadcastRead", "markTasksSeen", "markSubmissionSeen", "markGallerySeen",
 	"removeMember", "revokeInvite", "leaveOrg", "closeOrg", "deleteAccount",
+	"reportMessage", "resolveReport", "setBlock",
 }
 
 // operationsForNewUsers succeed only for a caller without a membership.
