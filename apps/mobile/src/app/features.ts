@@ -3,6 +3,7 @@ import { authFeature } from '../features/auth/feature';
 import { broadcastsFeature } from '../features/broadcasts/feature';
 import { chatFeature } from '../features/chat/feature';
 import type { Feature } from '../features/common/feature';
+import { conversationsFeature } from '../features/conversations/feature';
 import { formsFeature } from '../features/forms/feature';
 import { galleryFeature } from '../features/gallery/feature';
 import { homeFeature } from '../features/home/feature';
@@ -11,6 +12,9 @@ import { notificationsFeature } from '../features/notifications/feature';
 import { onboardingFeature } from '../features/onboarding/feature';
 import { orgFeature } from '../features/org/feature';
 import { outboxFeature } from '../features/outbox/feature';
+import { preferencesFeature } from '../features/preferences/feature';
+import { reactionsFeature } from '../features/reactions/feature';
+import { reportsFeature } from '../features/reports/feature';
 import { searchFeature } from '../features/search/feature';
 import { settingsFeature } from '../features/settings/feature';
 import { tasksFeature } from '../features/tasks/feature';
@@ -24,6 +28,8 @@ export const features: Feature[] = [
   orgFeature,
   workspacesFeature,
   chatFeature,
+  conversationsFeature,
+  reactionsFeature,
   outboxFeature,
   mediaFeature,
   broadcastsFeature,
@@ -32,6 +38,8 @@ export const features: Feature[] = [
   galleryFeature,
   searchFeature,
   notificationsFeature,
+  preferencesFeature,
+  reportsFeature,
   adminFeature,
   settingsFeature,
 ];

@@ -9,11 +9,12 @@ interface SwitchRowProps {
   label: string;
   description?: string;
   value: boolean;
+  disabled?: boolean;
   onChange: (value: boolean) => void;
 }
 
 /** A labelled switch whose whole row is the touch target. */
-export function SwitchRow({ label, description, value, onChange }: SwitchRowProps) {
+export function SwitchRow({ label, description, value, disabled, onChange }: SwitchRowProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -21,6 +22,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
       label={label}
       accessibilityHint={description}
       aria-checked={value}
+      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

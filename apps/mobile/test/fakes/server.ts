@@ -27,6 +27,7 @@ export class FakeServer {
   members = [];
   teams = [];
   locations = [];
+  preferences = { id: this.member.id, mutedIds: [], blockedMemberIds: [], version: 0 };
   requests = [];
   isReachable = true;
   acceptsSockets = true;
@@ -45,6 +46,7 @@ export class FakeServer {
       const lastSequence = items.at(-1)?.sequence ?? this.events.length;
       return { items, lastSequence, hasMore: lastSequence < this.events.length };
     });
+    this.on('GET /preferences', () => this.preferences);
     this.on('POST /auth/sign-out', () => ({}));
     this.on('POST /attachments', ({ body }) => ({ id: body.id, target: `/attachments/${body.id}/content`, offset: 0 }));
     this.on('PUT /attachments/:id/content', () => ({}));

@@ -66,6 +66,15 @@ test.each([
 });
 
 test.each([
+  ['mentions', 'SELECT id FROM messages WHERE mentions IS NOT NULL'],
+  ['reactions', "SELECT id || '/' || jsonb_array_elements_text(reactions->0->'memberIds') AS id FROM messages"],
+  ['mutes', "SELECT id || '/' || jsonb_array_elements_text(muted_ids) AS id FROM preferences"],
+  [
+    'quietHours',
+    "SELECT id || '/' || (quiet_hours->>'startMinute') AS id FROM preferences WHERE quiet_hours IS NOT NULL",
+  ],
+  ['blocks', "SELECT id || '/' || jsonb_array_elements_text(blocked_member_ids) AS id FROM preferences"],
+  ['reports', "SELECT message_id || '/' || reporter_id AS id FROM reports"],
   ['deletions', 'SELECT id FROM messages WHERE deleted_at IS NOT NULL'],
   [
     'acknowledgements',

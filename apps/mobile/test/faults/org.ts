@@ -3,7 +3,7 @@ import { ApiUser } from '../../../../e2e/support/api';
 const MEMBER_COUNT = 6;
 const TOPIC_COUNT = 4;
 
-/** Creates an organization of managers who share a workspace and a form, directly on the first instance. */
+/** Creates an organization of managers who share a workspace and a form and talk in pairs, directly on the first instance. */
 export async function createOrg(cluster) {
   const users = [];
   for (let index = 0; index < MEMBER_COUNT; index++) {
@@ -24,6 +24,10 @@ export async function createOrg(cluster) {
   const topicIds = [];
   for (let index = 0; index < TOPIC_COUNT; index++) {
     topicIds.push((await admin.post(`/workspaces/${workspace.id}/topics`, { title: `Topic ${index}` })).id);
+  }
+  for (let index = 0; index < MEMBER_COUNT; index += 2) {
+    const [user, peer] = users.slice(index);
+    user.conversationId = peer.conversationId = (await user.post('/conversations', { memberId: peer.memberId })).id;
   }
   const fields = [{ key: 'note', type: 'text', label: 'Note', required: true }];
   const draft = await admin.post('/form-templates', { name: 'Handover', fields, approverRole: 'manager' });

@@ -6,6 +6,9 @@ import {
 } from '../../src/features/broadcasts/outboxOperations';
 import { deleteMessageOperation, sendMessageOperation } from '../../src/features/chat/outboxOperations';
 import { submitOperation } from '../../src/features/forms/outboxOperations';
+import { blockOperation, muteOperation, quietHoursOperation } from '../../src/features/preferences/outboxOperations';
+import { reactionOperation } from '../../src/features/reactions/outboxOperations';
+import { reportOperation } from '../../src/features/reports/reportApi';
 import { enqueueTaskWrite } from '../../src/features/tasks/outboxOperations';
 import { enqueue } from '../../src/sync/outboxOperation';
 
@@ -13,7 +16,14 @@ const FILE_BYTES = 150_000;
 
 /** How often each write occurs, out of 100. */
 const WRITE_WEIGHTS = {
-  sendText: 58,
+  sendText: 42,
+  sendDirectMessage: 4,
+  sendMention: 3,
+  toggleReaction: 5,
+  toggleMute: 1,
+  setQuietHours: 1,
+  toggleBlock: 1,
+  reportMessage: 1,
   sendFile: 5,
   deleteMessage: 5,
   createTask: 5,
@@ -22,6 +32,14 @@ const WRITE_WEIGHTS = {
   sendDirective: 3,
   acknowledge: 5,
 };
+
+/** Adds the record `id` to `records` or removes it, and returns whether it is now included. */
+function toggleRecord(records, id) {
+  const index = records.findIndex((record) => record.id === id);
+  if (index < 0) records.push({ id });
+  else records.splice(index, 1);
+  return index < 0;
+}
 
 /** Queues random writes through the app's own operations, and records each one that the outbox accepted. */
 export class Workload {
@@ -34,6 +52,12 @@ export class Workload {
     submissions: [],
     directives: [],
     acknowledgements: [],
+    mentions: [],
+    reactions: [],
+    mutes: [],
+    quietHours: [],
+    blocks: [],
+    reports: [],
   };
   private readonly writeNames = Object.entries(WRITE_WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name));
 
@@ -46,8 +70,7 @@ export class Workload {
     return this[this.pickOne(this.writeNames)](phone);
   }
 
-  async sendText(phone, content = { kind: 'text' }, attachments = []) {
-    const topicId = this.pickOne(this.org.topicIds);
+  async sendText(phone, content = { kind: 'text' }, attachments = [], topicId = this.pickOne(this.org.topicIds)) {
     const id = await phone.store.dispatch(
       enqueue(sendMessageOperation, { payload: { topicId, body: randomUUID(), ...content }, attachments }),
     );
@@ -73,13 +96,67 @@ export class Workload {
   async deleteMessage(phone) {
     const cachedMessages = phone.store.getState().messages[this.pickOne(this.org.topicIds)] ?? [];
     const message = cachedMessages.findLast(
-      ({ senderId, kind }) => senderId === phone.user.memberId && kind === 'text',
+      ({ senderId, kind, mentions }) => senderId === phone.user.memberId && kind === 'text' && !mentions,
     );
     if (!message) return this.sendText(phone);
     await phone.store.dispatch(
       enqueue(deleteMessageOperation, { payload: { topicId: message.topicId, messageId: message.id } }),
     );
     this.accepted.deletions.push({ id: message.id });
+  }
+
+  sendDirectMessage(phone) {
+    return this.sendText(phone, { kind: 'text' }, [], phone.user.conversationId);
+  }
+
+  async sendMention(phone) {
+    const mentions = [{ memberId: this.pickOne(this.org.users).memberId, text: '@Member' }];
+    this.accepted.mentions.push({ id: await this.sendText(phone, { kind: 'text', body: '@Member', mentions }) });
+  }
+
+  async toggleReaction(phone) {
+    const message = this.findOthersFile(phone);
+    if (!message) return this.sendFile(phone);
+    const isActive = toggleRecord(this.accepted.reactions, `${message.id}/${phone.user.memberId}`);
+    const payload = { topicId: message.topicId, messageId: message.id, kind: 'like', isActive };
+    await phone.store.dispatch(enqueue(reactionOperation, { payload }));
+  }
+
+  async toggleMute(phone) {
+    const recordId = this.pickOne(this.org.topicIds);
+    const isMuted = toggleRecord(this.accepted.mutes, `${phone.user.memberId}/${recordId}`);
+    await phone.store.dispatch(enqueue(muteOperation, { payload: { recordId, isMuted } }));
+  }
+
+  async setQuietHours(phone) {
+    const { memberId } = phone.user;
+    const quietHours = { startMinute: this.pickOne([1200, 1260, 1320]), endMinute: 420, timeZone: 'UTC' };
+    await phone.store.dispatch(enqueue(quietHoursOperation, { payload: { quietHours } }));
+    const othersHours = this.accepted.quietHours.filter(({ id }) => !id.startsWith(memberId));
+    this.accepted.quietHours = [...othersHours, { id: `${memberId}/${quietHours.startMinute}` }];
+  }
+
+  /** Never blocks the peer of the phone's conversation, whose messages would then be refused. */
+  async toggleBlock(phone) {
+    const { memberId } = this.pickOne(
+      this.org.users.filter(({ conversationId }) => conversationId !== phone.user.conversationId),
+    );
+    const isBlocked = toggleRecord(this.accepted.blocks, `${phone.user.memberId}/${memberId}`);
+    await phone.store.dispatch(enqueue(blockOperation, { payload: { memberId, isBlocked } }));
+  }
+
+  async reportMessage(phone) {
+    const message = this.findOthersFile(phone);
+    if (!message) return this.sendFile(phone);
+    await phone.store.dispatch(enqueue(reportOperation, { payload: { messageId: message.id, reason: 'spam' } }));
+    this.accepted.reports.push({ id: `${message.id}/${phone.user.memberId}` });
+  }
+
+  /** The workload never deletes a file, so a reaction or a report of one always takes effect. */
+  private findOthersFile(phone) {
+    const { messages } = phone.store.getState();
+    const cachedMessages = this.org.topicIds.flatMap((topicId) => messages[topicId] ?? []);
+    return cachedMessages.findLast(({ senderId, kind }) => senderId !== phone.user.memberId && kind === 'file');
   }
 
   async createTask(phone) {

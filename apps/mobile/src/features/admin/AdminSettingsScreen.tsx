@@ -1,4 +1,5 @@
 import Building from 'lucide-react-native/icons/building';
+import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -46,6 +47,7 @@ export function AdminSettingsScreen({ navigation }: ScreenProps<'AdminSettings'>
           subtitle={pluralize(teamCount, 'team')}
           onPress={() => navigation.navigate('Teams')}
         />
+        <SettingsRow icon={Flag} title="Reported messages" onPress={() => navigation.navigate('Reports')} />
         <SectionHeader title="Organization" />
         <SettingsRow
           icon={MapPin}

@@ -10,11 +10,17 @@ import { IconButton } from '../../ui/IconButton';
 import { KeyboardAvoidingBody } from '../../ui/KeyboardAvoidingBody';
 import { useSheets } from '../../ui/sheets/useSheets';
 import { pluralize } from '../../ui/strings';
+import { useCurrentMember } from '../common/account';
 import { useAppNavigation, type ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary, useRetryOnReconnect } from '../common/QueryBoundary';
+import { ClosedNotice } from '../conversations/ClosedNotice';
+import { ConversationMenuButton } from '../conversations/ConversationMenuButton';
+import { getPeerId, useMemberSummary } from '../conversations/people';
+import { useMember } from '../org/directory';
 import { useIsReadOnly } from '../org/trial';
 import { UpgradeNotice } from '../org/UpgradeNotice';
+import { useIsBlocked } from '../preferences/selectors';
 import { selectTopic, useWorkspace } from '../workspaces/lookups';
 import { useTopicActions } from '../workspaces/useTopicActions';
 import { workspaceApi } from '../workspaces/workspaceApi';
@@ -43,6 +49,9 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   useRefetchOnEvents(query, ['access.changed']);
   const topic = useAppSelector((state) => selectTopic(state, topicId));
   const workspace = useWorkspace(topic?.workspaceId);
+  const peer = useMember(getPeerId(topic, useCurrentMember().id));
+  const peerSummary = useMemberSummary(peer);
+  const isPeerBlocked = useIsBlocked(peer?.id);
   const isReadOnly = useIsReadOnly();
   const timelineRef = useRef<TimelineHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
@@ -56,6 +65,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
 
   function renderFooter() {
     if (isReadOnly) return <UpgradeNotice />;
+    if (peer && (isPeerBlocked || topic?.archived)) return <ClosedNotice peer={peer} />;
     if (topic?.archived) return <ArchivedNotice topic={topic} />;
     return (
       <Composer key={topicId} ref={composerRef} topicId={topicId} onSent={() => timelineRef.current?.showLatest()} />
@@ -64,9 +74,15 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
 
   return (
     <MemberScreen
-      title={topic?.title ?? 'Topic'}
-      subtitle={workspace && `${workspace.name} · ${pluralize(workspace.memberCount, 'member')}`}
-      actions={topic && workspace && <TopicMenuButton topic={topic} />}
+      title={peer?.displayName ?? topic?.title ?? 'Topic'}
+      subtitle={workspace ? `${workspace.name} · ${pluralize(workspace.memberCount, 'member')}` : peerSummary}
+      actions={
+        peer ? (
+          <ConversationMenuButton topicId={topicId} peer={peer} />
+        ) : (
+          topic && workspace && <TopicMenuButton topic={topic} />
+        )
+      }
     >
       <QueryBoundary query={accessQuery} missingText="You're not a member of this topic's workspace.">
         {() => (

@@ -22,6 +22,8 @@ import { MAX_ATTACHMENT_COUNT } from '../media/attachment';
 import { AttachmentStrip } from '../media/AttachmentStrip';
 import { useAttachmentPicker } from '../media/useAttachmentPicker';
 import { VoiceRecorder } from '../media/voice/VoiceRecorder';
+import { MentionSuggestions } from '../mentions/MentionSuggestions';
+import { useMentionInput } from '../mentions/useMentionInput';
 import { useLocationPicker } from '../org/pickers';
 import { EMPTY_TOPIC_DRAFT, getTopicKey } from '../workspaces/topicDraft';
 import { LengthCounter, LocationTag, ReplyPreview } from './ComposerAccessories';
@@ -40,6 +42,7 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
   const locationId = getLocationId(draft, useCurrentMember().locationId);
   const characterCount = countCharacters(draft.body.trim());
   const hasAttachments = draft.attachments.length > 0;
+  const mention = useMentionInput(draft, updateDraft);
 
   const picker = useAttachmentPicker({
     accepts: 'any',
@@ -69,6 +72,7 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
 
   return (
     <BottomBar style={styles.bar}>
+      <MentionSuggestions topicId={topicId} searchText={mention.searchText} onPick={mention.insertMember} />
       {draft.replyTo !== undefined && (
         <ReplyPreview
           topicId={topicId}
@@ -92,7 +96,7 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
           accessibilityLabel="Message"
           placeholder={hasAttachments ? 'Add a caption' : 'Message'}
           value={draft.body}
-          onChangeText={(body) => updateDraft({ body })}
+          onChangeText={mention.changeBody}
           button={
             characterCount === 0 && (
               <IconButton

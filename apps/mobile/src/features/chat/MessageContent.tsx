@@ -8,9 +8,9 @@ import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { LinkedText } from '../common/LinkedText';
 import { isPhotoOrVideo, type AnyAttachment } from '../media/attachment';
 import { AttachmentView } from '../media/AttachmentView';
+import { MessageText } from '../mentions/MessageText';
 import { formatLocation, useLocation } from '../org/directory';
 import { selectMessage, selectTopicMessages } from './messagesSlice';
 import { selectPendingMessages } from './outboxOperations';
@@ -49,6 +49,7 @@ function ReplyQuote({ row }: { row: Row }) {
 export function MessageContent({ row }: { row: Row }) {
   const { attachment, body } = row;
   const store = useStore<AppState>();
+  const { showProfile } = useRowActions();
   const location = useLocation(row.locationId);
   if (row.state === 'deleted') {
     return (
@@ -72,7 +73,7 @@ export function MessageContent({ row }: { row: Row }) {
           getSiblings={() => listTopicAttachments(store.getState(), row.topicId)}
         />
       )}
-      {!!body && <LinkedText text={body} />}
+      {!!body && <MessageText body={body} mentions={row.mentions} onMentionPress={showProfile} />}
       {locationPill && !isPicture && <View style={styles.pills}>{locationPill}</View>}
     </>
   );

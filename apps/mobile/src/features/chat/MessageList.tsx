@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { EmptyState } from '../../ui/EmptyState';
 import { spacing } from '../../ui/tokens';
 import { useCurrentMember } from '../common/account';
+import { selectTopic } from '../workspaces/lookups';
 import { getMessageWindow, loadPage } from './history';
 import { HistoryEdge } from './HistoryEdge';
 import { LatestButton } from './LatestButton';
@@ -59,6 +60,7 @@ export function MessageList({
   const animated = !useReducedMotion();
   const memberId = useCurrentMember().id;
   const topicMessages = useAppSelector((state) => selectTopicMessages(state, topicId));
+  const isConversation = useAppSelector((state) => selectTopic(state, topicId)?.participantIds !== undefined);
   const allSends = useAppSelector(selectPendingMessages);
   const deletions = useAppSelector(selectPendingDeletions);
 
@@ -99,7 +101,11 @@ export function MessageList({
       <EmptyState
         icon={MessageSquare}
         title="No messages yet"
-        text="Everyone in this workspace sees what is posted here."
+        text={
+          isConversation
+            ? 'Only the two of you can read this conversation.'
+            : 'Everyone in this workspace sees what is posted here.'
+        }
       />
     );
   }

@@ -24,7 +24,7 @@ const LONG_PRESS_MS = 350;
 function MessageRowView({ row, isHighlighted }: { row: Row; isHighlighted: boolean }) {
   const styles = useStyles();
   const features = useFeatures();
-  const { showRowMenu } = useRowActions();
+  const { showRowMenu, showProfile } = useRowActions();
   const senderName = useMemberName(row.senderId);
   const time = formatTime(row.createdAt);
   const hasMenu = row.state !== 'deleted';
@@ -59,9 +59,16 @@ function MessageRowView({ row, isHighlighted }: { row: Row; isHighlighted: boole
           <View style={styles.content}>
             {row.isFirstOfGroup && (
               <View style={styles.header}>
-                <Text weight="bold" numberOfLines={1} style={styles.name}>
-                  {senderName}
-                </Text>
+                <Touchable
+                  label={`Profile: ${senderName}`}
+                  hitSlop={spacing.sm}
+                  onPress={() => showProfile(row.senderId)}
+                  style={styles.name}
+                >
+                  <Text weight="bold" numberOfLines={1}>
+                    {senderName}
+                  </Text>
+                </Touchable>
                 <Text variant="caption" color="textMuted">
                   {time}
                 </Text>

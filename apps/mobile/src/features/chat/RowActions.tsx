@@ -14,6 +14,7 @@ import { useAppNavigation, useFeatures } from '../common/feature';
 import { useOutboxItemMenu } from '../common/OutboxStatus';
 import { useAction } from '../common/useAction';
 import { useCopyText } from '../common/useCopyText';
+import { useProfileSheet } from '../conversations/ProfileSheet';
 import { useIsReadOnly } from '../org/trial';
 import type { ComposerHandle } from './Composer';
 import { deleteMessageOperation } from './outboxOperations';
@@ -23,6 +24,7 @@ import type { Row } from './rows';
 interface RowActions {
   showMessage(sequence: number): void;
   showRowMenu(row: Row): void;
+  showProfile(memberId: string): void;
 }
 
 const RowActionsContext = createContext<RowActions | undefined>(undefined);
@@ -47,6 +49,7 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
   const features = useFeatures();
   const copyText = useCopyText();
   const showItemMenu = useOutboxItemMenu();
+  const showProfile = useProfileSheet();
   const { showSheet, confirm } = useSheets();
   const memberId = useCurrentMember().id;
   const isReadOnly = useIsReadOnly();
@@ -64,6 +67,7 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
   function getMenuItems(message: Message): MenuItem[] {
     const { id, body } = message;
     const composer = composerRef.current;
+    const isOwn = message.senderId === memberId;
     const items: MenuItem[] = [
       { label: 'Reply', icon: Reply, disabled: !composer, onPress: () => composer?.startReply(id) },
     ];
@@ -74,9 +78,9 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
         onPress: () => copyText(body),
       });
     items.push(
-      ...features.flatMap((feature) => feature.getMessageActions?.({ message, navigation, isReadOnly }) ?? []),
+      ...features.flatMap((feature) => feature.getMessageActions?.({ message, navigation, isReadOnly, isOwn }) ?? []),
     );
-    if (message.senderId === memberId) {
+    if (isOwn) {
       items.push({
         label: 'Delete',
         icon: Trash,
@@ -96,6 +100,10 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
           <View style={styles.quote}>
             <Quote quote={convertToQuote(message)} />
           </View>
+          {features.map(
+            ({ MessageSheetHeader }, index) =>
+              MessageSheetHeader && <MessageSheetHeader key={index} message={message} close={close} />,
+          )}
           <MenuItems items={items} close={close} />
         </>
       ),
@@ -105,6 +113,7 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
   const currentActions = useRef<RowActions>(null);
   useImperativeHandle(currentActions, () => ({
     showMessage: onShowMessage,
+    showProfile,
     showRowMenu(row) {
       if (row.state === 'unsent') showItemMenu(row.item);
       if (row.state === 'sent') showMessageMenu(row.message);
@@ -113,6 +122,7 @@ export function RowActionsProvider({ composerRef, onShowMessage, children }: Row
   const [actions] = useState<RowActions>(() => ({
     showMessage: (sequence) => currentActions.current?.showMessage(sequence),
     showRowMenu: (row) => currentActions.current?.showRowMenu(row),
+    showProfile: (profileId) => currentActions.current?.showProfile(profileId),
   }));
   return <RowActionsContext value={actions}>{children}</RowActionsContext>;
 }

@@ -1,6 +1,6 @@
 import type { Feature } from '../common/feature';
 import { ChatScreen } from './ChatScreen';
-import { cachedMessages, messagesDeleted, messagesReceived, workspacesDropped } from './messagesSlice';
+import { cachedMessages, messagesChanged, messagesReceived, workspacesDropped } from './messagesSlice';
 import { deleteMessageOperation, sendMessageOperation } from './outboxOperations';
 
 declare module '../common/feature' {
@@ -20,7 +20,7 @@ export const chatFeature: Feature = {
   },
   eventHandlers: {
     'message.new': (messages) => (dispatch) => void dispatch(messagesReceived(messages)),
-    'message.deleted': (messages) => (dispatch) => void dispatch(messagesDeleted(messages)),
+    'message.deleted': (messages) => (dispatch) => void dispatch(messagesChanged(messages)),
     'access.changed': (changes) => (dispatch) => void dispatch(workspacesDropped(changes.map(({ id }) => id))),
   },
 };

@@ -15,9 +15,14 @@ function countWithdrawals({ connection: { eventCounts } }: AppState): number {
 export function loadPage(topicId: string, anchor: PageAnchor): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const withdrawalCount = countWithdrawals(getState());
+    const updateCount = getState().connection.eventCounts['message.updated'];
+    const wasCached = topicId in getState().messages;
     const page = await dispatch(callEndpoint(api.endpoints.listMessages, { id: topicId, limit: PAGE_SIZE, ...anchor }));
     if (countWithdrawals(getState()) !== withdrawalCount) return dispatch(loadPage(topicId, anchor));
     dispatch(page.items.length > 0 ? messagesReceived(page.items) : emptyTopicLoaded(topicId));
+    // Updates are dropped while a topic has no entry, so its first page may predate one.
+    if (!wasCached && getState().connection.eventCounts['message.updated'] !== updateCount)
+      await dispatch(loadPage(topicId, anchor));
   };
 }
 

@@ -51,7 +51,7 @@ const messagesSlice = createSlice({
     messagesReceived(state, { payload }: PayloadAction<Message[]>) {
       mergeIntoTopics(state, payload);
     },
-    messagesDeleted(state, { payload }: PayloadAction<Message[]>) {
+    messagesChanged(state, { payload }: PayloadAction<Message[]>) {
       // An old message must not start an entry, whose last message counts as the topic's latest.
       mergeIntoTopics(
         state,
@@ -69,7 +69,7 @@ const messagesSlice = createSlice({
   },
 });
 
-export const { messagesReceived, messagesDeleted, emptyTopicLoaded, workspacesDropped } = messagesSlice.actions;
+export const { messagesReceived, messagesChanged, emptyTopicLoaded, workspacesDropped } = messagesSlice.actions;
 
 function getActivityTime(messages: Message[]): number {
   return Date.parse(messages.at(-1)?.createdAt ?? '') || 0;

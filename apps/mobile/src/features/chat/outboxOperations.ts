@@ -7,7 +7,7 @@ import { updateLastMessages } from '../workspaces/cacheUpdates';
 import { selectTopic } from '../workspaces/lookups';
 import { MESSAGE_KIND_LABELS } from '../workspaces/messageSummary';
 import { getTopicKey } from '../workspaces/topicDraft';
-import { messagesDeleted, messagesReceived } from './messagesSlice';
+import { messagesChanged, messagesReceived } from './messagesSlice';
 
 export type SendMessagePayload = Omit<MessageInput, 'clientId'> & { topicId: string };
 export type DeleteMessagePayload = { topicId: string; messageId: string };
@@ -25,7 +25,7 @@ export const deleteMessageOperation: OutboxOperation<DeleteMessagePayload> = {
     async (dispatch) => {
       try {
         const message = await dispatch(callEndpoint(api.endpoints.deleteMessage, { id: payload.messageId }));
-        dispatch(messagesDeleted([message]));
+        dispatch(messagesChanged([message]));
         dispatch(updateLastMessages([message]));
       } catch (error) {
         // A discarded message that never reached the server needs no deletion.

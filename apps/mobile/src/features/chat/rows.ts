@@ -1,6 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { Message } from '../../api/api.gen';
+import type { Mention, Message } from '../../api/api.gen';
 import type { OutboxItem } from '../../sync/outboxSlice';
 import type { AnyAttachment } from '../media/attachment';
 import type { DeleteMessagePayload, SendMessagePayload } from './outboxOperations';
@@ -13,6 +13,7 @@ interface RowBase {
   senderId: string;
   createdAt: string;
   body?: string;
+  mentions?: Mention[];
   attachment?: AnyAttachment;
   locationId?: string;
   replyTo?: string;
@@ -42,10 +43,12 @@ interface RowSources {
 }
 
 function convertMessage(message: Message, deletion: OutboxItem | undefined): RowContent {
-  const { id, topicId, senderId, createdAt, body, attachment, locationId, replyTo } = message;
+  const { id, topicId, senderId, createdAt, body, mentions, attachment, locationId, replyTo } = message;
   const base = { id, topicId, senderId, createdAt, message, item: deletion };
   const isDeleted = message.deletedAt !== undefined || (deletion !== undefined && !deletion.failureCode);
-  return isDeleted ? { ...base, state: 'deleted' } : { ...base, state: 'sent', body, attachment, locationId, replyTo };
+  return isDeleted
+    ? { ...base, state: 'deleted' }
+    : { ...base, state: 'sent', body, mentions, attachment, locationId, replyTo };
 }
 
 function convertSend(item: OutboxItem<SendMessagePayload>, senderId: string): RowContent {
@@ -54,8 +57,8 @@ function convertSend(item: OutboxItem<SendMessagePayload>, senderId: string): Ro
     createdAt,
     attachments: [attachment],
   } = item;
-  const { topicId, body, locationId, replyTo } = item.payload;
-  return { state: 'unsent', item, id, topicId, senderId, createdAt, body, attachment, locationId, replyTo };
+  const { topicId, body, mentions, locationId, replyTo } = item.payload;
+  return { state: 'unsent', item, id, topicId, senderId, createdAt, body, mentions, attachment, locationId, replyTo };
 }
 
 /** Returns the stored messages followed by the unsent ones, with their separators and grouping. */

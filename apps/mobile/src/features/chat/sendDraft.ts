@@ -4,6 +4,7 @@ import type { LocalAttachment } from '../../sync/outboxSlice';
 import type { AppThunk } from '../../sync/types';
 import { selectCurrentMember } from '../common/account';
 import { isPhotoOrVideo } from '../media/attachment';
+import { listVisibleMentions } from '../mentions/mentionText';
 import { getTopicKey, selectTopicDraft, type TopicDraft } from '../workspaces/topicDraft';
 import { sendMessageOperation } from './outboxOperations';
 
@@ -29,6 +30,7 @@ function queueMessage(
       topicId,
       kind: attachment?.kind ?? 'text',
       body: typedBody.trim() || undefined,
+      mentions: listVisibleMentions(typedBody, draft.mentions),
       attachmentId: attachment?.id,
       locationId: getLocationId({ ...draft, attachments }, selectCurrentMember(getState()).locationId),
       replyTo: draft.replyTo,

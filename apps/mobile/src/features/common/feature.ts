@@ -52,12 +52,21 @@ export interface Feature extends SyncFeature {
   HomeCard?: ComponentType;
   /** A rounded Banner above the workspace list. It renders nothing when it has nothing to say. */
   HomeNotice?: ComponentType;
+  /** A section below the workspace list. */
+  HomeSection?: ComponentType;
   /** Mounted inside the navigation container for as long as a member is signed in. */
   MemberEffects?: ComponentType;
   /** Mounted while the user is signed out or belongs to no organization. */
   NonMemberEffects?: ComponentType;
   /** Items for the long-press sheet of a stored message that is not deleted. */
-  getMessageActions?: (context: { message: Message; navigation: AppNavigation; isReadOnly: boolean }) => MenuItem[];
+  getMessageActions?: (context: {
+    message: Message;
+    navigation: AppNavigation;
+    isReadOnly: boolean;
+    isOwn: boolean;
+  }) => MenuItem[];
+  /** Shown above those items. */
+  MessageSheetHeader?: ComponentType<{ message: Message; close: () => void }>;
   /** Shown under each stored message. */
   MessageFooter?: ComponentType<{ message: Message }>;
 }

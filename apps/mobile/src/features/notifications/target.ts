@@ -6,6 +6,7 @@ const ID_PARAMS = new Map([
   ['BroadcastDetail', 'broadcastId'],
   ['TaskDetail', 'taskId'],
   ['SubmissionDetail', 'submissionId'],
+  ['Reports', 'reportId'],
 ]);
 
 interface Route {

@@ -1,3 +1,5 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
 import Clock from 'lucide-react-native/icons/clock';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -78,6 +80,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           subtitle={unsentCount > 0 ? `${pluralize(unsentCount, 'item')} not sent yet` : 'Everything is sent'}
           onPress={() => navigation.navigate('Outbox')}
         />
+        <SettingsRow
+          icon={Bell}
+          title="Notifications"
+          subtitle="Quiet hours and muted chats"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <SettingsRow icon={Ban} title="Blocked people" onPress={() => navigation.navigate('BlockedPeople')} />
         {member.role === 'admin' && (
           <SettingsRow
             icon={ShieldCheck}

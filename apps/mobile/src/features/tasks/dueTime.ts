@@ -4,11 +4,7 @@ import { isSameSecond } from 'date-fns/isSameSecond';
 import { set } from 'date-fns/set';
 
 import { formatDay, formatDayAndTime, formatTime } from '../../ui/dates';
-
-export interface TimeOfDay {
-  hours: number;
-  minutes: number;
-}
+import type { TimeOfDay } from '../../ui/TimeSheet';
 
 /** Returns the instant of `time` on the local calendar day of `day`, or the end of that day without a time. */
 export function buildDueAt(day: Date | string | number, time: TimeOfDay | undefined): string {

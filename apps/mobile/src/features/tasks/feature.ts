@@ -20,7 +20,7 @@ import { accessConfirmed, accessRevoked, activitiesReceived, cachedTasks, tasksR
 declare module '../common/feature' {
   interface Routes {
     TaskDetail: { taskId: string };
-    CreateTask: { message: Message } | undefined;
+    CreateTask: { message?: Message; assigneeId?: string } | undefined;
     EditTask: { task: TaskView };
     ClosedTasks: { role: TaskRole; status: ClosedStatus };
   }

@@ -1,17 +1,21 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../api/api.gen';
 import { useAppSelector } from '../../sync/hooks';
 import { CountBadge, formatCount } from '../../ui/CountBadge';
 import { formatRowTime } from '../../ui/dates';
+import { Icon } from '../../ui/Icon';
 import { ListRow, type ListRowProps } from '../../ui/ListRow';
 import { getFirstName } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useCurrentMember } from '../common/account';
 import { useMemberName } from '../org/directory';
+import { useIsMuted } from '../preferences/selectors';
 import { formatMessagePreview } from './messageSummary';
-import { selectUnreadCount } from './unread';
+import { selectHasUnreadMention, selectUnreadCount } from './unread';
 
 interface ActivityRowProps extends ListRowProps {
   /** The ID of the workspace or the topic. */
@@ -23,6 +27,8 @@ interface ActivityRowProps extends ListRowProps {
 /** A workspace or a topic with its last message and its unread count. `subtitle` replaces the preview. */
 export function ActivityRow({ recordId, lastMessage, now, subtitle, ...rowProps }: ActivityRowProps) {
   const unreadCount = useAppSelector((state) => selectUnreadCount(state, recordId));
+  const isMentioned = useAppSelector((state) => selectHasUnreadMention(state, recordId));
+  const isMuted = useIsMuted(recordId);
   const senderName = getFirstName(useMemberName(lastMessage?.senderId));
   const isOwnMessage = useCurrentMember().id === lastMessage?.senderId;
   const preview =
@@ -33,7 +39,9 @@ export function ActivityRow({ recordId, lastMessage, now, subtitle, ...rowProps 
   return (
     <ListRow
       {...rowProps}
-      label={[rowProps.title, unreadText, preview, time].filter(Boolean).join(', ')}
+      label={[rowProps.title, unreadText, isMentioned && 'mentions you', isMuted && 'muted', preview, time]
+        .filter(Boolean)
+        .join(', ')}
       subtitle={preview}
       isEmphasized={unreadCount > 0}
       trailing={
@@ -41,7 +49,11 @@ export function ActivityRow({ recordId, lastMessage, now, subtitle, ...rowProps 
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
             {time}
           </Text>
-          <CountBadge count={unreadCount} />
+          <View style={styles.badges}>
+            {isMuted && <Icon icon={BellOff} size={16} color="textMuted" />}
+            {isMentioned && <Icon icon={AtSign} size={18} color="primary" />}
+            <CountBadge count={unreadCount} />
+          </View>
         </View>
       }
     />
@@ -49,5 +61,6 @@ export function ActivityRow({ recordId, lastMessage, now, subtitle, ...rowProps 
 }
 
 const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   trailing: { alignSelf: 'stretch', alignItems: 'flex-end', gap: spacing.xs, paddingTop: spacing.xs },
 });

@@ -14,7 +14,7 @@ import { useTopicActions } from './useTopicActions';
 export function TopicRow({ topic, now }: { topic: Topic; now: number }) {
   const navigation = useAppNavigation();
   const { showMenu } = useSheets();
-  const { canChange, getMenuItems } = useTopicActions();
+  const { getMenuItems } = useTopicActions();
   const unsentPreview = useAppSelector((state) => selectUnsentPreview(state, topic.id));
 
   function showTopicMenu() {
@@ -31,7 +31,7 @@ export function TopicRow({ topic, now }: { topic: Topic; now: number }) {
       now={now}
       leading={topic.archived ? <IconTile icon={Archive} tone="neutral" /> : <IconTile icon={Hash} />}
       onPress={() => navigation.navigate('Chat', { topicId: topic.id })}
-      onLongPress={canChange(topic) ? showTopicMenu : undefined}
+      onLongPress={showTopicMenu}
     />
   );
 }

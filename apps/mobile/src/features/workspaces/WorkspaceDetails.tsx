@@ -26,6 +26,7 @@ import { useAppNavigation } from '../common/feature';
 import { useDirectory } from '../org/directory';
 import { useMemberPicker } from '../org/pickers';
 import { useIsReadOnly } from '../org/trial';
+import { useMuteMenuItem } from '../preferences/useMuteMenuItem';
 import { useMembershipActions } from './useMembershipActions';
 
 const MAX_MEMBERS_WITHOUT_SEARCH = 10;
@@ -62,6 +63,7 @@ export function WorkspaceDetails({ workspace, query }: { workspace: Workspace; q
   const canManage = useHasRole('manager');
   const isReadOnly = useIsReadOnly();
   const { addMembers, removeMember, leave } = useMembershipActions(workspace, query.refetch);
+  const muteItem = useMuteMenuItem()('workspace', workspaceId);
   const [searchText, setSearchText] = useState('');
 
   const filterMembers = useMemo(() => {
@@ -101,6 +103,7 @@ export function WorkspaceDetails({ workspace, query }: { workspace: Workspace; q
           onPress={() => navigation.navigate('RenameWorkspace', { workspaceId, name })}
         />
       )}
+      {isMember && <ActionRow title={muteItem.label} icon={muteItem.icon} onPress={muteItem.onPress} />}
       {isMember ? (
         <ActionRow title="Leave workspace" icon={LogOut} isDestructive isBusy={leave.isBusy} onPress={leave.run} />
       ) : (

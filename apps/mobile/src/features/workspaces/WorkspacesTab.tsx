@@ -5,7 +5,7 @@ import { Fab } from '../../ui/Fab';
 import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { useHasRole, useOrg, useServerNow } from '../common/account';
-import { useAppNavigation } from '../common/feature';
+import { useAppNavigation, useFeatures } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { HomeHighlights } from '../home/HomeHighlights';
 import { TabScreen } from '../home/TabScreen';
@@ -22,6 +22,7 @@ function getActivityTime({ lastMessage, createdAt }: Workspace): number {
 export function WorkspacesTab() {
   const navigation = useAppNavigation();
   const query = workspaceApi.useGetAllWorkspacesQuery();
+  const features = useFeatures();
   const now = useServerNow();
   const canCreate = useHasRole('manager');
   const isAdmin = useHasRole('admin');
@@ -45,6 +46,9 @@ export function WorkspacesTab() {
               </>
             }
             ListEmptyComponent={<NoWorkspaces />}
+            ListFooterComponent={
+              <>{features.map(({ HomeSection }, index) => HomeSection && <HomeSection key={index} />)}</>
+            }
             renderItem={({ item }) => (
               <ActivityRow
                 recordId={item.id}

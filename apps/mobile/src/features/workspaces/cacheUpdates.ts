@@ -6,7 +6,7 @@ import { pickLatestMessage } from './latestMessage';
 import { selectWorkspace } from './lookups';
 import { workspaceApi } from './workspaceApi';
 
-const { getAllWorkspaces, getWorkspace, getTopic, topicPages } = workspaceApi.endpoints;
+const { getAllConversations, getAllWorkspaces, getWorkspace, getTopic, topicPages } = workspaceApi.endpoints;
 
 /** A version does not cover `lastMessage`, so the two are compared separately. */
 function mergeVersions<Entity extends Topic | Workspace>(cached: Entity | undefined, incoming: Entity): Entity {
@@ -48,9 +48,18 @@ export function dropWorkspaces(workspaceIds: string[]): AppThunk {
   };
 }
 
+function storeConversation(conversation: Topic): AppThunk {
+  return patchQueries(getAllConversations, (cached) => {
+    const index = cached.findIndex(({ id }) => id === conversation.id);
+    if (index < 0) cached.push(conversation);
+    else cached[index] = mergeVersions(cached[index], conversation);
+  });
+}
+
 export function storeTopics(topics: Topic[]): AppThunk {
   return (dispatch) => {
     for (const topic of topics) {
+      if (topic.participantIds) dispatch(storeConversation(topic));
       dispatch(patchQueries(getTopic, (cached) => (cached.id === topic.id ? mergeVersions(cached, topic) : undefined)));
       dispatch(
         patchQueries(topicPages, ({ pages }, { workspaceId, archived }) => {
@@ -77,6 +86,7 @@ export function updateLastMessages(messages: Message[]): AppThunk {
   }
   return (dispatch) => {
     dispatch(patchQueries(getAllWorkspaces, (workspaces) => workspaces.forEach(updateEntity)));
+    dispatch(patchQueries(getAllConversations, (conversations) => conversations.forEach(updateEntity)));
     dispatch(patchQueries(getWorkspace, updateEntity));
     dispatch(patchQueries(getTopic, updateEntity));
     dispatch(patchQueries(topicPages, ({ pages }) => pages.forEach((page) => page.items.forEach(updateEntity))));

@@ -3,9 +3,10 @@ import { useAppSelector } from '../../sync/hooks';
 import type { AppState } from '../../sync/types';
 import { workspaceApi } from './workspaceApi';
 
-const { getAllWorkspaces, getTopic, topicPages } = workspaceApi.endpoints;
+const { getAllConversations, getAllWorkspaces, getTopic, getWorkspace, topicPages } = workspaceApi.endpoints;
 
 const selectWorkspacesQuery = getAllWorkspaces.select();
+const selectConversationsQuery = getAllConversations.select();
 
 /** AppState is typed without the tags that features add. */
 type TaggedState = AppState & Parameters<typeof selectWorkspacesQuery>[0];
@@ -19,11 +20,21 @@ export function useWorkspace(workspaceId: string | undefined): Workspace | undef
   return useAppSelector((state) => selectWorkspace(state, workspaceId));
 }
 
+/** Returns a workspace with its member IDs, when those are cached. */
+export function selectWorkspaceDetails(state: AppState, workspaceId: string | undefined): Workspace | undefined {
+  return workspaceId ? getWorkspace.select({ id: workspaceId })(state as TaggedState).data : undefined;
+}
+
+export function selectConversations(state: AppState): Topic[] | undefined {
+  return selectConversationsQuery(state as TaggedState).data;
+}
+
 /** Returns a cached topic, also one that was listed and never opened. */
 export function selectTopic(state: AppState, topicId: string): Topic | undefined {
   const taggedState = state as TaggedState;
   return (
     getTopic.select({ id: topicId })(taggedState).data ??
+    selectConversations(state)?.find(({ id }) => id === topicId) ??
     workspaceApi.util
       .selectCachedArgsForQuery(taggedState, 'topicPages')
       .flatMap((arg) => topicPages.select(arg)(taggedState).data?.pages ?? [])

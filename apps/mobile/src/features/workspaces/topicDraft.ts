@@ -1,3 +1,4 @@
+import type { Mention } from '../../api/api.gen';
 import type { LocalAttachment } from '../../sync/outboxSlice';
 import type { AppState } from '../../sync/types';
 import { pluralize } from '../../ui/strings';
@@ -8,6 +9,8 @@ export interface TopicDraft {
   body: string;
   attachments: LocalAttachment[];
   replyTo?: string;
+  /** The members picked from the suggestions. Those whose text has left the body are not sent. */
+  mentions?: Mention[];
   /** Null is the choice of no location. Without a choice, photos and videos get the member's own. */
   locationId?: string | null;
 }

@@ -28,6 +28,14 @@ export function selectUnreadCount(state: AppState, id: string): number {
   );
 }
 
+/** Takes the ID of a topic or of a workspace. */
+export function selectHasUnreadMention(state: AppState, id: string): boolean {
+  return (selectUnreadTopics(state) ?? []).some(
+    ({ topicId, workspaceId, mentionSequence = 0 }) =>
+      (id === topicId || id === workspaceId) && mentionSequence > (state.readMarkers[topicId]?.sequence ?? 0),
+  );
+}
+
 const selectServerBadgeCount = createBadgeSelector('workspaces');
 
 export function selectTotalUnreadCount(state: AppState): number {
@@ -48,7 +56,8 @@ export function countNewMessages(messages: Message[]): AppThunk {
     const unreadMessages = messages.filter(({ senderId, deletedAt }) => senderId !== memberId && !deletedAt);
     dispatch(
       patchQueries(api.endpoints.listUnread, ({ items }) => {
-        for (const { topicId, workspaceId, sequence } of unreadMessages) {
+        for (const { topicId, workspaceId, sequence, mentions } of unreadMessages) {
+          const mentionSequence = mentions?.some((mention) => mention.memberId === memberId) ? sequence : undefined;
           const unread = items.find((topic) => topic.topicId === topicId);
           if (!unread) {
             items.push({
@@ -57,9 +66,11 @@ export function countNewMessages(messages: Message[]): AppThunk {
               lastReadSequence: sequence - 1,
               coveredSequence: sequence,
               unreadCount: 1,
+              mentionSequence,
             });
           } else if (sequence > unread.coveredSequence) {
             unread.coveredSequence = sequence;
+            unread.mentionSequence = mentionSequence ?? unread.mentionSequence;
             unread.unreadCount = Math.min(unread.unreadCount + 1, MAX_UNREAD_COUNT);
           }
         }

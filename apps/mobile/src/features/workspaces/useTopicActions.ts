@@ -12,6 +12,7 @@ import { useCurrentMember, useHasRole } from '../common/account';
 import { useAppNavigation } from '../common/feature';
 import { useAction } from '../common/useAction';
 import { useIsReadOnly } from '../org/trial';
+import { useMuteMenuItem } from '../preferences/useMuteMenuItem';
 import { storeTopics } from './cacheUpdates';
 
 export function updateTopic(topicId: string, topicChanges: TopicChanges): AppThunk<Promise<void>> {
@@ -20,7 +21,7 @@ export function updateTopic(topicId: string, topicChanges: TopicChanges): AppThu
   };
 }
 
-/** Renaming, archiving and restoring, which are open to a topic's creator, managers and admins. */
+/** Muting, and renaming, archiving and restoring, which are open to a topic's creator, managers and admins. */
 export function useTopicActions() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -29,6 +30,7 @@ export function useTopicActions() {
   const memberId = useCurrentMember().id;
   const isManager = useHasRole('manager');
   const disabled = useIsReadOnly();
+  const getMuteItem = useMuteMenuItem();
 
   const setArchived = useAction(
     async (topicId: string, archived: boolean) => {
@@ -46,9 +48,11 @@ export function useTopicActions() {
   const canChange = (topic: Topic) => isManager || topic.createdBy === memberId;
 
   function getMenuItems(topic: Topic): MenuItem[] {
-    if (!canChange(topic)) return [];
     const { id: topicId, title } = topic;
+    const muteItem = getMuteItem('topic', topicId, topic.workspaceId);
+    if (!canChange(topic)) return [muteItem];
     return [
+      muteItem,
       {
         label: 'Rename topic',
         icon: Pencil,

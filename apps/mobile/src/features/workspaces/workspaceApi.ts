@@ -4,11 +4,19 @@ import { CURSOR_PAGING, fetchAllPages } from '../../api/paging';
 import { callEndpoint } from '../../sync/callEndpoint';
 import type { AppDispatch } from '../../sync/types';
 
-function fetchWorkspaces(dispatch: AppDispatch, endpoint: typeof api.endpoints.listWorkspaces) {
-  return fetchAllPages((params) => dispatch(callEndpoint(endpoint, params))).then(
+function toQueryResult<Data>(request: Promise<Data>) {
+  return request.then(
     (data) => ({ data }),
     (error: unknown) => ({ error: toApiError(error) }),
   );
+}
+
+function fetchWorkspaces(dispatch: AppDispatch, endpoint: typeof api.endpoints.listWorkspaces) {
+  return toQueryResult(fetchAllPages((params) => dispatch(callEndpoint(endpoint, params))));
+}
+
+function fetchConversations(dispatch: AppDispatch) {
+  return toQueryResult(fetchAllPages((params) => dispatch(callEndpoint(api.endpoints.listConversations, params))));
 }
 
 export const workspaceApi = api
@@ -26,6 +34,9 @@ export const workspaceApi = api
       }),
       getAllOrgWorkspaces: build.query<Workspace[], void>({
         queryFn: (_arg, { dispatch }) => fetchWorkspaces(dispatch, api.endpoints.listOrgWorkspaces),
+      }),
+      getAllConversations: build.query<Topic[], void>({
+        queryFn: (_arg, { dispatch }) => fetchConversations(dispatch),
       }),
       topicPages: build.infiniteQuery<TopicPage, { workspaceId: string; archived: boolean }, string | null>({
         infiniteQueryOptions: CURSOR_PAGING,

@@ -7,7 +7,8 @@ import { EMPTY_VALUES, getValuesFromMessage, type TaskFormValues } from './value
 
 export function CreateTaskScreen({ route, navigation }: ScreenProps<'CreateTask'>) {
   const dispatch = useAppDispatch();
-  const message = route.params?.message;
+  const { message, assigneeId } = route.params ?? {};
+  const newTaskKey = assigneeId ? `new-task-for:${assigneeId}` : 'new-task';
 
   async function createTask(values: TaskFormValues) {
     const taskId = await dispatch(enqueueNewTask(values, message?.id));
@@ -19,8 +20,8 @@ export function CreateTaskScreen({ route, navigation }: ScreenProps<'CreateTask'
   return (
     <MemberScreen title="New task" subtitle={message && 'From a message'}>
       <TaskForm
-        draftKey={message ? `task-from-message:${message.id}` : 'new-task'}
-        initialValues={message ? getValuesFromMessage(message) : EMPTY_VALUES}
+        draftKey={message ? `task-from-message:${message.id}` : newTaskKey}
+        initialValues={message ? getValuesFromMessage(message) : { ...EMPTY_VALUES, assigneeId: assigneeId ?? '' }}
         submitLabel="Create task"
         onSubmit={createTask}
       />

@@ -12,9 +12,9 @@ import { useDateSheet } from '../../../ui/DateSheet';
 import { ErrorText } from '../../../ui/Field';
 import { SelectField } from '../../../ui/SelectField';
 import { useSheets } from '../../../ui/sheets/useSheets';
+import { TimeSheet } from '../../../ui/TimeSheet';
 import { spacing } from '../../../ui/tokens';
 import { buildDueAt, getTimeOfDay } from '../dueTime';
-import { TimeSheet } from './TimeSheet';
 
 const SHORTCUTS = [
   { label: 'Today', dayCount: 0 },
@@ -49,7 +49,12 @@ export function DueField({ dueAt, now, error, onChange }: DueFieldProps) {
     showSheet({
       title: 'Due time',
       renderContent: (close) => (
-        <TimeSheet value={time} onPick={(pickedTime) => onChange(buildDueAt(day, pickedTime))} close={close} />
+        <TimeSheet
+          value={time}
+          noneLabel="End of day"
+          onPick={(pickedTime) => onChange(buildDueAt(day, pickedTime))}
+          close={close}
+        />
       ),
     });
   }

@@ -1,14 +1,18 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../../ui/Button';
-import { formatTime } from '../../../ui/dates';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Text } from '../../../ui/Text';
-import { createStyles } from '../../../ui/theme';
-import { radii, sizes, spacing } from '../../../ui/tokens';
-import { Touchable } from '../../../ui/Touchable';
-import type { TimeOfDay } from '../dueTime';
+import { Button } from './Button';
+import { formatTime } from './dates';
+import { SegmentedControl } from './SegmentedControl';
+import { Text } from './Text';
+import { createStyles } from './theme';
+import { radii, sizes, spacing } from './tokens';
+import { Touchable } from './Touchable';
+
+export interface TimeOfDay {
+  hours: number;
+  minutes: number;
+}
 
 const HOURS = Array.from({ length: 24 }, (_item, hours) => hours);
 const MINUTE_OPTIONS = ['00', '15', '30', '45'].map((value) => ({ value, label: `:${value}` }));
@@ -18,14 +22,19 @@ const hourFormatter = new Intl.DateTimeFormat(undefined, { hour: 'numeric' });
 /** The date is arbitrary, and has no daylight saving change. */
 const toDate = ({ hours, minutes }: TimeOfDay) => new Date(2000, 0, 1, hours, minutes);
 
+export function formatTimeOfDay(time: TimeOfDay): string {
+  return formatTime(toDate(time));
+}
+
 interface TimeSheetProps {
   value: TimeOfDay | undefined;
-  /** Gets undefined for the end of the day. */
+  /** The label of the button that picks undefined. Without it a time is required. */
+  noneLabel?: string;
   onPick: (time: TimeOfDay | undefined) => void;
   close: () => void;
 }
 
-export function TimeSheet({ value, onPick, close }: TimeSheetProps) {
+export function TimeSheet({ value, noneLabel, onPick, close }: TimeSheetProps) {
   const styles = useStyles();
   const [time, setTime] = useState(value ?? DEFAULT_TIME);
 
@@ -62,8 +71,8 @@ export function TimeSheet({ value, onPick, close }: TimeSheetProps) {
         value={String(time.minutes).padStart(2, '0')}
         onChange={(minutes) => setTime({ ...time, minutes: Number(minutes) })}
       />
-      <Button label={`Use ${formatTime(toDate(time))}`} onPress={() => pickTime(time)} />
-      <Button label="End of day" variant="secondary" onPress={() => pickTime(undefined)} />
+      <Button label={`Use ${formatTimeOfDay(time)}`} onPress={() => pickTime(time)} />
+      {noneLabel !== undefined && <Button label={noneLabel} variant="secondary" onPress={() => pickTime(undefined)} />}
     </View>
   );
 }

@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { buildTopic } from '../../../test/builders';
+import { FakeChatServer, openChat } from '../../../test/chat';
+import { pressControl } from '../../../test/press';
+import { renderApp } from '../../../test/renderApp';
+
+/** Starts the app with a conversation of Sam and Maya that holds one message. */
+async function renderWithConversation() {
+  const server = new FakeChatServer();
+  const id = 'conversation-1';
+  const lastMessage = server.addMessage({ topicId: id, workspaceId: id, body: 'Rota is up' });
+  server.topic = buildTopic({
+    id,
+    workspaceId: id,
+    participantIds: [server.member.id, server.colleague.id],
+    lastMessage,
+  });
+  server.on('GET /conversations', () => ({ items: [server.topic] }));
+  const app = await renderApp({ server });
+  await screen.findByRole('button', { name: /^Maya Okafor, Maya: Rota is up/ });
+  return app;
+}
+
+test('an existing conversation opens from the directory while offline', async () => {
+  const { setOnline } = await renderWithConversation();
+  await setOnline(false);
+
+  await pressControl('New message');
+  await pressControl(/^Maya Okafor/);
+
+  expect(await screen.findByRole('heading', { name: 'Maya Okafor' })).toBeOnTheScreen();
+});
+
+test('starting a first conversation offline says that it needs a connection', async () => {
+  const { setOnline } = await renderApp({ server: new FakeChatServer() });
+  await pressControl(/^New message/);
+  await setOnline(false);
+
+  await pressControl(/^Maya Okafor/);
+
+  expect(await screen.findByText(/need a connection to start/)).toBeOnTheScreen();
+});
+
+test('a block made offline replaces the composer at once', async () => {
+  const { setOnline } = await renderWithConversation();
+  await pressControl(/^Maya Okafor/);
+  await setOnline(false);
+
+  await pressControl('Conversation options');
+  await pressControl('Block direct messages');
+  await pressControl('Block');
+
+  await waitFor(() => expect(screen.queryByLabelText('Message')).toBeNull());
+  expect(await screen.findByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
+});
+
+test('"Assign task" on a profile preselects that member', async () => {
+  const server = new FakeChatServer();
+  server.addMessage();
+  await openChat(server);
+
+  await pressControl('Profile: Maya Okafor');
+  await pressControl('Assign task');
+
+  expect(await screen.findByRole('button', { name: /^Assign to: Maya Okafor/ })).toBeOnTheScreen();
+});

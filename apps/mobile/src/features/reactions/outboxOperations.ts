@@ -1,0 +1,22 @@
+import { api, type ReactionInput } from '../../api/api.gen';
+import { callEndpoint } from '../../sync/callEndpoint';
+import { createItemSelector, type OutboxOperation } from '../../sync/outboxOperation';
+import { messagesChanged } from '../chat/messagesSlice';
+import { selectTopic } from '../workspaces/lookups';
+
+type ReactionPayload = Omit<ReactionInput, 'clientId'> & { topicId: string; messageId: string };
+
+export const reactionOperation: OutboxOperation<ReactionPayload> = {
+  name: 'reaction.set',
+  getQueueKey: ({ messageId }) => `reactions:${messageId}`,
+  describe: ({ payload }) => ({ title: payload.isActive ? 'Reaction' : 'Removing a reaction' }),
+  selectDestination: (state, { topicId }) => selectTopic(state, topicId)?.title,
+  send:
+    ({ clientId, payload: { messageId, kind, isActive } }) =>
+    async (dispatch) => {
+      const request = { id: messageId, reactionInput: { clientId, kind, isActive } };
+      dispatch(messagesChanged([await dispatch(callEndpoint(api.endpoints.setReaction, request))]));
+    },
+};
+
+export const selectPendingReactions = createItemSelector(reactionOperation);
