@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ApiUser } from './api';
 
-export function openConversation(user: ApiUser, peer: ApiUser) {
+function openConversation(user: ApiUser, peer: ApiUser) {
   return user.post('/conversations', { memberId: peer.memberId });
 }
 
