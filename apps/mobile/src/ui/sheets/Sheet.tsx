@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useCallback, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
@@ -30,6 +30,8 @@ function renderBackdrop(props: BottomSheetBackdropProps) {
 export function Sheet({ title, isTall = false, renderContent, onClosed }: SheetOptions) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The sheet has no height until its first layout. Without a maximum, a list in it mounts every row.
+  const { height: maxHeight } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const close = useCallback(() => sheetRef.current?.forceClose(), []);
 
@@ -41,7 +43,7 @@ export function Sheet({ title, isTall = false, renderContent, onClosed }: SheetO
       aria-label={title}
       aria-modal
       onAccessibilityEscape={close}
-      style={isTall ? styles.tall : { paddingBottom: insets.bottom + spacing.md }}
+      style={isTall ? [styles.tall, { maxHeight }] : { paddingBottom: insets.bottom + spacing.md }}
     >
       {title !== undefined && (
         <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>
