@@ -27,6 +27,8 @@ function getOwnerPrefix({ userId, memberId }: Owner): string {
  */
 export class MemberStorage {
   private owner?: Owner;
+  /** The JSON of every member's records by key, read at the first search for a file. Later writes update it. */
+  private jsonByKey?: Map<string, string>;
   private readonly queue = new SerialQueue();
 
   constructor(private readonly device: Device) {}
@@ -45,14 +47,19 @@ export class MemberStorage {
 
   async put(collection: Collection, id: string, value: unknown): Promise<void> {
     const key = this.getKey(collection, id);
-    await this.queue.run(() =>
-      this.device.storage.setItem(key, JSON.stringify({ formatVersion: FORMAT_VERSION, value })),
-    );
+    const json = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
+    await this.queue.run(async () => {
+      await this.device.storage.setItem(key, json);
+      this.jsonByKey?.set(key, json);
+    });
   }
 
   async remove(collection: Collection, id: string): Promise<void> {
     const key = this.getKey(collection, id);
-    await this.queue.run(() => this.device.storage.removeItem(key));
+    await this.queue.run(async () => {
+      await this.device.storage.removeItem(key);
+      this.jsonByKey?.delete(key);
+    });
   }
 
   /** Erases the records of each membership of `userId` except `keptMemberId`, and every file that no record names. */
@@ -62,6 +69,7 @@ export class MemberStorage {
       const keys = await this.listKeys(`${KEY_PREFIX}${userId}/`);
       const erasedKeys = keys.filter((key) => !keptPrefix || !key.startsWith(keptPrefix));
       if (erasedKeys.length > 0) await this.device.storage.multiRemove(erasedKeys);
+      this.jsonByKey = undefined;
     });
     await this.deleteUnreferencedFiles(await this.device.files.listFileIds());
   }
@@ -70,9 +78,10 @@ export class MemberStorage {
   async deleteUnreferencedFiles(fileIds: string[]): Promise<void> {
     if (fileIds.length === 0) return;
     await this.queue.run(async () => {
-      const entries = await this.readEntries(KEY_PREFIX);
+      this.jsonByKey ??= new Map(await this.readEntries(KEY_PREFIX));
+      const records = [...this.jsonByKey.values()];
       for (const fileId of fileIds) {
-        if (!entries.some(([, json]) => json.includes(fileId))) await this.device.files.deleteFile(fileId);
+        if (!records.some((json) => json.includes(fileId))) await this.device.files.deleteFile(fileId);
       }
     });
   }

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, prepareAutoBatched, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { AttachmentKind } from '../api/api.gen';
 import { memberUnloaded } from './actions';
@@ -52,6 +52,11 @@ export interface OutboxState {
 
 const initialState: OutboxState = { items: [], uploadProgress: {} };
 
+/** Iterating over the draft's items would create a proxy for each of them. */
+function getOriginalItems(draft: OutboxState): OutboxItem[] {
+  return (original(draft) ?? draft).items;
+}
+
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
@@ -59,12 +64,19 @@ export const outboxSlice = createSlice({
     itemsAdded(state, { payload }: PayloadAction<OutboxItem[]>) {
       state.items.push(...payload);
     },
-    itemUpdated(state, { payload }: PayloadAction<OutboxItem>) {
-      state.items = state.items.map((item) => (item.clientId === payload.clientId ? payload : item));
+    // A flush dispatches these two for each item. Batching lets the screens render once a frame.
+    itemUpdated: {
+      prepare: prepareAutoBatched<OutboxItem>(),
+      reducer(state, { payload }: PayloadAction<OutboxItem>) {
+        state.items = getOriginalItems(state).map((item) => (item.clientId === payload.clientId ? payload : item));
+      },
     },
-    itemRemoved(state, { payload: clientId }: PayloadAction<string>) {
-      state.items = state.items.filter((item) => item.clientId !== clientId);
-      delete state.uploadProgress[clientId];
+    itemRemoved: {
+      prepare: prepareAutoBatched<string>(),
+      reducer(state, { payload: clientId }: PayloadAction<string>) {
+        state.items = getOriginalItems(state).filter((item) => item.clientId !== clientId);
+        delete state.uploadProgress[clientId];
+      },
     },
     uploadProgressed(state, { payload }: PayloadAction<{ clientId: string; fraction: number }>) {
       state.uploadProgress[payload.clientId] = payload.fraction;

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { useCallback, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -86,6 +86,17 @@ export function MessageList({
   const findRowIndex = (sequence: number) => rows.findIndex((row) => row.message?.sequence === sequence);
   const anchorIndex = findRowIndex(anchorSequence ?? Infinity);
 
+  // FlashList renders every cell again when this function changes.
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) => (
+      <MessageRow
+        row={item}
+        isHighlighted={highlightedSequence !== undefined && item.message?.sequence === highlightedSequence}
+      />
+    ),
+    [highlightedSequence],
+  );
+
   useImperativeHandle(ref, () => ({
     scrollTo(sequence) {
       if (sequence === undefined ? hasNewer : findRowIndex(sequence) < 0) return false;
@@ -116,12 +127,7 @@ export function MessageList({
         data={rows}
         keyExtractor={getRowId}
         getItemType={getRowType}
-        renderItem={({ item }) => (
-          <MessageRow
-            row={item}
-            isHighlighted={highlightedSequence !== undefined && item.message?.sequence === highlightedSequence}
-          />
-        )}
+        renderItem={renderRow}
         initialScrollIndex={anchorIndex < 0 ? undefined : anchorIndex}
         maintainVisibleContentPosition={hasNewer ? KEEP_POSITION : FOLLOW_LATEST}
         {...listProps}

@@ -51,6 +51,19 @@ test('an unsent message is last even when the clock of the phone is behind', () 
   expect(rows[1]).toMatchObject({ state: 'unsent', isFirstOfDay: false });
 });
 
+test('a new message leaves the earlier rows identical', () => {
+  const messages = [buildMessage(), buildMessage()];
+
+  expect(buildRowsFrom({ messages })[0]).toBe(buildRowsFrom({ messages: messages.slice(0, 1) })[0]);
+});
+
+test('an older page regroups the row that was first', () => {
+  const [older, newer] = [buildMessage({ senderId: 'maya' }), buildMessage({ senderId: 'maya' })];
+  buildRowsFrom({ messages: [newer] });
+
+  expect(buildRowsFrom({ messages: [older, newer] })[1].isFirstOfGroup).toBe(false);
+});
+
 test.each([
   ['the latest run', 9, 9, { sequences: [8, 9], hasOlder: true, hasNewer: false }],
   ['an older run', 2, 9, { sequences: [1, 2, 3], hasOlder: false, hasNewer: true }],

@@ -61,8 +61,38 @@ function convertSend(item: OutboxItem<SendMessagePayload>, senderId: string): Ro
   return { state: 'unsent', item, id, topicId, senderId, createdAt, body, mentions, attachment, locationId, replyTo };
 }
 
+function buildRow(content: RowContent, previous: RowContent | undefined, isFirstUnread: boolean): Row {
+  if (!previous) return { ...content, isFirstUnread, isFirstOfDay: true, isFirstOfGroup: true };
+  const isFirstOfDay = differenceInCalendarDays(content.createdAt, previous.createdAt) > 0;
+  const isAfterPause = Date.parse(content.createdAt) - Date.parse(previous.createdAt) > GROUP_INTERVAL_MS;
+  const isFirstOfGroup = isFirstOfDay || isFirstUnread || isAfterPause || content.senderId !== previous.senderId;
+  return { ...content, isFirstUnread, isFirstOfDay, isFirstOfGroup };
+}
+
+type RowSource = Message | OutboxItem;
+
+const rowsBySource = new WeakMap<RowSource, { row: Row; previousSource: RowSource | undefined }>();
+
+const getSource = (content: RowContent): RowSource => (content.state === 'unsent' ? content.item : content.message);
+
+/** Memoizes buildRow, so that a change repeats the date arithmetic and the list's render only for the changed rows. */
+function getRow(content: RowContent, previous: RowContent | undefined, isFirstUnread: boolean): Row {
+  const previousSource = previous && getSource(previous);
+  const cached = rowsBySource.get(getSource(content));
+  const hasSameInputs =
+    cached &&
+    cached.previousSource === previousSource &&
+    cached.row.item === content.item &&
+    cached.row.isFirstUnread === isFirstUnread;
+  if (hasSameInputs) return cached.row;
+  const row = buildRow(content, previous, isFirstUnread);
+  rowsBySource.set(getSource(content), { row, previousSource });
+  return row;
+}
+
 /** Returns the stored messages followed by the unsent ones, with their separators and grouping. */
 export function buildRows({ messages, sends, deletions, memberId, firstUnreadSequence = Infinity }: RowSources): Row[] {
+  const storedIds = new Set(sends.length > 0 ? messages.map(({ id }) => id) : []);
   const contents = [
     ...messages.map((message) =>
       convertMessage(
@@ -71,21 +101,11 @@ export function buildRows({ messages, sends, deletions, memberId, firstUnreadSeq
       ),
     ),
     // A message whose ack was lost arrives as an event while it is still in the outbox.
-    ...sends
-      .filter((item) => !messages.some(({ id }) => id === item.clientId))
-      .map((item) => convertSend(item, memberId)),
+    ...sends.filter((item) => !storedIds.has(item.clientId)).map((item) => convertSend(item, memberId)),
   ];
   const firstUnread = messages.find(
     ({ sequence, senderId }) => sequence >= firstUnreadSequence && senderId !== memberId,
   );
 
-  return contents.map((content, index) => {
-    const previous = contents[index - 1];
-    const isFirstUnread = content.id === firstUnread?.id;
-    if (!previous) return { ...content, isFirstUnread, isFirstOfDay: true, isFirstOfGroup: true };
-    const isFirstOfDay = differenceInCalendarDays(content.createdAt, previous.createdAt) > 0;
-    const isAfterPause = Date.parse(content.createdAt) - Date.parse(previous.createdAt) > GROUP_INTERVAL_MS;
-    const isFirstOfGroup = isFirstOfDay || isFirstUnread || isAfterPause || content.senderId !== previous.senderId;
-    return { ...content, isFirstUnread, isFirstOfDay, isFirstOfGroup };
-  });
+  return contents.map((content, index) => getRow(content, contents[index - 1], content.id === firstUnread?.id));
 }
