@@ -7,9 +7,12 @@ import type { AppState, StoreApi, SyncFeature } from './types';
 
 /** A cache with another version is dropped. Raise it when a cached shape changes. */
 const FORMAT_VERSION = 1;
-const WRITE_DELAY_MS = 2_000;
+const MIN_WRITE_DELAY_MS = 2_000;
+/** Each write serializes the whole cache on the JS thread, so a larger cache is written less often. */
+const WRITTEN_CHARACTERS_PER_MS = 100;
 const MAX_QUERY_COUNT = 80;
 const MAX_PAGE_COUNT = 3;
+const MAX_QUERY_COUNT_IN_MEMORY = 1_000;
 
 export interface Cache {
   formatVersion: number;
@@ -26,6 +29,14 @@ export async function readCache(files: FileStore, memberId: string): Promise<Cac
   } catch {
     return undefined;
   }
+}
+
+/** Whether an app that has run for long holds too much. Query results do not expire, because they are read offline. */
+export function isCacheOversized(state: AppState, features: SyncFeature[]): boolean {
+  return (
+    Object.keys(state.api.queries).length > MAX_QUERY_COUNT_IN_MEMORY ||
+    features.some(({ cachedSlices = [] }) => cachedSlices.some((slice) => slice.isOversized?.(state)))
+  );
 }
 
 function limitPages(data: unknown): unknown {
@@ -55,10 +66,11 @@ function selectPersistedQueries({ api }: AppState, features: SyncFeature[]): unk
   return { queries: Object.fromEntries(entries) as unknown, mutations: {}, provided: api.provided };
 }
 
-/** Persists server data together with its event cursor, at most once in WRITE_DELAY_MS. */
+/** Persists server data together with its event cursor, after a delay or when the app leaves the foreground. */
 export class CacheWriter {
   private memberId?: string;
   private timer?: ReturnType<typeof setTimeout>;
+  private writeDelayMs = MIN_WRITE_DELAY_MS;
   private writtenSources: unknown[] = [];
   private readonly queue = new SerialQueue();
 
@@ -79,7 +91,7 @@ export class CacheWriter {
   }
 
   scheduleWrite(): void {
-    if (this.memberId) this.timer ??= setTimeout(() => void this.flush(), WRITE_DELAY_MS);
+    if (this.memberId) this.timer ??= setTimeout(() => void this.flush(), this.writeDelayMs);
   }
 
   flush(): Promise<void> {
@@ -112,7 +124,9 @@ export class CacheWriter {
         ...Object.fromEntries(slices.map((slice) => [slice.name, slice.selectPersistedState(state)])),
       },
     };
-    await this.files.writeCache(JSON.stringify(cache));
+    const json = JSON.stringify(cache);
+    this.writeDelayMs = Math.max(json.length / WRITTEN_CHARACTERS_PER_MS, MIN_WRITE_DELAY_MS);
+    await this.files.writeCache(json);
     this.writtenSources = sources;
   }
 }

@@ -2,6 +2,7 @@ import { api, type ServerEvent } from '../api/api.gen';
 import { baseApi } from '../api/baseApi';
 import { toApiError } from '../api/errors';
 import { cacheDropped } from './actions';
+import { isCacheOversized } from './cache';
 import { callEndpoint } from './callEndpoint';
 import { cursorSet, eventsApplied } from './connectionSlice';
 import type { AppThunk, EventType } from './types';
@@ -40,9 +41,16 @@ export function applyEvents(events: ServerEvent[], lastSequence = events.at(-1)?
   };
 }
 
-/** Applies every event that the cache has missed, or drops the cache when the server cannot replay them. */
+function dropCache(): AppThunk {
+  return (dispatch) => {
+    dispatch(cacheDropped());
+    dispatch(baseApi.util.resetApiState());
+  };
+}
+
+/** Applies every event that the cache has missed. It drops a cache that is oversized, or too old to replay them. */
 export function catchUp(signal: AbortSignal): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { features }) => {
     try {
       for (let hasMore = true; hasMore;) {
         const after = getState().connection.cursor;
@@ -58,8 +66,8 @@ export function catchUp(signal: AbortSignal): AppThunk<Promise<void>> {
       const { eventSequence } = await dispatch(callEndpoint(api.endpoints.getMe, undefined));
       if (signal.aborted) return;
       dispatch(cursorSet(eventSequence));
-      dispatch(cacheDropped());
-      dispatch(baseApi.util.resetApiState());
+      dispatch(dropCache());
     }
+    if (isCacheOversized(getState(), features)) dispatch(dropCache());
   };
 }

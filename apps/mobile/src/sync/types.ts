@@ -73,4 +73,6 @@ export interface CachedSlice {
   reducer: Reducer;
   /** Returns the bounded part of the slice to persist. */
   selectPersistedState: (state: AppState) => unknown;
+  /** Whether a slice that cannot trim itself has outgrown its limit. The next catch-up then drops the cache. */
+  isOversized?: (state: AppState) => boolean;
 }

@@ -26,6 +26,7 @@ import { useTopicActions } from '../workspaces/useTopicActions';
 import { workspaceApi } from '../workspaces/workspaceApi';
 import { ArchivedNotice } from './ArchivedNotice';
 import { Composer, type ComposerHandle } from './Composer';
+import { useTopicRetention } from './retention';
 import { Timeline, type TimelineHandle } from './Timeline';
 
 function TopicMenuButton({ topic }: { topic: Topic }) {
@@ -53,6 +54,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const peerSummary = useMemberSummary(peer);
   const isPeerBlocked = useIsBlocked(peer?.id);
   const isReadOnly = useIsReadOnly();
+  useTopicRetention(topicId);
   const timelineRef = useRef<TimelineHandle>(null);
   const composerRef = useRef<ComposerHandle>(null);
 

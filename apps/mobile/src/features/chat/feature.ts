@@ -2,6 +2,7 @@ import type { Feature } from '../common/feature';
 import { ChatScreen } from './ChatScreen';
 import { cachedMessages, messagesChanged, messagesReceived, workspacesDropped } from './messagesSlice';
 import { deleteMessageOperation, sendMessageOperation } from './outboxOperations';
+import { trimClosedTopics } from './retention';
 
 declare module '../common/feature' {
   interface Routes {
@@ -19,7 +20,10 @@ export const chatFeature: Feature = {
     message_withdrawn: 'It was discarded earlier. Copy it to send it again.',
   },
   eventHandlers: {
-    'message.new': (messages) => (dispatch) => void dispatch(messagesReceived(messages)),
+    'message.new': (messages) => (dispatch) => {
+      dispatch(messagesReceived(messages));
+      dispatch(trimClosedTopics());
+    },
     'message.deleted': (messages) => (dispatch) => void dispatch(messagesChanged(messages)),
     'access.changed': (changes) => (dispatch) => void dispatch(workspacesDropped(changes.map(({ id }) => id))),
   },

@@ -5,6 +5,9 @@ import { pickNewer } from '../../api/versions';
 import type { AppState, CachedSlice } from '../../sync/types';
 import { withoutDeletedQuote } from '../workspaces/latestMessage';
 
+/** What stays in memory of the topics that are not open. */
+const MAX_RETAINED_TOPIC_COUNT = 80;
+const MAX_RETAINED_MESSAGE_COUNT = 200;
 const MAX_PERSISTED_TOPIC_COUNT = 40;
 const MAX_PERSISTED_MESSAGE_COUNT = 50;
 
@@ -66,13 +69,28 @@ const messagesSlice = createSlice({
         if (message && workspaceIds.includes(message.workspaceId)) delete state[topicId];
       }
     },
+    topicsTrimmed(state, { payload }: PayloadAction<{ keptTopicIds: string[] }>) {
+      listByActivity(original(state) ?? state)
+        .filter(([topicId]) => !payload.keptTopicIds.includes(topicId))
+        .forEach(([topicId, messages], index) => {
+          // The latest message stays, or an older page in flight would start an entry and count as the latest.
+          const maxCount = index < MAX_RETAINED_TOPIC_COUNT ? MAX_RETAINED_MESSAGE_COUNT : 1;
+          if (messages.length > maxCount) state[topicId] = messages.slice(-maxCount);
+        });
+    },
   },
 });
 
-export const { messagesReceived, messagesChanged, emptyTopicLoaded, workspacesDropped } = messagesSlice.actions;
+export const { messagesReceived, messagesChanged, emptyTopicLoaded, workspacesDropped, topicsTrimmed } =
+  messagesSlice.actions;
 
 function getActivityTime(messages: Message[]): number {
   return Date.parse(messages.at(-1)?.createdAt ?? '') || 0;
+}
+
+/** Returns the topics' entries, most recently active first. */
+function listByActivity(state: MessagesState): [string, Message[]][] {
+  return Object.entries(state).sort(([, a], [, b]) => getActivityTime(b) - getActivityTime(a));
 }
 
 export const cachedMessages: CachedSlice = {
@@ -80,8 +98,7 @@ export const cachedMessages: CachedSlice = {
   reducer: messagesSlice.reducer,
   selectPersistedState: (state) =>
     Object.fromEntries(
-      Object.entries(state.messages)
-        .sort(([, a], [, b]) => getActivityTime(b) - getActivityTime(a))
+      listByActivity(state.messages)
         .slice(0, MAX_PERSISTED_TOPIC_COUNT)
         .map(([topicId, messages]) => [topicId, messages.slice(-MAX_PERSISTED_MESSAGE_COUNT)]),
     ),

@@ -14,6 +14,7 @@ import { galleryApi } from './galleryApi';
 import { buildGridRows, COLUMN_COUNT, type GridRow } from './gridRows';
 import { flattenItems, getItemId } from './items';
 import { PhotoTile } from './PhotoTile';
+import { usePageRetention } from './usePageRetention';
 import { useSeenMarker } from './useSeenMarker';
 
 const GAP = 2;
@@ -48,6 +49,7 @@ export function PhotoGrid({ filters, emptyState }: { filters: GalleryFilters; em
   const items = useMemo(() => flattenItems(pages ?? []), [pages]);
   const rows = useMemo(() => buildGridRows(items), [items]);
   useSeenMarker(items[0]);
+  usePageRetention(galleryQuery);
 
   function renderRow(row: GridRow) {
     if (row.type === 'day') return <SectionHeader title={formatDay(row.day, now)} />;

@@ -7,6 +7,8 @@ import type { AppState, CachedSlice } from '../../sync/types';
 import { isActive } from './status';
 import { taskApi } from './taskApi';
 
+/** Tasks and timeline entries together. */
+const MAX_RECORD_COUNT_IN_MEMORY = 20_000;
 const MAX_PERSISTED_ACTIVE_COUNT = 300;
 const MAX_PERSISTED_CLOSED_COUNT = 100;
 const MAX_PERSISTED_ACTIVITY_COUNT = 20;
@@ -114,4 +116,13 @@ function selectPersistedState({ tasks: state }: AppState): TasksState {
   };
 }
 
-export const cachedTasks: CachedSlice = { name: tasksSlice.name, reducer: tasksSlice.reducer, selectPersistedState };
+function isOversized({ tasks: { tasksById, activitiesByTaskId } }: AppState): boolean {
+  return Object.keys(tasksById).length + Object.values(activitiesByTaskId).flat().length > MAX_RECORD_COUNT_IN_MEMORY;
+}
+
+export const cachedTasks: CachedSlice = {
+  name: tasksSlice.name,
+  reducer: tasksSlice.reducer,
+  selectPersistedState,
+  isOversized,
+};
