@@ -26,10 +26,19 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testMatch: 'screenshots/*.spec.ts', use: { deviceScaleFactor: 1.5 } },
+    {
+      name: 'bench',
+      testMatch: 'bench/*.bench.ts',
+      timeout: 1_200_000,
+      expect: { timeout: 120_000 },
+      use: { actionTimeout: 120_000 },
+    },
   ],
   webServer: {
     command: `go run ./dev -disposable -listen 127.0.0.1:${port} -preview-directory ../../dev/preview/dist`,
     cwd: 'apps/server',
+    // The app benchmark finds the server's database by this name.
+    env: { PGAPPNAME: `awning-e2e-${port}` },
     url: `${baseURL}/healthz`,
     timeout: 600_000,
     gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },

@@ -40,15 +40,21 @@ export class Phone {
 
   /** Waits until the persisted cache contains `text`, for a test that restarts offline. */
   async waitForCache(text: string) {
-    const readCache = () =>
-      new Promise((resolve) => {
-        const opening = indexedDB.open('awning-cache');
-        opening.onsuccess = () => {
-          const reading = opening.result.transaction('entries').objectStore('entries').get('state');
-          reading.onsuccess = () => resolve(reading.result ?? '');
-        };
-      });
-    await expect.poll(() => this.page.evaluate(readCache)).toContain(text);
+    await expect.poll(() => this.readCache()).toContain(text);
+  }
+
+  /** Returns the JSON of the persisted cache. */
+  readCache() {
+    return this.page.evaluate(
+      () =>
+        new Promise<string>((resolve) => {
+          const opening = indexedDB.open('awning-cache');
+          opening.onsuccess = () => {
+            const reading = opening.result.transaction('entries').objectStore('entries').get('state');
+            reading.onsuccess = () => resolve(reading.result ?? '');
+          };
+        }),
+    );
   }
 
   async setOnline(isOnline: boolean) {

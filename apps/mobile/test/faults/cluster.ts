@@ -3,39 +3,14 @@ import { createHmac, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
-import { tmpdir, userInfo } from 'node:os';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { Client } from 'pg';
-
+import { getDatabaseUrl, runSql } from '../database';
 import { waitUntil } from './waitUntil';
 
 const INSTANCE_COUNT = 2;
 const SESSION_LIFETIME_SEC = 24 * 60 * 60;
-
-function getDatabaseUrl(databaseName) {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');
-  url.pathname = `/${databaseName}`;
-  return url.href;
-}
-
-async function runSql(databaseName, sql, values?) {
-  // Without DATABASE_URL, use the local server's socket as the Go driver does.
-  const localServer = {
-    host: process.env.PGHOST ?? (process.platform === 'linux' ? '/var/run/postgresql' : '/tmp'),
-    user: userInfo().username,
-    database: databaseName,
-  };
-  const client = new Client(
-    process.env.DATABASE_URL ? { connectionString: getDatabaseUrl(databaseName) } : localServer,
-  );
-  await client.connect();
-  try {
-    return (await client.query(sql, values)).rows;
-  } finally {
-    await client.end();
-  }
-}
 
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
