@@ -173,6 +173,7 @@ components:
         attachments: { type: array, items: { $ref: '#/components/schemas/Attachment' } }
         createdAt: { type: string, format: date-time }
         retractedAt: { type: string, format: date-time }
+        photoRequestId: { type: string, format: uuid, description: 'Set while the directive asks for photos.' }
         version: { type: integer, format: int64 }
         receipt: { $ref: '#/components/schemas/BroadcastReceipt' }
         stats: { $ref: '#/components/schemas/BroadcastStats' }
@@ -202,6 +203,7 @@ components:
           maxItems: 10
           items: { type: string, format: uuid }
           x-go-type-skip-optional-pointer: true
+        photoRequest: { $ref: '#/components/schemas/PhotoRequestInput' }
     AcknowledgementInput:
       type: object
       required: [clientId]

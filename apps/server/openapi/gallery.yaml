@@ -2,7 +2,7 @@ paths:
   /gallery:
     get:
       operationId: listGalleryItems
-      summary: List the images and videos of the messages and broadcasts that the caller can read.
+      summary: List the images and videos of the messages, broadcasts and photo requests that the caller can read.
       description: Filters combine. A broadcast has no location, channel or workspace, so those filters exclude it.
       x-access: member
       parameters:
@@ -50,22 +50,23 @@ components:
             type: { type: string, enum: [gallery.seen] }
             sequence: { type: integer, format: int64 }
             data: { $ref: '#/components/schemas/GallerySeen' }
-    GallerySource: { type: string, enum: [message, broadcast] }
+    GallerySource: { type: string, enum: [message, broadcast, photo_request] }
     GalleryItem:
       type: object
       description: An image or a video. `sourceId` and the attachment's ID together identify it.
       required: [source, sourceId, senderId, createdAt, attachment]
       properties:
         source: { $ref: '#/components/schemas/GallerySource' }
-        sourceId: { type: string, format: uuid, description: 'The ID of the message or the broadcast.' }
+        sourceId: { type: string, format: uuid, description: 'The ID of the message, the broadcast or the answer.' }
         senderId: { type: string, format: uuid }
         createdAt: { type: string, format: date-time }
         attachment: { $ref: '#/components/schemas/Attachment' }
-        caption: { type: string, description: 'The body of the message, or the title of the broadcast.' }
+        caption: { type: string, description: 'A message body, a broadcast title or the note of an answer.' }
         locationId: { type: string, format: uuid }
         workspaceId: { type: string, format: uuid }
         topicId: { type: string, format: uuid }
         sequence: { type: integer, format: int64, description: 'The sequence of the message in its topic.' }
+        photoRequestId: { type: string, format: uuid }
     GalleryPage:
       type: object
       required: [items]

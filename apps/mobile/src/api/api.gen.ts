@@ -373,6 +373,50 @@ const injectedRtkApi = api.injectEndpoints({
     deleteLocation: build.mutation<DeleteLocationApiResponse, DeleteLocationApiArg>({
       query: (queryArg) => ({ url: `/locations/${queryArg.id}`, method: 'DELETE' }),
     }),
+    listPhotoRequests: build.query<ListPhotoRequestsApiResponse, ListPhotoRequestsApiArg>({
+      query: (queryArg) => ({
+        url: `/photo-requests`,
+        params: {
+          isOpen: queryArg.isOpen,
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getPhotoRequest: build.query<GetPhotoRequestApiResponse, GetPhotoRequestApiArg>({
+      query: (queryArg) => ({ url: `/photo-requests/${queryArg.id}` }),
+    }),
+    getPhotoBoard: build.query<GetPhotoBoardApiResponse, GetPhotoBoardApiArg>({
+      query: (queryArg) => ({ url: `/photo-requests/${queryArg.id}/board` }),
+    }),
+    exportPhotoBoard: build.query<ExportPhotoBoardApiResponse, ExportPhotoBoardApiArg>({
+      query: (queryArg) => ({
+        url: `/photo-requests/${queryArg.id}/export`,
+        params: {
+          decimalComma: queryArg.decimalComma,
+        },
+      }),
+    }),
+    remindPhotoRequestLocations: build.mutation<
+      RemindPhotoRequestLocationsApiResponse,
+      RemindPhotoRequestLocationsApiArg
+    >({
+      query: (queryArg) => ({ url: `/photo-requests/${queryArg.id}/remind`, method: 'POST' }),
+    }),
+    answerPhotoRequest: build.mutation<AnswerPhotoRequestApiResponse, AnswerPhotoRequestApiArg>({
+      query: (queryArg) => ({
+        url: `/photo-responses/${queryArg.id}/answers`,
+        method: 'POST',
+        body: queryArg.photoAnswerInput,
+      }),
+    }),
+    reviewPhotoResponse: build.mutation<ReviewPhotoResponseApiResponse, ReviewPhotoResponseApiArg>({
+      query: (queryArg) => ({
+        url: `/photo-responses/${queryArg.id}/reviews`,
+        method: 'POST',
+        body: queryArg.photoReviewInput,
+      }),
+    }),
     getPreferences: build.query<GetPreferencesApiResponse, GetPreferencesApiArg>({
       query: () => ({ url: `/preferences` }),
     }),
@@ -857,6 +901,46 @@ export type DeleteLocationApiResponse = /** status 200 The deleted location. */ 
 export type DeleteLocationApiArg = {
   id: string;
 };
+export type ListPhotoRequestsApiResponse = /** status 200 Requests, newest first. */ PhotoRequestPage;
+export type ListPhotoRequestsApiArg = {
+  /** When true, only the requests that the caller's location still has to answer. */
+  isOpen?: boolean;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size, 50 when absent. */
+  limit?: number;
+};
+export type GetPhotoRequestApiResponse = /** status 200 The request. */ PhotoRequest;
+export type GetPhotoRequestApiArg = {
+  id: string;
+};
+export type GetPhotoBoardApiResponse =
+  /** status 200 Responses in no order, without those of locations that were deleted before they answered. */ PhotoBoard;
+export type GetPhotoBoardApiArg = {
+  id: string;
+};
+export type ExportPhotoBoardApiResponse =
+  /** status 200 UTF-8 CSV with a byte order mark, and one row for each location. */ string;
+export type ExportPhotoBoardApiArg = {
+  id: string;
+  /** Separate cells with semicolons, as spreadsheets in locales with a decimal comma expect. */
+  decimalComma?: boolean;
+};
+export type RemindPhotoRequestLocationsApiResponse =
+  /** status 200 The request, with the time from which the next reminder is allowed. */ PhotoRequest;
+export type RemindPhotoRequestLocationsApiArg = {
+  id: string;
+};
+export type AnswerPhotoRequestApiResponse = /** status 201 The response. */ PhotoRequestResponse;
+export type AnswerPhotoRequestApiArg = {
+  id: string;
+  photoAnswerInput: PhotoAnswerInput;
+};
+export type ReviewPhotoResponseApiResponse = /** status 201 The response. */ PhotoRequestResponse;
+export type ReviewPhotoResponseApiArg = {
+  id: string;
+  photoReviewInput: PhotoReviewInput;
+};
 export type GetPreferencesApiResponse = /** status 200 The preferences. */ Preferences;
 export type GetPreferencesApiArg = void;
 export type SetMuteApiResponse = /** status 200 The preferences. */ Preferences;
@@ -1026,6 +1110,8 @@ export type Broadcast = {
   attachments: Attachment[];
   createdAt: string;
   retractedAt?: string;
+  /** Set while the directive asks for photos. */
+  photoRequestId?: string;
   version: number;
   receipt?: BroadcastReceipt;
   stats?: BroadcastStats;
@@ -1203,6 +1289,55 @@ export type Location = {
   deletedAt?: string;
   version: number;
 };
+export type PhotoResponseStatus = 'unread' | 'read' | 'declined' | 'submitted' | 'retake_requested' | 'approved';
+export type PhotoEntryKind = 'photos' | 'decline' | 'retake' | 'approval';
+export type PhotoResponseEntry = {
+  id: string;
+  kind: PhotoEntryKind;
+  /** The attempt that it answers or reviews. */
+  attempt: number;
+  memberId: string;
+  note: string;
+  attachments: Attachment[];
+  /** By the phone's clock, so it is unverified. */
+  takenAt?: string;
+  /** When it arrived. */
+  createdAt: string;
+};
+export type PhotoRequestResponse = {
+  id: string;
+  photoRequestId: string;
+  locationId: string;
+  status: PhotoResponseStatus;
+  /** Starts at 1. Each retake request increments it. */
+  attempt: number;
+  /** Answers and reviews, oldest first. */
+  entries: PhotoResponseEntry[];
+  version: number;
+};
+export type PhotoRequestProgress = {
+  locationCount: number;
+  submittedCount: number;
+  approvedCount: number;
+};
+export type PhotoRequest = {
+  id: string;
+  broadcastId: string;
+  senderId: string;
+  title: string;
+  body: string;
+  attachments: Attachment[];
+  dueAt: string;
+  createdAt: string;
+  /** Absent before the first reminder. */
+  nextReminderAt?: string;
+  version: number;
+  response?: PhotoRequestResponse;
+  progress?: PhotoRequestProgress;
+};
+export type DeletedPhotoRequest = {
+  id: string;
+};
 export type QuietHours = {
   startMinute: number;
   endMinute: number;
@@ -1350,6 +1485,21 @@ export type ServerEvent =
       data: Location;
     }
   | {
+      type: 'photo_request.updated';
+      sequence: number;
+      data: PhotoRequest;
+    }
+  | {
+      type: 'photo_request.deleted';
+      sequence: number;
+      data: DeletedPhotoRequest;
+    }
+  | {
+      type: 'photo_response.updated';
+      sequence: number;
+      data: PhotoRequestResponse;
+    }
+  | {
       type: 'preferences.updated';
       sequence: number;
       data: Preferences;
@@ -1433,6 +1583,15 @@ export type BroadcastPage = {
   nextCursor?: string;
 };
 export type BroadcastFilter = 'all' | 'to_acknowledge' | 'sent';
+export type PhotoRequestScope = 'all' | 'channels' | 'chosen';
+export type PhotoRequestInput = {
+  scope: PhotoRequestScope;
+  /** Ignored unless `scope` is `channels`. */
+  channels: Channel[];
+  /** Ignored unless `scope` is `chosen`. */
+  locationIds: string[];
+  dueAt: string;
+};
 export type BroadcastInput = {
   /** Becomes the ID of the broadcast. */
   clientId: string;
@@ -1443,6 +1602,7 @@ export type BroadcastInput = {
   teamIds?: string[];
   isDirective?: boolean;
   attachmentIds?: string[];
+  photoRequest?: PhotoRequestInput;
 };
 export type AcknowledgementInput = {
   clientId: string;
@@ -1558,21 +1718,22 @@ export type SubmissionStatusInput = {
   /** Required for a rejection. */
   reviewNote?: string;
 };
-export type GallerySource = 'message' | 'broadcast';
+export type GallerySource = 'message' | 'broadcast' | 'photo_request';
 export type GalleryItem = {
   source: GallerySource;
-  /** The ID of the message or the broadcast. */
+  /** The ID of the message, the broadcast or the answer. */
   sourceId: string;
   senderId: string;
   createdAt: string;
   attachment: Attachment;
-  /** The body of the message, or the title of the broadcast. */
+  /** A message body, a broadcast title or the note of an answer. */
   caption?: string;
   locationId?: string;
   workspaceId?: string;
   topicId?: string;
   /** The sequence of the message in its topic. */
   sequence?: number;
+  photoRequestId?: string;
 };
 export type GalleryPage = {
   items: GalleryItem[];
@@ -1687,6 +1848,29 @@ export type LocationInput = {
 export type LocationChanges = {
   name?: string;
   channel?: Channel;
+};
+export type PhotoRequestPage = {
+  items: PhotoRequest[];
+  nextCursor?: string;
+};
+export type PhotoBoard = {
+  items: PhotoRequestResponse[];
+};
+export type PhotoAnswerInput = {
+  /** Becomes the ID of the entry. */
+  clientId: string;
+  /** The attempt that the phone showed. */
+  attempt: number;
+  note?: string;
+  takenAt?: string;
+  attachmentIds?: string[];
+};
+export type PhotoReviewInput = {
+  /** False requests a retake, which requires `note`. */
+  isApproved: boolean;
+  note?: string;
+  /** The version that the reviewer saw. */
+  responseVersion: number;
 };
 export type MuteInput = {
   clientId: string;
@@ -1889,6 +2073,13 @@ export const {
   useCreateLocationMutation,
   useUpdateLocationMutation,
   useDeleteLocationMutation,
+  useListPhotoRequestsQuery,
+  useGetPhotoRequestQuery,
+  useGetPhotoBoardQuery,
+  useExportPhotoBoardQuery,
+  useRemindPhotoRequestLocationsMutation,
+  useAnswerPhotoRequestMutation,
+  useReviewPhotoResponseMutation,
   useGetPreferencesQuery,
   useSetMuteMutation,
   useSetQuietHoursMutation,

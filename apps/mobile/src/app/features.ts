@@ -12,6 +12,7 @@ import { notificationsFeature } from '../features/notifications/feature';
 import { onboardingFeature } from '../features/onboarding/feature';
 import { orgFeature } from '../features/org/feature';
 import { outboxFeature } from '../features/outbox/feature';
+import { photoRequestsFeature } from '../features/photoRequests/feature';
 import { preferencesFeature } from '../features/preferences/feature';
 import { reactionsFeature } from '../features/reactions/feature';
 import { reportsFeature } from '../features/reports/feature';
@@ -33,6 +34,7 @@ export const features: Feature[] = [
   outboxFeature,
   mediaFeature,
   broadcastsFeature,
+  photoRequestsFeature,
   tasksFeature,
   formsFeature,
   galleryFeature,

@@ -62,6 +62,7 @@ func SeedIfEmpty(ctx context.Context, dependencies server.Dependencies) (err err
 	s.seedMedia()
 	s.seedGallery()
 	s.seedBroadcasts()
+	s.seedPhotoRequest()
 	s.seedTasks()
 	s.seedForms()
 	s.seedDirectMessages()

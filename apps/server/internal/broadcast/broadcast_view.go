@@ -38,18 +38,19 @@ func presentBroadcasts(db *gorm.DB, broadcasts []Broadcast) ([]api.Broadcast, er
 			attachmentIDs = append(attachmentIDs, attachment.ID)
 		}
 		items[index] = api.Broadcast{
-			ID:            broadcast.ID,
-			SenderID:      broadcast.SenderID,
-			Title:         broadcast.Title,
-			Body:          broadcast.Body,
-			Audience:      broadcast.Audience,
-			TeamIDs:       database.DeduplicateIDs(teamIDs[broadcast.ID]),
-			IsDirective:   broadcast.IsDirective,
-			AttachmentIDs: attachmentIDs,
-			Attachments:   attachments[broadcast.ID],
-			CreatedAt:     broadcast.CreatedAt,
-			RetractedAt:   broadcast.RetractedAt,
-			Version:       broadcast.Version,
+			ID:             broadcast.ID,
+			SenderID:       broadcast.SenderID,
+			Title:          broadcast.Title,
+			Body:           broadcast.Body,
+			Audience:       broadcast.Audience,
+			TeamIDs:        database.DeduplicateIDs(teamIDs[broadcast.ID]),
+			IsDirective:    broadcast.IsDirective,
+			AttachmentIDs:  attachmentIDs,
+			Attachments:    attachments[broadcast.ID],
+			CreatedAt:      broadcast.CreatedAt,
+			RetractedAt:    broadcast.RetractedAt,
+			PhotoRequestID: broadcast.PhotoRequestID,
+			Version:        broadcast.Version,
 		}
 	}
 	return items, nil

@@ -18,10 +18,11 @@ type Broadcast struct {
 	Audience    api.BroadcastAudience `gorm:"not null"`
 	IsDirective bool                  `gorm:"not null"`
 	// SearchText is the title and the body after text.NormalizeForSearch.
-	SearchText  string `gorm:"not null"`
-	RetractedAt *time.Time
-	CreatedAt   time.Time `gorm:"not null"`
-	Version     int64     `gorm:"not null"`
+	SearchText     string     `gorm:"not null"`
+	PhotoRequestID *uuid.UUID `gorm:"type:uuid"`
+	RetractedAt    *time.Time
+	CreatedAt      time.Time `gorm:"not null"`
+	Version        int64     `gorm:"not null"`
 }
 
 // Team is one element of a broadcast's teamIds. It labels the audience; Receipt rows decide access.

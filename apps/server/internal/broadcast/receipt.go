@@ -60,6 +60,11 @@ func (s *Service) recordAction(tx *event.Tx, principal access.Principal, broadca
 	if err != nil {
 		return err
 	}
+	if broadcast.PhotoRequestID != nil {
+		if err := s.PhotoRequestHooks.MarkRead(tx, principal, *broadcast.PhotoRequestID); err != nil {
+			return err
+		}
+	}
 	if !receipt.IsPending || (action == actionRead && receipt.ReadAt != nil) {
 		return nil
 	}

@@ -23,6 +23,11 @@ func (s *Service) RetractBroadcast(ctx context.Context, principal access.Princip
 		if err := checkSender(principal, broadcast); err != nil || broadcast.RetractedAt != nil {
 			return err
 		}
+		if broadcast.PhotoRequestID != nil {
+			if err := s.PhotoRequestHooks.Delete(tx, principal, *broadcast.PhotoRequestID); err != nil {
+				return err
+			}
+		}
 		if err := s.eraseContent(tx, broadcast); err != nil {
 			return err
 		}
@@ -36,6 +41,7 @@ func (s *Service) RetractBroadcast(ctx context.Context, principal access.Princip
 
 func (s *Service) eraseContent(tx *event.Tx, broadcast Broadcast) error {
 	broadcast.Title, broadcast.Body, broadcast.SearchText = "", "", ""
+	broadcast.PhotoRequestID = nil
 	broadcast.RetractedAt = new(s.Clock.Now())
 	broadcast.Version++
 	if err := tx.Select("*").Updates(&broadcast).Error; err != nil {

@@ -42,6 +42,11 @@ func (s *Service) SendBroadcast(ctx context.Context, principal access.Principal,
 		if recipientCount == 0 {
 			return errEmptyAudience
 		}
+		if broadcast.PhotoRequestID != nil {
+			if err := s.PhotoRequestHooks.Create(tx, principal, broadcast, input); err != nil {
+				return err
+			}
+		}
 		tx.Emit(eventBroadcastNew, broadcast.ID, getAudience(broadcast.ID))
 		tx.Emit(eventBroadcastStats, broadcast.ID, audience.ForMember(broadcast.SenderID))
 		return tx.Create(&Stats{ID: broadcast.ID, OrgID: broadcast.OrgID, RecipientCount: recipientCount, PendingCount: recipientCount, Version: 1}).Error
@@ -71,6 +76,9 @@ func (s *Service) createBroadcast(db *gorm.DB, principal access.Principal, input
 		SearchText:  text.NormalizeForSearch(title, input.Body),
 		CreatedAt:   s.Clock.Now(),
 		Version:     1,
+	}
+	if input.PhotoRequest != nil {
+		broadcast.PhotoRequestID = new(uuid.New())
 	}
 	return broadcast, db.Create(&broadcast).Error
 }

@@ -34,7 +34,8 @@ const (
 // Service holds the rules of broadcasts.
 type Service struct {
 	*platform.Platform
-	attachments *attachment.Service
+	PhotoRequestHooks PhotoRequestHooks
+	attachments       *attachment.Service
 }
 
 // Setup registers the feature on platform and returns its service.

@@ -17,15 +17,16 @@ type item struct {
 	Source   api.GallerySource
 	SourceID uuid.UUID
 	// Position is the index of the attachment in its record.
-	Position     int
-	AttachmentID uuid.UUID
-	SenderID     uuid.UUID
-	CreatedAt    time.Time
-	Caption      *string
-	LocationID   *uuid.UUID
-	WorkspaceID  *uuid.UUID
-	TopicID      *uuid.UUID
-	Sequence     *int64
+	Position       int
+	AttachmentID   uuid.UUID
+	SenderID       uuid.UUID
+	CreatedAt      time.Time
+	Caption        *string
+	LocationID     *uuid.UUID
+	WorkspaceID    *uuid.UUID
+	TopicID        *uuid.UUID
+	Sequence       *int64
+	PhotoRequestID *uuid.UUID
 }
 
 // itemKey orders records with the newest first, and the items of one record by ascending Position.
@@ -58,16 +59,17 @@ func presentItems(db *gorm.DB, items []item) ([]api.GalleryItem, error) {
 			continue
 		}
 		presentedItems = append(presentedItems, api.GalleryItem{
-			Source:      item.Source,
-			SourceID:    item.SourceID,
-			SenderID:    item.SenderID,
-			CreatedAt:   item.CreatedAt,
-			Attachment:  *attachments[item.AttachmentID],
-			Caption:     item.Caption,
-			LocationID:  item.LocationID,
-			WorkspaceID: item.WorkspaceID,
-			TopicID:     item.TopicID,
-			Sequence:    item.Sequence,
+			Source:         item.Source,
+			SourceID:       item.SourceID,
+			SenderID:       item.SenderID,
+			CreatedAt:      item.CreatedAt,
+			Attachment:     *attachments[item.AttachmentID],
+			Caption:        item.Caption,
+			LocationID:     item.LocationID,
+			WorkspaceID:    item.WorkspaceID,
+			TopicID:        item.TopicID,
+			Sequence:       item.Sequence,
+			PhotoRequestID: item.PhotoRequestID,
 		})
 	}
 	return presentedItems, nil

@@ -27,7 +27,7 @@ type source interface {
 	countUnseen(db *gorm.DB, principal access.Principal, seenAt time.Time) (int, error)
 }
 
-var sources = []source{messageSource{}, broadcastSource{}}
+var sources = []source{messageSource{}, broadcastSource{}, photoRequestSource{}}
 
 // pageQuery is the filters and the position of one page.
 type pageQuery struct {

@@ -2,6 +2,7 @@ package org
 
 import (
 	"context"
+	"reflect"
 
 	"github.com/google/uuid"
 
@@ -24,6 +25,7 @@ func (s *Service) UpdateMember(ctx context.Context, principal access.Principal, 
 			member.Role = *changes.Role
 			tx.EmitAccessChanged(member.OrgID, member.ID)
 		}
+		previousLocationID := member.LocationID
 		if changes.LocationID.IsNull() {
 			member.LocationID = nil
 		} else if changes.LocationID.IsSpecified() {
@@ -31,6 +33,10 @@ func (s *Service) UpdateMember(ctx context.Context, principal access.Principal, 
 			if err := checkAssignableLocation(tx.DB, member.OrgID, *member.LocationID); err != nil {
 				return err
 			}
+		}
+		// The location decides which answers to photo requests the member reads.
+		if !reflect.DeepEqual(member.LocationID, previousLocationID) {
+			tx.EmitAccessChanged(member.OrgID, member.ID)
 		}
 		if changes.TeamIDs == nil {
 			return nil

@@ -17,7 +17,7 @@ const (
 )
 
 // iconBadgeTabs add up to the number on the app icon. The gallery is left out: its photos already count as messages.
-var iconBadgeTabs = []string{"workspaces", "broadcasts", "tasks", "forms"}
+var iconBadgeTabs = []string{"workspaces", "broadcasts", "photoRequests", "tasks", "forms"}
 
 // addBadge returns data with the recipient's icon badge count. It returns data itself unless recipient.NeedsBadge.
 func (s *Service) addBadge(ctx context.Context, data map[string]string, recipient recipient) (map[string]string, error) {

@@ -16,6 +16,7 @@ import (
 	"awning/internal/gallery"
 	"awning/internal/idempotency"
 	"awning/internal/org"
+	"awning/internal/photorequest"
 	"awning/internal/platform"
 	"awning/internal/preference"
 	"awning/internal/push"
@@ -37,6 +38,7 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 		push.Models,
 		task.Models,
 		broadcast.Models,
+		photorequest.Models,
 		form.Models,
 		gallery.Models,
 		preference.Models,
@@ -46,18 +48,19 @@ func Migrate(ctx context.Context, db *gorm.DB) error {
 
 // Services are the features of one server instance.
 type Services struct {
-	Auth        *auth.Service
-	Push        *push.Service
-	Orgs        *org.Service
-	Attachments *attachment.Service
-	Chat        *chat.Service
-	Tasks       *task.Service
-	Broadcasts  *broadcast.Service
-	Forms       *form.Service
-	Gallery     *gallery.Service
-	Search      *search.Service
-	Preferences *preference.Service
-	Reports     *report.Service
+	Auth          *auth.Service
+	Push          *push.Service
+	Orgs          *org.Service
+	Attachments   *attachment.Service
+	Chat          *chat.Service
+	Tasks         *task.Service
+	Broadcasts    *broadcast.Service
+	PhotoRequests *photorequest.Service
+	Forms         *form.Service
+	Gallery       *gallery.Service
+	Search        *search.Service
+	Preferences   *preference.Service
+	Reports       *report.Service
 }
 
 func setUpServices(platform *platform.Platform, pushSender push.Sender) Services {
@@ -71,6 +74,7 @@ func setUpServices(platform *platform.Platform, pushSender push.Sender) Services
 	s.Chat.RegisterMembershipHooks(s.Orgs)
 	s.Tasks = task.Setup(platform, s.Attachments, s.Push)
 	s.Broadcasts = broadcast.Setup(platform, s.Attachments, s.Push)
+	s.PhotoRequests = photorequest.Setup(platform, s.Attachments, s.Broadcasts, s.Push)
 	s.Forms = form.Setup(platform, s.Attachments, s.Push)
 	s.Gallery = gallery.Setup(platform)
 	s.Search = search.Setup(platform)
@@ -88,6 +92,7 @@ type (
 	pushHandler       = push.Handler
 	taskHandler       = task.Handler
 	broadcastHandler  = broadcast.Handler
+	photoHandler      = photorequest.Handler
 	formHandler       = form.Handler
 	galleryHandler    = gallery.Handler
 	searchHandler     = search.Handler
@@ -107,6 +112,7 @@ type handlers struct {
 	pushHandler
 	taskHandler
 	broadcastHandler
+	photoHandler
 	formHandler
 	galleryHandler
 	searchHandler
@@ -126,6 +132,7 @@ func newHandlers(platform *platform.Platform, services Services) handlers {
 		pushHandler:       pushHandler{Service: services.Push},
 		taskHandler:       taskHandler{Service: services.Tasks},
 		broadcastHandler:  broadcastHandler{Service: services.Broadcasts},
+		photoHandler:      photoHandler{Service: services.PhotoRequests},
 		formHandler:       formHandler{Service: services.Forms},
 		galleryHandler:    galleryHandler{Service: services.Gallery},
 		searchHandler:     searchHandler{Service: services.Search},

@@ -3,7 +3,6 @@ package task
 import (
 	"context"
 	"errors"
-	"fmt"
 	"strings"
 	"time"
 
@@ -15,16 +14,11 @@ import (
 	"awning/internal/api"
 	"awning/internal/apperror"
 	"awning/internal/chat"
+	"awning/internal/clock"
 	"awning/internal/event"
 	"awning/internal/idempotency"
 	"awning/internal/org"
 	"awning/internal/text"
-)
-
-// The bounds keep every due time encodable as RFC 3339. A past due time is valid: a queued write can arrive late.
-const (
-	minDueYear = 2000
-	maxDueYear = 2999
 )
 
 // CreateTask assigns a task to an active member, once for each clientId. It returns 400 assignee_inactive and
@@ -109,8 +103,8 @@ func (s *Service) setFields(db *gorm.DB, principal access.Principal, task *Task,
 }
 
 func setDueTime(task *Task, dueAt time.Time) error {
-	if dueAt.Year() < minDueYear || dueAt.Year() > maxDueYear {
-		return apperror.InvalidField("dueAt", fmt.Sprintf("must be between the years %d and %d", minDueYear, maxDueYear))
+	if err := clock.CheckYear("dueAt", dueAt); err != nil {
+		return err
 	}
 	if task.DueAt == nil || !task.DueAt.Equal(dueAt) {
 		task.DueAt, task.IsOverdueNotified = &dueAt, false

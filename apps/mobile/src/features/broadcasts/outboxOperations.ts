@@ -4,7 +4,8 @@ import { callEndpoint } from '../../sync/callEndpoint';
 import { createItemSelector, enqueue, type OutboxOperation } from '../../sync/outboxOperation';
 import { storeBroadcasts, storeNewBroadcasts, storeOwnReceipts } from './broadcastCache';
 
-export type SendBroadcastPayload = Required<Omit<BroadcastInput, 'clientId' | 'attachmentIds'>>;
+export type SendBroadcastPayload = Required<Omit<BroadcastInput, 'clientId' | 'attachmentIds' | 'photoRequest'>> &
+  Pick<BroadcastInput, 'photoRequest'>;
 
 interface BroadcastReference {
   broadcastId: string;

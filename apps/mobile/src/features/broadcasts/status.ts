@@ -1,6 +1,7 @@
-import type { Broadcast } from '../../api/api.gen';
+import type { Broadcast, PhotoRequest } from '../../api/api.gen';
 import type { AppState } from '../../sync/types';
 import { createBadgeSelector, selectCurrentMember } from '../common/account';
+import { selectOpenRequests, selectStoredOpenRequests } from '../photoRequests/openRequests';
 import { selectFeedBroadcasts } from './broadcastApi';
 import { selectQueuedAcknowledgements, selectQueuedReads } from './outboxOperations';
 
@@ -30,15 +31,19 @@ export function isPending({ isDirective }: Pick<Broadcast, 'isDirective'>, statu
   return status === 'unread' || (isDirective && status === 'read');
 }
 
-const selectServerBadgeCount = createBadgeSelector('broadcasts');
+const selectPendingCount = createBadgeSelector('broadcasts');
+/** The open photo requests whose directive is acknowledged, so that each directive counts once. */
+const selectOpenRequestCount = createBadgeSelector('photoRequests');
 
 /** The server's count, without the broadcasts that the outbox completes. */
 export function selectBadgeCount(state: AppState): number {
   const memberId = selectCurrentMember(state).id;
+  const needsAction = (broadcast: Broadcast, status: BroadcastStatus, openRequests: PhotoRequest[]) =>
+    isPending(broadcast, status) || openRequests.some(({ broadcastId }) => broadcastId === broadcast.id);
   const completedInOutbox = selectFeedBroadcasts(state).filter(
     (broadcast) =>
-      isPending(broadcast, getStoredStatus(broadcast, memberId)) &&
-      !isPending(broadcast, selectStatus(state, broadcast)),
+      needsAction(broadcast, getStoredStatus(broadcast, memberId), selectStoredOpenRequests(state)) &&
+      !needsAction(broadcast, selectStatus(state, broadcast), selectOpenRequests(state)),
   );
-  return Math.max(selectServerBadgeCount(state) - completedInOutbox.length, 0);
+  return Math.max(selectPendingCount(state) + selectOpenRequestCount(state) - completedInOutbox.length, 0);
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BottomBar } from '../../ui/BottomBar';
@@ -6,18 +7,29 @@ import { ErrorText } from '../../ui/Field';
 import { useIsReadOnly } from '../org/trial';
 import { UpgradeNotice } from '../org/UpgradeNotice';
 
+interface ButtonPairProps {
+  /** An entry that is false is left out. */
+  buttons: [ButtonProps | false, ButtonProps | false];
+  errorText?: string;
+  /** Goes above the buttons. */
+  children?: ReactNode;
+}
+
 /** A SubmitBar with a second write beside the primary one. */
-export function ButtonPair({ buttons, errorText }: { buttons: [ButtonProps, ButtonProps]; errorText?: string }) {
+export function ButtonPair({ buttons, errorText, children }: ButtonPairProps) {
   if (useIsReadOnly()) return <UpgradeNotice />;
   return (
     <BottomBar>
+      {children}
       <ErrorText text={errorText} />
       <View style={styles.row}>
-        {buttons.map((button) => (
-          <View key={button.label} style={styles.cell}>
-            <Button {...button} />
-          </View>
-        ))}
+        {buttons
+          .filter((button) => button !== false)
+          .map((button) => (
+            <View key={button.label} style={styles.cell}>
+              <Button {...button} />
+            </View>
+          ))}
       </View>
     </BottomBar>
   );

@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquare from 'lucide-react-native/icons/message-square';
@@ -15,7 +16,11 @@ import { useAppNavigation } from '../common/feature';
 import { formatLocation, useLocation, useMemberName } from '../org/directory';
 import { useWorkspaces } from './useWorkspaces';
 
-function SourceButton({ item: { source, sourceId, topicId = '', sequence } }: { item: GalleryItem }) {
+function SourceButton({
+  item: { source, sourceId, topicId = '', sequence, photoRequestId = '' },
+}: {
+  item: GalleryItem;
+}) {
   const navigation = useAppNavigation();
   switch (source) {
     case 'message':
@@ -25,6 +30,15 @@ function SourceButton({ item: { source, sourceId, topicId = '', sequence } }: { 
           icon={MessageSquare}
           variant="secondary"
           onPress={() => navigation.push('Chat', { topicId, sequence })}
+        />
+      );
+    case 'photo_request':
+      return (
+        <Button
+          label="Open photo request"
+          icon={Camera}
+          variant="secondary"
+          onPress={() => navigation.push('PhotoRequest', { photoRequestId })}
         />
       );
     case 'broadcast':

@@ -2,16 +2,18 @@ import {
   api,
   type AccessChange,
   type Broadcast,
+  type DeletedPhotoRequest,
   type GalleryItem,
   type GalleryPage,
   type Message,
+  type PhotoRequestResponse,
 } from '../../api/api.gen';
 import { patchQueries } from '../../sync/patchQueries';
 import type { AppThunk } from '../../sync/types';
 import { isPhotoOrVideo } from '../media/attachment';
 import { selectDirectory } from '../org/directory';
 import { galleryApi } from './galleryApi';
-import { getItemId, isNewer, listBroadcastItems, listMessageItems, matchesQuery } from './items';
+import { getItemId, isNewer, listAnswerItems, listBroadcastItems, listMessageItems, matchesQuery } from './items';
 
 const { galleryPages } = galleryApi.endpoints;
 const { listLatestImages } = api.endpoints;
@@ -88,6 +90,10 @@ export function addBroadcasts(broadcasts: Broadcast[]): AppThunk {
   return addItems(broadcasts.flatMap(listBroadcastItems));
 }
 
+export function addAnswers(responses: PhotoRequestResponse[]): AppThunk {
+  return addItems(responses.flatMap(listAnswerItems));
+}
+
 export function removeMessages(messages: Message[]): AppThunk {
   return (dispatch) => {
     const mediaIds = messages.filter(isPhotoOrVideo).map(({ id }) => id);
@@ -99,6 +105,13 @@ export function removeMessages(messages: Message[]): AppThunk {
 
 export function removeBroadcasts(broadcasts: Broadcast[]): AppThunk {
   return removeItems((item) => broadcasts.some(({ id }) => id === item.sourceId));
+}
+
+export function removeAnswers(requests: DeletedPhotoRequest[]): AppThunk {
+  return (dispatch) => {
+    dispatch(removeItems((item) => requests.some(({ id }) => id === item.photoRequestId)));
+    void dispatch(refetchLatestImages());
+  };
 }
 
 export function applyAccessChanges(changes: AccessChange[]): AppThunk {

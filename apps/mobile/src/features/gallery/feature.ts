@@ -4,10 +4,12 @@ import { createBadgeSelector } from '../common/account';
 import type { Feature } from '../common/feature';
 import { VIEWER_SCREEN_OPTIONS } from '../media/viewer/screenOptions';
 import {
+  addAnswers,
   addBroadcasts,
   addMessages,
   applyAccessChanges,
   invalidateChannelPages,
+  removeAnswers,
   removeBroadcasts,
   removeMessages,
 } from './cacheUpdates';
@@ -45,6 +47,8 @@ export const galleryFeature: Feature = {
     'message.deleted': removeMessages,
     'broadcast.new': addBroadcasts,
     'broadcast.retracted': removeBroadcasts,
+    'photo_response.updated': addAnswers,
+    'photo_request.deleted': removeAnswers,
     'access.changed': applyAccessChanges,
     'location.updated': invalidateChannelPages,
   },

@@ -1,4 +1,4 @@
-import type { Broadcast, GalleryItem, GalleryPage, Message } from '../../api/api.gen';
+import type { Broadcast, GalleryItem, GalleryPage, Message, PhotoRequestResponse } from '../../api/api.gen';
 import type { Directory } from '../org/directory';
 import type { GalleryQuery } from './galleryApi';
 
@@ -38,6 +38,22 @@ export function listBroadcastItems({ id, senderId, createdAt, title, attachments
   return attachments
     .filter((attachment) => MEDIA_KINDS.includes(attachment.kind))
     .map((attachment) => ({ source: 'broadcast', sourceId: id, senderId, createdAt, attachment, caption: title }));
+}
+
+/** Returns the items that GET /gallery lists for a location's answers to a photo request. */
+export function listAnswerItems({ photoRequestId, locationId, entries }: PhotoRequestResponse): GalleryItem[] {
+  return entries.flatMap(({ id, memberId, createdAt, note, attachments }) =>
+    attachments.map((attachment) => ({
+      source: 'photo_request',
+      sourceId: id,
+      senderId: memberId,
+      createdAt,
+      attachment,
+      caption: note || undefined,
+      locationId,
+      photoRequestId,
+    })),
+  );
 }
 
 // The server orders by microsecond, which Date would round, and omits trailing zeros, which are restored here.

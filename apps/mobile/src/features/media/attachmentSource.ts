@@ -1,3 +1,5 @@
+import { Image } from 'expo-image';
+
 import { getAuthorizationHeaders } from '../../api/baseApi';
 import type { DownloadRequest } from '../../device/downloads';
 import type { MediaSource } from '../../device/files';
@@ -23,6 +25,14 @@ export function resolveSource(
       return device.files.getLocalSource(localFileId);
     const url = `${apiUrl}/attachments/${attachmentId}${rendition === 'thumbnail' ? '/thumbnail' : ''}`;
     return device.files.getRemoteSource(url, getAuthorizationHeaders(getState().account.token));
+  };
+}
+
+/** Puts the thumbnail of a stored attachment in the image cache, so that it can be shown offline. */
+export function prefetchThumbnail(attachmentId: string): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const { uri, headers } = await dispatch(resolveSource(attachmentId, undefined, 'thumbnail'));
+    await Image.prefetch(uri, { headers, cachePolicy: 'disk' });
   };
 }
 

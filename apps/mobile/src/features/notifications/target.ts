@@ -4,6 +4,7 @@ import type { NotificationData } from '../../device/notifications';
 const ID_PARAMS = new Map([
   ['Chat', 'topicId'],
   ['BroadcastDetail', 'broadcastId'],
+  ['PhotoRequest', 'photoRequestId'],
   ['TaskDetail', 'taskId'],
   ['SubmissionDetail', 'submissionId'],
   ['Reports', 'reportId'],

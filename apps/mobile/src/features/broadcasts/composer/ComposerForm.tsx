@@ -6,7 +6,10 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { FormBody } from '../../../ui/FormBody';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField } from '../../../ui/TextField';
+import { useServerNow } from '../../common/account';
 import { SubmitBar } from '../../org/SubmitBar';
+import { PhotoRequestField } from '../../photoRequests/composer/PhotoRequestField';
+import { validatePhotoRequest } from '../../photoRequests/composer/reach';
 import { getKindLabel } from '../labels';
 import { AttachmentsField } from './AttachmentsField';
 import { AudienceField } from './AudienceField';
@@ -14,19 +17,22 @@ import { useBroadcastDraft, validateDraft } from './draft';
 import { useSendDraft } from './useSendDraft';
 
 export function ComposerForm() {
-  const { draft, recipientCount, updateDraft } = useBroadcastDraft();
+  const { draft, recipientCount, reach, updateDraft } = useBroadcastDraft();
+  const now = useServerNow();
   const send = useSendDraft();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const titleRef = useRef<TextInput>(null);
   const bodyRef = useRef<TextInput>(null);
   const errors = validateDraft(draft, recipientCount);
+  const requestErrors = draft.photoRequest && reach && validatePhotoRequest(draft.photoRequest, reach, now);
 
   function submitDraft() {
     setHasSubmitted(true);
     if (errors.audience) scrollRef.current?.scrollTo({ y: 0 });
     else if (errors.title) titleRef.current?.focus();
     else if (errors.body) bodyRef.current?.focus();
+    else if (requestErrors?.locations ?? requestErrors?.dueAt) scrollRef.current?.scrollToEnd();
     else send.run();
   }
 
@@ -76,6 +82,13 @@ export function ComposerForm() {
         value={draft.isDirective}
         onChange={(isDirective) => updateDraft({ isDirective })}
       />
+      {draft.isDirective && (
+        <PhotoRequestField
+          value={draft.photoRequest}
+          reach={reach}
+          onChange={(photoRequest) => updateDraft({ photoRequest })}
+        />
+      )}
       <AttachmentsField
         attachments={draft.attachments}
         onChange={(update) => updateDraft(({ attachments }) => ({ attachments: update(attachments) }))}

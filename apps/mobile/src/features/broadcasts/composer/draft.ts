@@ -5,6 +5,7 @@ import type { LocalAttachment } from '../../../sync/outboxSlice';
 import { MAX_BODY_LENGTH, validateText } from '../../../ui/strings';
 import { useCurrentMember } from '../../common/account';
 import { useDirectory } from '../../org/directory';
+import { useReach } from '../../photoRequests/composer/reach';
 import { listRecipients } from '../audience';
 import type { SendBroadcastPayload } from '../outboxOperations';
 
@@ -25,18 +26,26 @@ const EMPTY_DRAFT: BroadcastDraft = {
   attachments: [],
 };
 
-/** The persisted draft, without teams that were deleted since it was written, and the number of people it reaches. */
+/** The persisted draft, without teams that were deleted since it was written, and whom it and its photo request reach. */
 export function useBroadcastDraft() {
   const { draft, updateDraft, clearDraft } = useDraft(DRAFT_KEY, EMPTY_DRAFT);
   const { members, teams } = useDirectory();
   const senderId = useCurrentMember().id;
   const { audience } = draft;
   const teamIds = useMemo(() => draft.teamIds.filter((teamId) => !teams[teamId]?.deletedAt), [draft.teamIds, teams]);
-  const recipientCount = useMemo(
-    () => listRecipients(members, { audience, teamIds }, senderId).length,
+  const recipients = useMemo(
+    () => listRecipients(members, { audience, teamIds }, senderId),
     [members, audience, teamIds, senderId],
   );
-  return { draft: { ...draft, teamIds }, recipientCount, updateDraft, clearDraft };
+  const photoRequest = draft.isDirective ? draft.photoRequest : undefined;
+  const reach = useReach(photoRequest, recipients);
+  return {
+    draft: { ...draft, teamIds, photoRequest },
+    recipientCount: recipients.length,
+    reach,
+    updateDraft,
+    clearDraft,
+  };
 }
 
 export function hasContent({ title, body, attachments }: BroadcastDraft): boolean {
@@ -61,12 +70,20 @@ export function validateDraft(
   };
 }
 
-export function buildPayload({ title, body, audience, teamIds, isDirective }: BroadcastDraft): SendBroadcastPayload {
+export function buildPayload({
+  title,
+  body,
+  audience,
+  teamIds,
+  isDirective,
+  photoRequest,
+}: BroadcastDraft): SendBroadcastPayload {
   return {
     title: title.trim(),
     body: body.trim(),
     audience,
     teamIds: audience === 'teams' ? teamIds : [],
     isDirective,
+    photoRequest,
   };
 }

@@ -7,12 +7,13 @@ import { spacing } from '../../../ui/tokens';
 import { LinkedText } from '../../common/LinkedText';
 import { isPhotoOrVideo } from '../../media/attachment';
 import { AttachmentView } from '../../media/AttachmentView';
+import { RequestLink } from '../../photoRequests/RequestLink';
 
 const FULL_WIDTH = { width: '100%' } as const;
 const COMPACT_TILE = { width: 96, aspectRatio: 4 / 3 };
 
 interface BroadcastContentProps {
-  broadcast: Broadcast;
+  broadcast: Pick<Broadcast, 'title' | 'body' | 'attachments' | 'photoRequestId'>;
   /** Goes under the title. */
   byline?: ReactNode;
   /** Shows photos and videos as small tiles, which leaves room for what follows. */
@@ -21,7 +22,7 @@ interface BroadcastContentProps {
 
 /** What the sender wrote and attached. */
 export function BroadcastContent({
-  broadcast: { title, body, attachments },
+  broadcast: { title, body, attachments, photoRequestId },
   byline,
   isCompact,
 }: BroadcastContentProps) {
@@ -34,6 +35,7 @@ export function BroadcastContent({
       </Text>
       {byline}
       {body !== '' && <LinkedText text={body} />}
+      {photoRequestId !== undefined && <RequestLink photoRequestId={photoRequestId} />}
       {pictures.length > 0 && (
         <View style={styles.pictures}>
           {pictures.map((picture) => (

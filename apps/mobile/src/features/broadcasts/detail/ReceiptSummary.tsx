@@ -7,7 +7,7 @@ import { Text } from '../../../ui/Text';
 import { spacing, type ColorName } from '../../../ui/tokens';
 import { getProgress } from '../progress';
 
-function Total({ count, label, color }: { count: number; label: string; color?: ColorName }) {
+export function Total({ count, label, color }: { count: number; label: string; color?: ColorName }) {
   return (
     <View accessible role="group" aria-label={`${count.toLocaleString()} ${label.toLowerCase()}`} style={styles.total}>
       <Text variant="display" color={color} maxFontSizeMultiplier={1.3}>

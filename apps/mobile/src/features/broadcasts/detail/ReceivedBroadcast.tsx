@@ -1,30 +1,15 @@
-import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Broadcast } from '../../../api/api.gen';
-import { useAppDispatch } from '../../../sync/hooks';
-import { enqueue } from '../../../sync/outboxOperation';
 import { Avatar } from '../../../ui/Avatar';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
-import { useIsOnScreen } from '../../common/useIsOnScreen';
 import { useMemberName } from '../../org/directory';
-import { markReadOperation } from '../outboxOperations';
 import type { BroadcastStatus } from '../status';
 import { AcknowledgeBar } from './AcknowledgeBar';
 import { BroadcastContent } from './BroadcastContent';
-
-function useMarkReadOnScreen(broadcastId: string, isUnread: boolean): void {
-  const dispatch = useAppDispatch();
-  const isOnScreen = useIsOnScreen();
-  const markRead = useEffectEvent(() => {
-    if (isUnread) void dispatch(enqueue(markReadOperation, { payload: { broadcastId } }));
-  });
-  useEffect(() => {
-    if (isOnScreen) markRead();
-  }, [isOnScreen]);
-}
+import { useMarkReadOnScreen } from './useMarkReadOnScreen';
 
 function Byline({ senderId }: { senderId: string }) {
   const senderName = useMemberName(senderId);

@@ -22,7 +22,7 @@ export function SenderActions({ broadcastId }: { broadcastId: string }) {
     async () => {
       const isConfirmed = await confirm({
         title: 'Withdraw this broadcast?',
-        text: "Its text and attachments are removed for everyone, and they see that you withdrew it. This can't be undone.",
+        text: "Its text, its attachments and any photos sent for it are removed for everyone, and they see that you withdrew it. This can't be undone.",
         confirmLabel: 'Withdraw',
         isDestructive: true,
       });

@@ -13,6 +13,7 @@ import { spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
 import { useAppNavigation } from '../../common/feature';
 import { useMemberName } from '../../org/directory';
+import { RequestPill } from '../../photoRequests/RequestPill';
 import { getProgress } from '../progress';
 import { isPending, selectStatus } from '../status';
 import { useRetractionText } from '../useRetractionText';
@@ -89,6 +90,7 @@ export const BroadcastCard = memo(function BroadcastCard({ broadcast, now }: { b
           attachments={broadcast.attachments}
           isEmphasized={isUnread}
         />
+        {broadcast.photoRequestId !== undefined && <RequestPill photoRequestId={broadcast.photoRequestId} />}
         {broadcast.stats ? (
           <SenderFooter broadcast={broadcast} stats={broadcast.stats} />
         ) : (

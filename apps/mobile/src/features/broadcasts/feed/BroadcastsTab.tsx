@@ -10,10 +10,13 @@ import { useHasRole } from '../../common/account';
 import { useAppNavigation } from '../../common/feature';
 import { TabScreen } from '../../home/TabScreen';
 import { useIsReadOnly } from '../../org/trial';
+import { RequestList } from '../../photoRequests/list/RequestList';
 import { Feed } from './Feed';
 
+type TabFilter = BroadcastFilter | 'photo_requests';
+
 /** The filter is a route parameter, so that Home and the composer can choose it. */
-type TabParams = Record<'Broadcasts', { filter: BroadcastFilter } | undefined>;
+type TabParams = Record<'Broadcasts', { filter: TabFilter } | undefined>;
 
 export function BroadcastsTab() {
   const navigation = useAppNavigation();
@@ -22,7 +25,7 @@ export function BroadcastsTab() {
   const canSend = useHasRole('manager');
   const isReadOnly = useIsReadOnly();
 
-  const renderChip = (value: BroadcastFilter, label: string) => (
+  const renderChip = (value: TabFilter, label: string) => (
     <Chip label={label} isSelected={filter === value} onPress={() => tabNavigation.setParams({ filter: value })} />
   );
 
@@ -32,10 +35,11 @@ export function BroadcastsTab() {
         <ChipRow>
           {renderChip('all', 'All')}
           {renderChip('to_acknowledge', 'To acknowledge')}
+          {renderChip('photo_requests', 'Photo requests')}
           {canSend && renderChip('sent', 'Sent by me')}
         </ChipRow>
       </View>
-      <Feed key={filter} filter={filter} />
+      {filter === 'photo_requests' ? <RequestList /> : <Feed key={filter} filter={filter} />}
       {canSend && (
         <Fab label="New broadcast" disabled={isReadOnly} onPress={() => navigation.navigate('ComposeBroadcast')} />
       )}

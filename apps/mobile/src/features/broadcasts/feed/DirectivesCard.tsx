@@ -6,10 +6,11 @@ import { useAppSelector } from '../../../sync/hooks';
 import { useAppNavigation } from '../../common/feature';
 import { useRetryOnReconnect } from '../../common/QueryBoundary';
 import { QuickActionCard } from '../../home/QuickActionCard';
+import { selectOpenRequests } from '../../photoRequests/openRequests';
 import { useBackgroundFeedQuery } from '../broadcastApi';
 import { isPending, selectStatus } from '../status';
 
-/** Opens the only directive that waits for the member, or the list of them. */
+/** Opens the only directive or photo request that waits for the member, or the list of them. */
 export function DirectivesCard() {
   const navigation = useAppNavigation();
   const query = useBackgroundFeedQuery('to_acknowledge');
@@ -19,16 +20,31 @@ export function DirectivesCard() {
       flattenPages(query.data?.pages ?? []).filter((directive) => isPending(directive, selectStatus(state, directive))),
     shallowEqual,
   );
+  const openRequests = useAppSelector(selectOpenRequests);
+  const waitingCount = new Set([
+    ...directives.map(({ id }) => id),
+    ...openRequests.map(({ broadcastId }) => broadcastId),
+  ]).size;
 
   function getSubtitle() {
     if (!query.data) return 'See all';
-    return directives.length === 0 ? 'All done' : `${directives.length}${query.hasNextPage ? '+' : ''} waiting`;
+    return waitingCount === 0 ? 'All done' : `${waitingCount}${query.hasNextPage ? '+' : ''} waiting`;
+  }
+
+  /** The narrowest filter that shows everything that waits. */
+  function getFilter() {
+    if (waitingCount === 0) return 'all';
+    if (waitingCount === directives.length) return 'to_acknowledge';
+    return waitingCount === openRequests.length ? 'photo_requests' : 'all';
   }
 
   function openDirectives() {
-    const [first, second] = directives;
-    if (first && !second) navigation.navigate('BroadcastDetail', { broadcastId: first.id });
-    else navigation.navigate('Home', { screen: 'Broadcasts', params: { filter: first ? 'to_acknowledge' : 'all' } });
+    const [directive] = directives;
+    const [request] = openRequests;
+    if (waitingCount === 1 && directive) navigation.navigate('BroadcastDetail', { broadcastId: directive.id });
+    else if (waitingCount === 1 && request)
+      navigation.navigate('PhotoRequest', { photoRequestId: request.id, isAnswering: true });
+    else navigation.navigate('Home', { screen: 'Broadcasts', params: { filter: getFilter() } });
   }
 
   return <QuickActionCard icon={Megaphone} title="Directives" subtitle={getSubtitle()} onPress={openDirectives} />;

@@ -26,10 +26,12 @@ interface DueFieldProps {
   dueAt: string | null;
   now: number;
   error?: string;
+  /** Offers no way to clear the date. */
+  isRequired?: boolean;
   onChange: (dueAt: string | null) => void;
 }
 
-export function DueField({ dueAt, now, error, onChange }: DueFieldProps) {
+export function DueField({ dueAt, now, error, isRequired, onChange }: DueFieldProps) {
   const { pickDate } = useDateSheet();
   const { showSheet } = useSheets();
   const time = dueAt ? getTimeOfDay(dueAt) : undefined;
@@ -41,7 +43,7 @@ export function DueField({ dueAt, now, error, onChange }: DueFieldProps) {
       initialDate: toCalendarDate(now),
       minDate: toCalendarDate(now),
       onPick: (date) => onChange(buildDueAt(parseISO(date), time)),
-      onClear: () => onChange(null),
+      onClear: isRequired ? undefined : () => onChange(null),
     });
   }
 
@@ -65,7 +67,7 @@ export function DueField({ dueAt, now, error, onChange }: DueFieldProps) {
         <View style={styles.column}>
           <SelectField
             label="Due"
-            isOptional
+            isOptional={!isRequired}
             icon={Calendar}
             placeholder="No date"
             value={dueAt ? formatDay(dueAt, now) : undefined}
@@ -89,7 +91,7 @@ export function DueField({ dueAt, now, error, onChange }: DueFieldProps) {
         {SHORTCUTS.map(({ label, dayCount }) => {
           const day = addDays(now, dayCount);
           const isSelected = dueAt !== null && isSameDay(dueAt, day);
-          const toggleDay = () => onChange(isSelected ? null : buildDueAt(day, time));
+          const toggleDay = () => onChange(isSelected && !isRequired ? null : buildDueAt(day, time));
           return <Chip key={label} label={label} isSelected={isSelected} onPress={toggleDay} />;
         })}
       </View>

@@ -1,0 +1,61 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ErrorResponse } from '../../../../test/fakes/server';
+import { buildEntry, buildResponse, buildSubmittedResponse, renderBoard } from '../../../../test/photoRequests';
+import { pressControl } from '../../../../test/press';
+
+const REVIEW_ROUTE = 'POST /photo-responses/:id/reviews';
+
+test('overdue locations come first', async () => {
+  await renderBoard([buildSubmittedResponse('airport'), buildResponse('riverside')], { dueAt: '2020-01-01T00:00:00Z' });
+
+  const tiles = await screen.findAllByRole('button', { name: /^(Airport|Riverside), / });
+
+  expect(tiles.map((tile) => tile.props.accessibilityLabel)).toEqual([
+    'Riverside, Opened, overdue',
+    'Airport, To review',
+  ]);
+});
+
+test('a photo that waited for a signal shows both of its times', async () => {
+  const entries = [buildEntry({ takenAt: '2027-01-04T06:00:00Z', createdAt: '2027-01-04T09:00:00Z' })];
+
+  await renderBoard([buildSubmittedResponse('airport', { entries })]);
+
+  expect(await screen.findByText(/Taken.*phone's clock.*Arrived/s)).toBeVisible();
+});
+
+test('an approval moves on to the next location that waits for review', async () => {
+  const { server } = await renderBoard([buildSubmittedResponse('airport'), buildSubmittedResponse('riverside')]);
+  server.on(REVIEW_ROUTE, buildSubmittedResponse('airport', { status: 'approved', version: 3 }));
+
+  await pressControl('Review 2');
+  await pressControl('Approve');
+
+  expect(await screen.findByRole('heading', { name: 'Riverside' })).toBeVisible();
+});
+
+test('a review of an answer that has changed says so', async () => {
+  const { server } = await renderBoard([buildSubmittedResponse('airport')]);
+  server.on(REVIEW_ROUTE, new ErrorResponse(409, 'response_changed'));
+
+  await pressControl('Review 1');
+  await pressControl('Approve');
+
+  expect(await screen.findByText(/^This answer has just changed/)).toBeVisible();
+});
+
+test('the export opens the share sheet with a CSV file', async () => {
+  const { server, device } = await renderBoard([buildResponse('airport')]);
+  server.on('GET /photo-requests/:id/export', 'Location');
+
+  await pressControl('Export as CSV');
+
+  await waitFor(() =>
+    expect(device.sharing.shareTextFile).toHaveBeenCalledWith(
+      expect.stringMatching(/^Winter window .*\.csv$/),
+      'text/csv',
+      expect.stringContaining('Location'),
+    ),
+  );
+});

@@ -1,0 +1,44 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildDirective } from '../../../../test/broadcasts';
+import { createChainServer } from '../../../../test/photoRequests';
+import { pressControl } from '../../../../test/press';
+import { renderApp } from '../../../../test/renderApp';
+
+async function composePhotoRequest() {
+  const server = createChainServer({ id: 'manager-1', role: 'manager' });
+  server.on('POST /broadcasts', ({ body }) => buildDirective({ ...body, id: body.clientId }));
+  await (await renderApp({ server })).navigate('ComposeBroadcast');
+  await fireEvent.changeText(await screen.findByLabelText('Title'), 'Winter window');
+  await pressControl('Directive', 'switch');
+  await pressControl('Ask each location for a photo', 'switch');
+  return server;
+}
+
+test('the composer names the locations where no recipient works', async () => {
+  await composePhotoRequest();
+
+  expect(await screen.findByText('Asks 1 location · 1 person')).toBeVisible();
+  expect(screen.getByText("No recipient works at Airport, Riverside, so they won't be asked.")).toBeVisible();
+});
+
+test('a request that reaches no location is not sent', async () => {
+  await composePhotoRequest();
+
+  await pressControl('By channel', 'tab');
+  await pressControl('Send directive');
+
+  expect(screen.getByText('Choose a channel that has locations.')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Send now' })).toBeNull();
+});
+
+test('turning the directive into an announcement drops its photo request', async () => {
+  const server = await composePhotoRequest();
+
+  await pressControl('Directive', 'switch');
+  await pressControl('Send announcement');
+  await pressControl('Send now');
+
+  await waitFor(() => expect(server.listRequests('POST /broadcasts')).toHaveLength(1));
+  expect(server.listRequests('POST /broadcasts')[0].body).not.toHaveProperty('photoRequest');
+});
