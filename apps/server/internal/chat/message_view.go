@@ -64,11 +64,7 @@ func PresentMessages(db *gorm.DB, messages []Message) ([]api.Message, error) {
 }
 
 func presentMessage(db *gorm.DB, message Message) (api.Message, error) {
-	items, err := PresentMessages(db, []Message{message})
-	if err != nil {
-		return api.Message{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(PresentMessages(db, []Message{message}))
 }
 
 func loadMessages(db *gorm.DB, messageIDs []uuid.UUID) (map[uuid.UUID]*api.Message, error) {

@@ -39,11 +39,7 @@ func (s *Service) GetTopic(ctx context.Context, principal access.Principal, topi
 	if err != nil {
 		return api.Topic{}, err
 	}
-	items, err := presentTopics(db, []Topic{topic})
-	if err != nil {
-		return api.Topic{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(presentTopics(db, []Topic{topic}))
 }
 
 // CreateTopic is allowed to every member of the workspace.
@@ -115,12 +111,7 @@ func presentTopic(topic Topic) api.Topic {
 }
 
 func presentTopics(db *gorm.DB, topics []Topic) ([]api.Topic, error) {
-	var lastMessageIDs []uuid.UUID
-	for _, topic := range topics {
-		if topic.LastMessageID != nil {
-			lastMessageIDs = append(lastMessageIDs, *topic.LastMessageID)
-		}
-	}
+	lastMessageIDs := database.CollectIDs(topics, func(topic Topic) *uuid.UUID { return topic.LastMessageID })
 	lastMessages, err := loadMessages(db, lastMessageIDs)
 	if err != nil {
 		return nil, err
