@@ -98,7 +98,7 @@ test('the production entry sends a photo that was queued before a restart', asyn
   await pressButton('Send');
   await screen.findByText('Sending…');
   await screen.unmount();
-  encodedFile.delete();
+  expect(encodedFile.exists).toBe(false);
   server.isReachable = true;
   await render(<Root />);
 
