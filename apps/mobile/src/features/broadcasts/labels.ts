@@ -1,6 +1,5 @@
 import type { Broadcast } from '../../api/api.gen';
 import type { ErrorTexts } from '../../api/errors';
-import { pluralize } from '../../ui/strings';
 
 export const ERROR_TEXTS: ErrorTexts = {
   empty_audience: 'There is nobody in this audience to receive it.',
@@ -16,8 +15,4 @@ export function getKindLabel({ isDirective }: Pick<Broadcast, 'isDirective'>): s
 /** What a recipient who is no longer pending has done. */
 export function getCompletionLabel({ isDirective }: Pick<Broadcast, 'isDirective'>): string {
   return isDirective ? 'Acknowledged' : 'Read';
-}
-
-export function formatPeopleCount(count: number): string {
-  return pluralize(count, 'person', 'people');
 }

@@ -1,15 +1,8 @@
 import { api, type Topic, type TopicPage, type Workspace } from '../../api/api.gen';
-import { toApiError } from '../../api/errors';
+import { toQueryResult } from '../../api/errors';
 import { CURSOR_PAGING, fetchAllPages } from '../../api/paging';
 import { callEndpoint } from '../../sync/callEndpoint';
 import type { AppDispatch } from '../../sync/types';
-
-function toQueryResult<Data>(request: Promise<Data>) {
-  return request.then(
-    (data) => ({ data }),
-    (error: unknown) => ({ error: toApiError(error) }),
-  );
-}
 
 function fetchWorkspaces(dispatch: AppDispatch, endpoint: typeof api.endpoints.listWorkspaces) {
   return toQueryResult(fetchAllPages((params) => dispatch(callEndpoint(endpoint, params))));

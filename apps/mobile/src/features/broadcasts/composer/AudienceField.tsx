@@ -3,11 +3,10 @@ import { Field } from '../../../ui/Field';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SelectField } from '../../../ui/SelectField';
 import { usePicker } from '../../../ui/sheets/usePicker';
-import { compareNames } from '../../../ui/strings';
+import { compareNames, formatPeopleCount } from '../../../ui/strings';
 import { useCurrentMember } from '../../common/account';
 import { useDirectory } from '../../org/directory';
 import { listRecipients, useAudienceName, type Audience } from '../audience';
-import { formatPeopleCount } from '../labels';
 
 const AUDIENCE_OPTIONS = [
   { value: 'all', label: 'Everyone' },

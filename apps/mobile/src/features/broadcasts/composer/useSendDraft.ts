@@ -2,11 +2,11 @@ import { useAppDispatch } from '../../../sync/hooks';
 import { enqueue } from '../../../sync/outboxOperation';
 import { triggerHaptic } from '../../../ui/haptics';
 import { useSheets } from '../../../ui/sheets/useSheets';
-import { pluralize } from '../../../ui/strings';
+import { formatPeopleCount, pluralize } from '../../../ui/strings';
 import { useAppNavigation } from '../../common/feature';
 import { useAction } from '../../common/useAction';
 import { useAudienceName } from '../audience';
-import { formatPeopleCount, getKindLabel } from '../labels';
+import { getKindLabel } from '../labels';
 import { sendOperation } from '../outboxOperations';
 import { buildPayload, useBroadcastDraft } from './draft';
 

@@ -5,11 +5,12 @@ import { callEndpoint } from '../../../sync/callEndpoint';
 import { useAppDispatch } from '../../../sync/hooks';
 import { formatTime } from '../../../ui/dates';
 import { triggerHaptic } from '../../../ui/haptics';
+import { formatPeopleCount } from '../../../ui/strings';
 import { useServerNow } from '../../common/account';
 import { useAction } from '../../common/useAction';
 import { SubmitBar } from '../../org/SubmitBar';
 import { storeStats } from '../broadcastCache';
-import { ERROR_TEXTS, formatPeopleCount } from '../labels';
+import { ERROR_TEXTS } from '../labels';
 import { OutcomeBar } from './OutcomeBar';
 
 export function RemindBar({ stats: { id, pendingCount, nextReminderAt } }: { stats: BroadcastStats }) {
