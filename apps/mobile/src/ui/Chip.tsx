@@ -59,7 +59,13 @@ export function ChipRow({ children }: { children: ReactNode }) {
 
 const useStyles = createStyles((colors) => ({
   row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  target: { minHeight: sizes.touchTarget, maxWidth: 280, flexShrink: 1, justifyContent: 'center' },
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: 280,
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

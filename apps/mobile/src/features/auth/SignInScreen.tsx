@@ -57,7 +57,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         }
       >
         <Intro title="Welcome to Awning">
-          Chat, photos, tasks and forms for every place you sell.{'\n'}Enter your e-mail to sign in or sign up.
+          Chat, photos, tasks and forms for every place you sell. Enter your e-mail to sign in or sign up.
         </Intro>
         {hasSessionExpired && (
           <Banner

@@ -14,6 +14,7 @@ import { SelectField } from '../../../ui/SelectField';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { TimeSheet } from '../../../ui/TimeSheet';
 import { spacing } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { buildDueAt, getTimeOfDay } from '../dueTime';
 
 const SHORTCUTS = [
@@ -34,6 +35,7 @@ interface DueFieldProps {
 export function DueField({ dueAt, now, error, isRequired, onChange }: DueFieldProps) {
   const { pickDate } = useDateSheet();
   const { showSheet } = useSheets();
+  const fieldStyle = useHasLargeText() ? styles.wideField : styles.column;
   const time = dueAt ? getTimeOfDay(dueAt) : undefined;
 
   function openCalendar() {
@@ -64,7 +66,7 @@ export function DueField({ dueAt, now, error, isRequired, onChange }: DueFieldPr
   return (
     <View style={styles.due}>
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={fieldStyle}>
           <SelectField
             label="Due"
             isOptional={!isRequired}
@@ -75,7 +77,7 @@ export function DueField({ dueAt, now, error, isRequired, onChange }: DueFieldPr
           />
         </View>
         {dueAt !== null && (
-          <View style={styles.column}>
+          <View style={fieldStyle}>
             <SelectField
               label="Time"
               icon={Clock}
@@ -103,4 +105,5 @@ const styles = StyleSheet.create({
   due: { gap: spacing.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   column: { flex: 1 },
+  wideField: { width: '100%', marginBottom: spacing.sm },
 });
