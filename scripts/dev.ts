@@ -3,7 +3,9 @@ import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
 
-const { API_PORT = '8080', METRO_PORT = '8081', PREVIEW_PORT = '8082' } = process.env;
+const API_PORT = process.env.API_PORT ?? '8080';
+const METRO_PORT = process.env.METRO_PORT ?? '8081';
+const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '8082';
 
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
