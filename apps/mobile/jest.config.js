@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -44,4 +46,10 @@ const faultProject = {
   testPathIgnorePatterns: [],
 };
 
-module.exports = { projects: [defineProject('ios'), defineProject('android'), faultProject], testTimeout: 60_000 };
+module.exports = {
+  projects: [defineProject('ios'), defineProject('android'), faultProject],
+  testTimeout: 60_000,
+  // The default is one worker on two cores, and a worker's heap grows with each file that loads the app.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
+  workerIdleMemoryLimit: '1500MB',
+};
