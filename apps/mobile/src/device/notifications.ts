@@ -22,7 +22,7 @@ export interface Notifications {
   /** Needs no permission. Rejects without a network, and on a phone or build without a push service. */
   getToken(): Promise<PushToken>;
   subscribeToToken(listener: (token: PushToken) => void): Unsubscribe;
-  /** Stops delivery to this phone until the next `getToken`, whatever the server has stored. */
+  /** Stops delivery to this phone until the next `getToken`, regardless of what the server has stored. */
   revokeToken(): Promise<void>;
 
   /** Reports each tap once. A tap that had no listener, such as the one that launched the app, is reported at once. */

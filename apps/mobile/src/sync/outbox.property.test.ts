@@ -24,7 +24,7 @@ const stepArbitrary = fc.oneof(
 
 beforeEach(() => jest.useFakeTimers());
 
-test('every accepted message is stored once and in order, whatever fails', async () => {
+test('every accepted message is stored once and in order under faults and restarts', async () => {
   const faultsArbitrary = fc.array(fc.constantFrom(...Object.keys(SEND_FAULTS)), { maxLength: 12 });
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 5, maxLength: 30 }),

@@ -46,7 +46,7 @@ func (p Principal) CheckWritable() error {
 	return nil
 }
 
-// GetOrgStatus returns the status at now. A trial is expired from trialEndsAt on, whatever status is stored.
+// GetOrgStatus returns the status at now. A trial is expired from trialEndsAt on, regardless of storedStatus.
 func GetOrgStatus(storedStatus api.OrgStatus, trialEndsAt, now time.Time) api.OrgStatus {
 	if storedStatus == api.OrgStatusTrial && !now.Before(trialEndsAt) {
 		return api.OrgStatusExpired

@@ -35,7 +35,7 @@ func (s *Service) CloseOrg(ctx context.Context, principal access.Principal) erro
 	})
 }
 
-// purgeClosedOrgs deletes the last event and the counter of each closed organization, with whatever a request that
+// purgeClosedOrgs deletes the last event and the counter of each closed organization, with any rows that a request that
 // was in progress at the time has stored.
 func (s *Service) purgeClosedOrgs(ctx context.Context) error {
 	db := s.DB.WithContext(ctx)

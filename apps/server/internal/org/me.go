@@ -25,7 +25,7 @@ func (s *Service) GetMe(ctx context.Context, principal access.Principal) (api.Me
 		return me, nil
 	}
 
-	// Read the counter first: whatever changes after it reaches the client as an event.
+	// Read the counter first: each later change reaches the client as an event.
 	counter, err := s.Events.GetCounter(ctx, principal.OrgID)
 	if err != nil {
 		return api.Me{}, err

@@ -50,7 +50,7 @@ test('creates an invite for several people with its presets', async () => {
   });
 });
 
-test('a manager invite is single use whatever was chosen before', async () => {
+test('a manager invite is single use regardless of the earlier choice', async () => {
   const { server } = await openCreateInvite();
 
   await pressControl('Several people', 'switch');

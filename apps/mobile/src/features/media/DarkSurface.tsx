@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemeContext, useTheme, type Theme } from '../../ui/theme';
 import { darkColors } from '../../ui/tokens';
 
-/** Fills its parent with black, and gives its children the dark theme whatever the app's is. */
+/** Fills its parent with black, and gives its children the dark theme regardless of the app's theme. */
 export function DarkSurface({
   isStatusBarLight = true,
   children,

@@ -9,7 +9,7 @@ import { selectTaskItems } from '../selectors';
 import { CommentComposer } from './CommentComposer';
 import { UnsentEntries } from './UnsentEntries';
 
-/** A task that the member cannot read, with whatever they wrote for it and could not send. */
+/** A task that the member cannot read, with their unsent writes for it. */
 export function UnavailableTask({ taskId, isReassigned }: { taskId: string; isReassigned: boolean }) {
   const now = useServerNow();
   const title = useAppSelector(
