@@ -3,9 +3,16 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 type Instant = string | number | Date;
 
+/** An Intl formatter is slow to create and keeps its time zone, so there is one for each UTC offset that the phone has had. */
 function createFormatter(options: Intl.DateTimeFormatOptions): (instant: Instant) => string {
-  const formatter = new Intl.DateTimeFormat(undefined, options);
-  return (instant) => formatter.format(new Date(instant));
+  const formattersByOffset: Record<number, Intl.DateTimeFormat> = {};
+  return (instant) => {
+    const formatter = (formattersByOffset[new Date().getTimezoneOffset()] ??= new Intl.DateTimeFormat(
+      undefined,
+      options,
+    ));
+    return formatter.format(new Date(instant));
+  };
 }
 
 /** "09:12", in the device's locale like every format here. */
