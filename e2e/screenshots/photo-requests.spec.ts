@@ -75,6 +75,19 @@ test('photo request composer', async ({ org, openPhone }) => {
   await phone.captureScreen('photo-request-composer-invalid');
 });
 
+test('an answer that was not sent', async ({ org, openPhone }) => {
+  const { photoRequestId } = await sendPhotoRequest(org.manager);
+  const phone = await openPhone(org.member);
+  await phone.navigate('PhotoRequest', { photoRequestId });
+  await takeAnswerPhoto(phone);
+  await phone.setOnline(false);
+  await phone.getButton('Send 1 photo').click();
+  await org.setTrialEnd(new Date(0));
+  await phone.setOnline(true);
+  await expect(phone.getText(/Not sent/)).toBeVisible();
+  await phone.captureScreen('photo-answer-failed');
+});
+
 test('answering a photo request', async ({ org, openPhone }) => {
   const { photoRequestId } = await sendPhotoRequest(org.manager);
   const phone = await openPhone(org.member);

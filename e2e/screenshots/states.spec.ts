@@ -2,15 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import type { Route } from '@playwright/test';
 
+import { reportMessage, sendDirectMessage } from '../support/conversations';
 import { submitLeave } from '../support/forms';
 import { sendPhoto } from '../support/gallery';
 import type { Phone } from '../support/phone';
+import { answerPhotoRequest, sendPhotoRequest } from '../support/photoRequests';
 import { addComment, assignTask } from '../support/tasks';
 import { expect, test } from '../support/test';
 
 const LONG_NAME = 'Maximiliane-Alexandra Featherstonehaugh von und zu Lichtenau';
 const LONG_TITLE = 'Windows, entrances and front tables for the spring campaigns';
-const CONTENT_PATH = /^\/(workspaces|org-workspaces|topics|broadcasts|tasks|form-|gallery|invites)/;
+const CONTENT_PATH =
+  /^\/(workspaces|org-workspaces|topics|broadcasts|tasks|form-|gallery|invites|photo-|conversations|reports|preferences)/;
 
 type ScreenRow = [name: string, route: string, params?: object, segment?: string];
 
@@ -24,9 +27,14 @@ const LIST_SCREENS: ScreenRow[] = [
   ['by-location', 'Home', { screen: 'Gallery' }, 'By location'],
   ['all-workspaces', 'ManageWorkspaces'],
   ['invites', 'Invites'],
+  ['conversations', 'Conversations'],
+  ['reports', 'Reports'],
+  ['notification-settings', 'NotificationSettings'],
+  ['blocked-people', 'BlockedPeople'],
 ];
 
-function listDetailScreens({ workspaceId, topicId, broadcastId, taskId, templateId, submissionId }): ScreenRow[] {
+function listDetailScreens(ids): ScreenRow[] {
+  const { workspaceId, topicId, broadcastId, taskId, templateId, submissionId, photoRequestId, responseId } = ids;
   return [
     ['topics', 'Topics', { workspaceId }],
     ['workspace', 'WorkspaceDetails', { workspaceId }],
@@ -35,6 +43,8 @@ function listDetailScreens({ workspaceId, topicId, broadcastId, taskId, template
     ['task', 'TaskDetail', { taskId }],
     ['form', 'FillForm', { templateId }],
     ['submission', 'SubmissionDetail', { submissionId }],
+    ['photo-board', 'PhotoRequest', { photoRequestId }],
+    ['photo-review', 'PhotoReview', { photoRequestId, responseId }],
   ];
 }
 
@@ -56,6 +66,10 @@ async function createRecords(org) {
     sendPhoto(org, member, 'Ours is in.'),
   ]);
   await addComment(manager, task, 'Start with the entrance.');
+  const { photoRequestId } = await sendPhotoRequest(manager, { title: LONG_TITLE });
+  const response = await answerPhotoRequest(member, photoRequestId);
+  await reportMessage(member, await sendDirectMessage(manager, member, 'Swap shifts with me.'));
+  await sendDirectMessage(manager, admin, 'Do you have spare hangers?');
   const detailScreens = listDetailScreens({
     workspaceId: workspace.id,
     topicId: topic.id,
@@ -63,6 +77,8 @@ async function createRecords(org) {
     taskId: task.id,
     templateId: submission.templateId,
     submissionId: submission.id,
+    photoRequestId,
+    responseId: response.id,
   });
   return [...LIST_SCREENS, ...detailScreens];
 }
@@ -70,6 +86,13 @@ async function createRecords(org) {
 async function openScreen(phone: Phone, [, route, params, segment]: ScreenRow) {
   await phone.navigate(route, params);
   if (segment) await phone.openTab(segment);
+}
+
+async function loadScreens(phone: Phone, screens: ScreenRow[]) {
+  for (const screen of screens) {
+    await openScreen(phone, screen);
+    await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  }
 }
 
 /** Captures each screen, after waiting for `expectedText` when it is given. */
@@ -112,21 +135,41 @@ test('read failed without a cache', async ({ org, openPhone }) => {
 test('read failed with a cache', async ({ org, openPhone }) => {
   const screens = await createRecords(org);
   const phone = await openPhone(org.admin);
-  for (const screen of screens) {
-    await openScreen(phone, screen);
-    await expect(phone.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  }
+  await loadScreens(phone, screens);
   await phone.waitForCache('Start with the entrance.');
   await phone.page.route(({ pathname }) => CONTENT_PATH.test(pathname), failRequest);
   await phone.restart();
-  // Events alone keep a cached chat current, so it makes no request that could fail.
-  const refreshingScreens = screens.filter(([name]) => name !== 'chat');
+  // Events alone keep a cached chat current, so it makes no request that could fail. Reports are never cached.
+  const refreshingScreens = screens.filter(([name]) => name !== 'chat' && name !== 'reports');
   await captureScreens(phone, 'stale', refreshingScreens, "Couldn't refresh");
+});
+
+test('offline', async ({ org, openPhone }) => {
+  const screens = await createRecords(org);
+  const phone = await openPhone(org.admin);
+  await loadScreens(phone, screens);
+  await phone.setOnline(false);
+  await captureScreens(phone, 'offline', screens, "You're offline");
+});
+
+test('trial ended', async ({ org, openPhone }) => {
+  const screens = await createRecords(org);
+  await org.setTrialEnd(new Date(0));
+  await captureScreens(await openPhone(org.admin), 'expired', screens);
 });
 
 test('deleted or no access', async ({ org, openPhone }) => {
   const id = randomUUID();
-  const ids = { workspaceId: id, topicId: id, broadcastId: id, taskId: id, templateId: id, submissionId: id };
+  const ids = {
+    workspaceId: id,
+    topicId: id,
+    broadcastId: id,
+    taskId: id,
+    templateId: id,
+    submissionId: id,
+    photoRequestId: id,
+    responseId: id,
+  };
   await captureScreens(await openPhone(org.member), 'no-access', listDetailScreens(ids), 'No longer available');
 });
 
