@@ -26,14 +26,9 @@ async function sendComment(body) {
 test('a double tap takes one step', async () => {
   const app = await openTask(server.addTask());
   await app.setOnline(false);
-  const startButton = await screen.findByRole('button', { name: 'Start task' });
-  // A stopped clock keeps both taps within the guard time on a slow machine too.
-  jest.useFakeTimers();
 
-  await fireEvent.press(startButton);
+  await pressButton('Start task');
   await fireEvent.press(screen.getByRole('button', { name: /Start task|Mark as done/ }));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
-  jest.useRealTimers();
 
   expect(await screen.findByRole('button', { name: 'Mark as done', disabled: false })).toBeVisible();
 });
