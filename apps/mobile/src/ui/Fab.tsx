@@ -9,11 +9,11 @@ import { Touchable } from './Touchable';
 /** The bottom padding that keeps a list's last row clear of the button. */
 export const FAB_CLEARANCE = 88;
 
-export function Fab({ label, onPress, disabled }: { label: string; onPress: () => void; disabled?: boolean }) {
+export function Fab({ label, onPress }: { label: string; onPress: () => void }) {
   const styles = useStyles();
   const bottom = spacing.lg + useSafeAreaInsets().bottom;
   return (
-    <Touchable label={label} onPress={onPress} disabled={disabled} style={[styles.button, { bottom }]}>
+    <Touchable label={label} onPress={onPress} style={[styles.button, { bottom }]}>
       <Icon icon={Plus} size={26} color="onPrimary" />
     </Touchable>
   );

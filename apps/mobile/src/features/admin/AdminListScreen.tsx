@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Fab } from '../../ui/Fab';
+import { CreateActionHost } from '../common/CreateAction';
 import { MemberScreen } from '../common/MemberScreen';
 import { useIsReadOnly } from '../org/trial';
 import { UpgradeNotice } from '../org/UpgradeNotice';
@@ -18,8 +18,10 @@ interface AdminListScreenProps {
 export function AdminListScreen({ title, subtitle, createLabel, onCreate, children }: AdminListScreenProps) {
   return (
     <MemberScreen title={title} subtitle={subtitle}>
-      <View style={styles.list}>{children}</View>
-      {useIsReadOnly() ? <UpgradeNotice /> : <Fab label={createLabel} onPress={onCreate} />}
+      <CreateActionHost label={createLabel} onPress={onCreate}>
+        <View style={styles.list}>{children}</View>
+      </CreateActionHost>
+      {useIsReadOnly() && <UpgradeNotice />}
     </MemberScreen>
   );
 }

@@ -1,7 +1,6 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 
 import type { Invite } from '../../api/api.gen';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconTile } from '../../ui/IconTile';
 import { List } from '../../ui/List';
@@ -9,11 +8,11 @@ import { ListRow } from '../../ui/ListRow';
 import { Pill } from '../../ui/Pill';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { ROLE_LABELS, useServerNow } from '../common/account';
+import { CreateButton } from '../common/CreateAction';
 import { useAppNavigation, type ScreenProps } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { useMemberName } from '../org/directory';
 import { formatInviteCode } from '../org/inviteCode';
-import { useIsReadOnly } from '../org/trial';
 import { AdminListScreen } from './AdminListScreen';
 import { useInvitesQuery } from './inviteApi';
 import { formatInviteUses, getInviteStatus } from './inviteStatus';
@@ -44,14 +43,13 @@ function InviteRow({ invite, now }: { invite: Invite; now: number }) {
 export function InvitesScreen({ navigation }: ScreenProps<'Invites'>) {
   const query = useInvitesQuery();
   const now = useServerNow();
-  const openEditor = () => navigation.navigate('CreateInvite');
   const emptyState = (
-    <EmptyState icon={Ticket} title="No invites" text="Create a code and share it. It works for 7 days.">
-      <Button label="Invite your team" disabled={useIsReadOnly()} onPress={openEditor} />
+    <EmptyState icon={Ticket} title="No invites yet" text="Create a code and share it. It works for 7 days.">
+      <CreateButton />
     </EmptyState>
   );
   return (
-    <AdminListScreen title="Invites" createLabel="Invite people" onCreate={openEditor}>
+    <AdminListScreen title="Invites" createLabel="Invite people" onCreate={() => navigation.navigate('CreateInvite')}>
       <QueryBoundary query={query}>
         {(invites) => (
           <List

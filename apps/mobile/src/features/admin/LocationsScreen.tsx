@@ -6,17 +6,16 @@ import Tent from 'lucide-react-native/icons/tent';
 
 import type { Channel } from '../../api/api.gen';
 import { useAppSelector } from '../../sync/hooks';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import type { LucideIcon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { formatPeopleCount } from '../../ui/strings';
+import { CreateButton } from '../common/CreateAction';
 import type { ScreenProps } from '../common/feature';
 import { CHANNEL_LABELS, formatLocation } from '../org/directory';
 import { selectLocations } from '../org/sortedDirectory';
-import { useIsReadOnly } from '../org/trial';
 import { AdminListScreen } from './AdminListScreen';
 import { selectMemberCounts } from './memberCounts';
 import { SearchableList } from './SearchableList';
@@ -31,9 +30,8 @@ const CHANNEL_ICONS: Record<Channel, LucideIcon> = {
 
 export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
   const memberCounts = useAppSelector(selectMemberCounts);
-  const openEditor = () => navigation.navigate('EditLocation');
   return (
-    <AdminListScreen title="Locations" createLabel="Add location" onCreate={openEditor}>
+    <AdminListScreen title="Locations" createLabel="Add location" onCreate={() => navigation.navigate('EditLocation')}>
       <SearchableList
         items={useAppSelector(selectLocations)}
         searchLabel="Search locations"
@@ -44,7 +42,7 @@ export function LocationsScreen({ navigation }: ScreenProps<'Locations'>) {
             title="No locations yet"
             text="Add every place you sell, so photos show where they were taken."
           >
-            <Button label="Add your first location" disabled={useIsReadOnly()} onPress={openEditor} />
+            <CreateButton />
           </EmptyState>
         }
         renderRow={({ id, name, channel }, previous) => (

@@ -2,13 +2,12 @@ import Users from 'lucide-react-native/icons/users';
 
 import { useAppSelector } from '../../sync/hooks';
 import { Avatar } from '../../ui/Avatar';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { formatPeopleCount } from '../../ui/strings';
+import { CreateButton } from '../common/CreateAction';
 import type { ScreenProps } from '../common/feature';
 import { selectTeams } from '../org/sortedDirectory';
-import { useIsReadOnly } from '../org/trial';
 import { AdminListScreen } from './AdminListScreen';
 import { getName } from './labels';
 import { selectMemberCounts } from './memberCounts';
@@ -16,9 +15,8 @@ import { SearchableList } from './SearchableList';
 
 export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
   const memberCounts = useAppSelector(selectMemberCounts);
-  const openEditor = () => navigation.navigate('EditTeam');
   return (
-    <AdminListScreen title="Teams" createLabel="Create team" onCreate={openEditor}>
+    <AdminListScreen title="Teams" createLabel="Create team" onCreate={() => navigation.navigate('EditTeam')}>
       <SearchableList
         items={useAppSelector(selectTeams)}
         searchLabel="Search teams"
@@ -29,7 +27,7 @@ export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
             title="No teams yet"
             text="A team, like East or Buyers, lets you reach many people at once."
           >
-            <Button label="Create your first team" disabled={useIsReadOnly()} onPress={openEditor} />
+            <CreateButton />
           </EmptyState>
         }
         renderRow={(team) => (

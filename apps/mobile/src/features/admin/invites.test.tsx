@@ -80,5 +80,5 @@ test('a revoked invite leaves the list', async () => {
   await pressControl('Revoke invite');
   await pressControl('Revoke');
 
-  expect(await screen.findByText('No invites')).toBeVisible();
+  expect(await screen.findByText('No invites yet')).toBeVisible();
 });

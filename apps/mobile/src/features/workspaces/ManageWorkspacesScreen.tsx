@@ -4,11 +4,11 @@ import { useCallback } from 'react';
 
 import type { Workspace } from '../../api/api.gen';
 import { Avatar } from '../../ui/Avatar';
-import { Fab } from '../../ui/Fab';
 import { Icon } from '../../ui/Icon';
 import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
 import { compareNames, pluralize } from '../../ui/strings';
+import { CreateActionHost } from '../common/CreateAction';
 import { useAppNavigation, type ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
@@ -43,7 +43,7 @@ export function ManageWorkspacesScreen({ navigation }: ScreenProps<'ManageWorksp
     <MemberScreen title="All workspaces" subtitle="You can read only the ones you join">
       <QueryBoundary query={query} missingText="Only admins can see every workspace.">
         {(workspaces) => (
-          <>
+          <CreateActionHost label="Create workspace" onPress={() => navigation.navigate('CreateWorkspace')}>
             <List
               query={query}
               data={[...workspaces].sort((a, b) => compareNames(a.name, b.name))}
@@ -51,10 +51,7 @@ export function ManageWorkspacesScreen({ navigation }: ScreenProps<'ManageWorksp
               ListEmptyComponent={<NoWorkspaces />}
               renderItem={({ item }) => <WorkspaceRow workspace={item} />}
             />
-            {workspaces.length > 0 && !isReadOnly && (
-              <Fab label="Create workspace" onPress={() => navigation.navigate('CreateWorkspace')} />
-            )}
-          </>
+          </CreateActionHost>
         )}
       </QueryBoundary>
       {isReadOnly && <UpgradeNotice />}

@@ -1,9 +1,9 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import Plus from 'lucide-react-native/icons/plus';
 
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useHasRole } from '../common/account';
+import { CreateButton } from '../common/CreateAction';
 import { useAppNavigation } from '../common/feature';
 import { useIsReadOnly } from '../org/trial';
 
@@ -31,12 +31,7 @@ export function NoWorkspaces() {
           : 'Ask an admin to add you to the ones your team uses, or create one.'
       }
     >
-      <Button
-        label="Create workspace"
-        icon={Plus}
-        disabled={isReadOnly}
-        onPress={() => navigation.navigate('CreateWorkspace')}
-      />
+      <CreateButton />
       {isAdmin && (
         <Button
           label="Invite your team"

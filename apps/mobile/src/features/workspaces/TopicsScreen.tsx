@@ -1,21 +1,19 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Hash from 'lucide-react-native/icons/hash';
-import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { flattenPages } from '../../api/paging';
 import { useRefetchOnEvents } from '../../sync/useRefetchOnEvents';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Fab } from '../../ui/Fab';
 import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { pluralize } from '../../ui/strings';
 import { spacing } from '../../ui/tokens';
 import { useServerNow } from '../common/account';
+import { CreateActionHost, CreateButton } from '../common/CreateAction';
 import type { ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
@@ -66,7 +64,7 @@ export function TopicsScreen({ route, navigation }: ScreenProps<'Topics'>) {
       title="No open topics"
       text="A topic keeps one discussion together, like Window displays or Deliveries."
     >
-      <Button label="Create topic" icon={Plus} disabled={isReadOnly} onPress={openCreateTopic} />
+      <CreateButton />
     </EmptyState>
   );
 
@@ -91,7 +89,7 @@ export function TopicsScreen({ route, navigation }: ScreenProps<'Topics'>) {
       )}
       <QueryBoundary query={query} missingText="You're no longer a member of this workspace.">
         {() => (
-          <>
+          <CreateActionHost label="Create topic" isAvailable={!archived} onPress={openCreateTopic}>
             <List
               query={query}
               data={topics}
@@ -99,8 +97,7 @@ export function TopicsScreen({ route, navigation }: ScreenProps<'Topics'>) {
               ListEmptyComponent={emptyState}
               renderItem={({ item }) => <TopicRow topic={item} now={now} />}
             />
-            {!isReadOnly && !archived && topics.length > 0 && <Fab label="Create topic" onPress={openCreateTopic} />}
-          </>
+          </CreateActionHost>
         )}
       </QueryBoundary>
       {isReadOnly && <UpgradeNotice />}

@@ -1,16 +1,15 @@
 import type { Workspace } from '../../api/api.gen';
 import { useAppSelector } from '../../sync/hooks';
 import { Avatar } from '../../ui/Avatar';
-import { Fab } from '../../ui/Fab';
 import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { useHasRole, useOrg, useServerNow } from '../common/account';
+import { CreateActionHost } from '../common/CreateAction';
 import { useAppNavigation, useFeatures } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { HomeHighlights } from '../home/HomeHighlights';
 import { TabScreen } from '../home/TabScreen';
 import { selectMemberCount } from '../org/sortedDirectory';
-import { useIsReadOnly } from '../org/trial';
 import { ActivityRow } from './ActivityRow';
 import { NoWorkspaces } from './NoWorkspaces';
 import { workspaceApi } from './workspaceApi';
@@ -26,7 +25,6 @@ export function WorkspacesTab() {
   const now = useServerNow();
   const canCreate = useHasRole('manager');
   const isAdmin = useHasRole('admin');
-  const isReadOnly = useIsReadOnly();
   const hasWorkspaces = Boolean(query.currentData?.length);
   // Directives and tasks reach a member without a workspace too. A founder who is still alone gets only the setup.
   const hasColleagues = useAppSelector(selectMemberCount) > 1;
@@ -35,36 +33,39 @@ export function WorkspacesTab() {
     <TabScreen title={useOrg().name}>
       <QueryBoundary query={query}>
         {(workspaces) => (
-          <List
-            query={query}
-            data={[...workspaces].sort((a, b) => getActivityTime(b) - getActivityTime(a))}
-            keyExtractor={(workspace) => workspace.id}
-            ListHeaderComponent={
-              <>
-                <HomeHighlights hasCards={hasWorkspaces || hasColleagues} />
-                {hasWorkspaces && <SectionHeader title="Workspaces" action={isAdmin ? manageAction : undefined} />}
-              </>
-            }
-            ListEmptyComponent={<NoWorkspaces />}
-            ListFooterComponent={
-              <>{features.map(({ HomeSection }, index) => HomeSection && <HomeSection key={index} />)}</>
-            }
-            renderItem={({ item }) => (
-              <ActivityRow
-                recordId={item.id}
-                title={item.name}
-                lastMessage={item.lastMessage}
-                now={now}
-                leading={<Avatar name={item.name} size={44} isGroup />}
-                onPress={() => navigation.navigate('Topics', { workspaceId: item.id })}
-              />
-            )}
-          />
+          <CreateActionHost
+            label="Create workspace"
+            isAvailable={canCreate}
+            onPress={() => navigation.navigate('CreateWorkspace')}
+          >
+            <List
+              query={query}
+              data={[...workspaces].sort((a, b) => getActivityTime(b) - getActivityTime(a))}
+              keyExtractor={(workspace) => workspace.id}
+              ListHeaderComponent={
+                <>
+                  <HomeHighlights hasCards={hasWorkspaces || hasColleagues} />
+                  {hasWorkspaces && <SectionHeader title="Workspaces" action={isAdmin ? manageAction : undefined} />}
+                </>
+              }
+              ListEmptyComponent={<NoWorkspaces />}
+              ListFooterComponent={
+                <>{features.map(({ HomeSection }, index) => HomeSection && <HomeSection key={index} />)}</>
+              }
+              renderItem={({ item }) => (
+                <ActivityRow
+                  recordId={item.id}
+                  title={item.name}
+                  lastMessage={item.lastMessage}
+                  now={now}
+                  leading={<Avatar name={item.name} size={44} isGroup />}
+                  onPress={() => navigation.navigate('Topics', { workspaceId: item.id })}
+                />
+              )}
+            />
+          </CreateActionHost>
         )}
       </QueryBoundary>
-      {canCreate && hasWorkspaces && (
-        <Fab label="Create workspace" disabled={isReadOnly} onPress={() => navigation.navigate('CreateWorkspace')} />
-      )}
     </TabScreen>
   );
 }

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BroadcastFilter } from '../../../api/api.gen';
 import { Chip, ChipRow } from '../../../ui/Chip';
-import { Fab } from '../../../ui/Fab';
 import { spacing } from '../../../ui/tokens';
 import { useHasRole } from '../../common/account';
+import { CreateActionHost } from '../../common/CreateAction';
 import { useAppNavigation } from '../../common/feature';
 import { TabScreen } from '../../home/TabScreen';
-import { useIsReadOnly } from '../../org/trial';
 import { RequestList } from '../../photoRequests/list/RequestList';
 import { Feed } from './Feed';
 
@@ -23,7 +22,6 @@ export function BroadcastsTab() {
   const tabNavigation = useNavigation<BottomTabNavigationProp<TabParams, 'Broadcasts'>>();
   const filter = useRoute<RouteProp<TabParams, 'Broadcasts'>>().params?.filter ?? 'all';
   const canSend = useHasRole('manager');
-  const isReadOnly = useIsReadOnly();
 
   const renderChip = (value: TabFilter, label: string) => (
     <Chip label={label} isSelected={filter === value} onPress={() => tabNavigation.setParams({ filter: value })} />
@@ -39,10 +37,13 @@ export function BroadcastsTab() {
           {canSend && renderChip('sent', 'Sent by me')}
         </ChipRow>
       </View>
-      {filter === 'photo_requests' ? <RequestList /> : <Feed key={filter} filter={filter} />}
-      {canSend && (
-        <Fab label="New broadcast" disabled={isReadOnly} onPress={() => navigation.navigate('ComposeBroadcast')} />
-      )}
+      <CreateActionHost
+        label="New broadcast"
+        isAvailable={canSend}
+        onPress={() => navigation.navigate('ComposeBroadcast')}
+      >
+        {filter === 'photo_requests' ? <RequestList /> : <Feed key={filter} filter={filter} />}
+      </CreateActionHost>
     </TabScreen>
   );
 }

@@ -2,16 +2,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 
 import type { BroadcastFilter } from '../../../api/api.gen';
-import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { useHasRole } from '../../common/account';
-import { useAppNavigation } from '../../common/feature';
-import { useIsReadOnly } from '../../org/trial';
+import { CreateButton } from '../../common/CreateAction';
 
 export function EmptyFeed({ filter }: { filter: BroadcastFilter }) {
-  const navigation = useAppNavigation();
   const canSend = useHasRole('manager');
-  const isReadOnly = useIsReadOnly();
 
   if (filter === 'to_acknowledge') {
     return (
@@ -37,7 +33,7 @@ export function EmptyFeed({ filter }: { filter: BroadcastFilter }) {
       title={filter === 'sent' ? "You haven't sent any yet" : 'No broadcasts yet'}
       text="Tell everyone or chosen teams at once, and see who has read it."
     >
-      <Button label="Write a broadcast" disabled={isReadOnly} onPress={() => navigation.navigate('ComposeBroadcast')} />
+      <CreateButton />
     </EmptyState>
   );
 }

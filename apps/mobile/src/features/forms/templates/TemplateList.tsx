@@ -9,7 +9,6 @@ import type { FormTemplateStatus } from '../../../api/api.gen';
 import { useDevice } from '../../../device/DeviceContext';
 import { useAppSelector } from '../../../sync/hooks';
 import { EmptyState } from '../../../ui/EmptyState';
-import { Fab } from '../../../ui/Fab';
 import { IconButton } from '../../../ui/IconButton';
 import { IconTile } from '../../../ui/IconTile';
 import { List } from '../../../ui/List';
@@ -19,9 +18,9 @@ import { SectionHeader } from '../../../ui/SectionHeader';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { spacing } from '../../../ui/tokens';
 import { useHasRole } from '../../common/account';
+import { CreateActionHost, CreateButton } from '../../common/CreateAction';
 import { useAppNavigation } from '../../common/feature';
 import { QueryBoundary } from '../../common/QueryBoundary';
-import { useIsReadOnly } from '../../org/trial';
 import { selectBuilderDrafts } from '../builder/builderDraft';
 import { selectHasFillDraft } from '../fill/fillDraft';
 import { useTemplatesQuery } from '../formApi';
@@ -74,7 +73,8 @@ function TemplateRow({ template }: { template: ListedTemplate }) {
   );
 }
 
-function NewTemplateButton({ templates }: { templates: ListedTemplate[] }) {
+/** Returns a function that opens the menu of what a new form can start from. */
+function useNewTemplateMenu(templates: ListedTemplate[]): () => void {
   const navigation = useAppNavigation();
   const { generateUuid } = useDevice();
   const { showMenu } = useSheets();
@@ -90,7 +90,7 @@ function NewTemplateButton({ templates }: { templates: ListedTemplate[] }) {
         onPress: () => openBuilder(id),
       })),
   ];
-  return <Fab label="New form" disabled={useIsReadOnly()} onPress={() => showMenu({ title: 'New form', items })} />;
+  return () => showMenu({ title: 'New form', items });
 }
 
 export function TemplateList({ header }: { header: ReactElement }) {
@@ -98,6 +98,7 @@ export function TemplateList({ header }: { header: ReactElement }) {
   const isAdmin = useHasRole('admin');
   const builderDrafts = useAppSelector(selectBuilderDrafts, shallowEqual);
   const templates = listTemplates(query.data?.items ?? [], isAdmin ? builderDrafts : {});
+  const showNewTemplateMenu = useNewTemplateMenu(templates);
   const rows = SECTIONS.flatMap(({ status, title }) => {
     const sectionTemplates = templates.filter((template) => template.status === status);
     return sectionTemplates.length > 0 ? [title, ...sectionTemplates] : [];
@@ -105,7 +106,7 @@ export function TemplateList({ header }: { header: ReactElement }) {
   return (
     <QueryBoundary query={query}>
       {() => (
-        <>
+        <CreateActionHost label="New form" isAvailable={isAdmin} onPress={showNewTemplateMenu}>
           <List
             query={query}
             data={rows}
@@ -120,11 +121,12 @@ export function TemplateList({ header }: { header: ReactElement }) {
                 icon={ClipboardList}
                 title="No forms yet"
                 text="Forms appear here when an admin publishes them."
-              />
+              >
+                {isAdmin && <CreateButton />}
+              </EmptyState>
             }
           />
-          {isAdmin && <NewTemplateButton templates={templates} />}
-        </>
+        </CreateActionHost>
       )}
     </QueryBoundary>
   );

@@ -3,13 +3,12 @@ import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
 
 import type { TaskFilter, TaskRole } from '../../../api/api.gen';
 import { useAppDispatch, useAppSelector } from '../../../sync/hooks';
-import { Button } from '../../../ui/Button';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
 import { SectionHeader } from '../../../ui/SectionHeader';
+import { CreateButton } from '../../common/CreateAction';
 import { useAppNavigation } from '../../common/feature';
 import { QueryBoundary } from '../../common/QueryBoundary';
-import { useIsReadOnly } from '../../org/trial';
 import { buildActiveSections, buildClosedSections, GROUP_TITLES, type TaskSection } from './sections';
 import { markTasksSeen } from '../seen';
 import { selectTasksByRole, selectUnseenTaskIds, type TaskView } from '../selectors';
@@ -34,8 +33,6 @@ function useListQuery(role: TaskRole) {
 }
 
 function EmptyList({ role }: { role: TaskRole }) {
-  const navigation = useAppNavigation();
-  const isReadOnly = useIsReadOnly();
   if (role === 'assignee') {
     return <EmptyState icon={CircleCheckBig} title="Nothing to do" text="Tasks that people give you appear here." />;
   }
@@ -45,7 +42,7 @@ function EmptyList({ role }: { role: TaskRole }) {
       title="No tasks created yet"
       text="Give a task to anyone and follow it until it's done."
     >
-      <Button label="Create a task" disabled={isReadOnly} onPress={() => navigation.navigate('CreateTask')} />
+      <CreateButton />
     </EmptyState>
   );
 }

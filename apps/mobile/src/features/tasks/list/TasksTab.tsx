@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { TaskRole } from '../../../api/api.gen';
 import { useAppSelector } from '../../../sync/hooks';
 import { formatCount } from '../../../ui/CountBadge';
-import { Fab } from '../../../ui/Fab';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/tokens';
+import { CreateActionHost } from '../../common/CreateAction';
 import { useAppNavigation } from '../../common/feature';
 import { TabScreen } from '../../home/TabScreen';
-import { useIsReadOnly } from '../../org/trial';
 import { ROLE_TITLES } from './sections';
 import { selectTasksByRole, selectUnseenTaskIds } from '../selectors';
 import { taskApi } from '../taskApi';
@@ -34,8 +33,9 @@ export function TasksTab() {
       <View style={styles.lists}>
         <SegmentedControl options={options} value={role} onChange={setRole} />
       </View>
-      <TaskList key={role} role={role} />
-      <Fab label="New task" disabled={useIsReadOnly()} onPress={() => navigation.navigate('CreateTask')} />
+      <CreateActionHost label="New task" onPress={() => navigation.navigate('CreateTask')}>
+        <TaskList key={role} role={role} />
+      </CreateActionHost>
     </TabScreen>
   );
 }
