@@ -34,10 +34,7 @@ func (s *Service) Link(tx *gorm.DB, principal access.Principal, record Record, a
 	if len(attachmentIDs) == 0 {
 		return items, nil
 	}
-	// The lock keeps cleanup from deleting an attachment between this check and the insert.
-	var attachments []Attachment
-	err := s.restrictToReadable(tx, principal).Clauses(clause.Locking{Strength: "KEY SHARE"}).
-		Find(&attachments, "id = ANY(?)", database.UUIDArray(attachmentIDs)).Error
+	attachments, err := s.lockReadable(tx, principal, database.DeduplicateIDs(attachmentIDs))
 	if err != nil {
 		return nil, err
 	}
@@ -59,6 +56,19 @@ func (s *Service) Link(tx *gorm.DB, principal access.Principal, record Record, a
 		Where:     clause.Where{Exprs: []clause.Expression{clause.Expr{SQL: "attachment_links.audience_id = excluded.audience_id"}}},
 	}
 	return items, tx.Clauses(keepExistingLink).Create(&links).Error
+}
+
+// lockReadable keeps cleanup from deleting the attachments that it returns. It first tries the caller's own uploads,
+// because planning the audience check takes longer than the rest of a send.
+func (s *Service) lockReadable(tx *gorm.DB, principal access.Principal, attachmentIDs database.UUIDArray) ([]Attachment, error) {
+	keyShare := clause.Locking{Strength: "KEY SHARE"}
+	var attachments []Attachment
+	err := restrictToCompleted(tx, principal).Clauses(keyShare).
+		Find(&attachments, "id = ANY(?) AND uploader_id = ?", attachmentIDs, principal.MemberID).Error
+	if err == nil && len(attachments) < len(attachmentIDs) {
+		err = s.restrictToReadable(tx, principal).Clauses(keyShare).Find(&attachments, "id = ANY(?)", attachmentIDs).Error
+	}
+	return attachments, err
 }
 
 // ReplaceLinks links attachmentIDs and unlinks the record's other attachments.

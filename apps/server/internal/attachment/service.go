@@ -25,9 +25,13 @@ func Setup(platform *platform.Platform) *Service {
 
 // restrictToReadable limits a query to the completed attachments that the caller uploaded or can read through a link.
 func (s *Service) restrictToReadable(db *gorm.DB, principal access.Principal) *gorm.DB {
-	return db.Where("org_id = ? AND completed_at IS NOT NULL", principal.OrgID).
+	return restrictToCompleted(db, principal).
 		Where("uploader_id = ? OR EXISTS (SELECT 1 FROM attachment_links links WHERE links.attachment_id = attachments.id AND ?)",
 			principal.MemberID, s.Audiences.BuildReadCondition("links", principal.MemberID))
+}
+
+func restrictToCompleted(db *gorm.DB, principal access.Principal) *gorm.DB {
+	return db.Where("org_id = ? AND completed_at IS NOT NULL", principal.OrgID)
 }
 
 // LoadByID returns the attachments of records that the caller may read. It performs no access check.

@@ -56,25 +56,29 @@ func (s *Service) ListReceipts(ctx context.Context, principal access.Principal, 
 		}
 		query = query.Where("member_id = ANY(?)", memberIDs)
 	}
-	findPage := findCompletedPage
-	if params.Status == api.ReceiptStatusPending {
-		findPage = findPendingPage
-	}
 	var rows []sortedReceipt
-	rows, page.NextCursor, err = findPage(query, pagination.Params{Cursor: params.Cursor, Limit: params.Limit})
+	pageParams := pagination.Params{Cursor: params.Cursor, Limit: params.Limit}
+	if params.Status == api.ReceiptStatusPending {
+		rows, page.NextCursor, err = findPendingPage(db, broadcast, query, pageParams)
+	} else {
+		rows, page.NextCursor, err = findCompletedPage(query, pageParams)
+	}
 	for _, row := range rows {
 		page.Items = append(page.Items, presentReceipt(row.Receipt))
 	}
 	return page, err
 }
 
-func findPendingPage(query *gorm.DB, params pagination.Params) ([]sortedReceipt, *string, error) {
-	query = query.Select("broadcast_receipts.*, " + sortNameSQL + " AS sort_name").
-		Joins("JOIN members ON members.org_id = broadcast_receipts.org_id AND members.id = member_id").
-		Where("is_pending").Order("sort_name, member_id")
+// findPendingPage reads the members in name order and stops when the page is full, so it sorts nothing.
+// IS TRUE keeps the subquery a hashed filter. As a join, it would discard the index order.
+func findPendingPage(db *gorm.DB, broadcast Broadcast, receipts *gorm.DB, params pagination.Params) ([]sortedReceipt, *string, error) {
+	query := db.Table("members").Select("receipt.*, "+sortNameSQL+" AS sort_name").
+		Joins("CROSS JOIN LATERAL (SELECT * FROM broadcast_receipts WHERE broadcast_id = ? AND member_id = members.id LIMIT 1) receipt", broadcast.ID).
+		Where("members.org_id = ? AND (members.id IN (?)) IS TRUE", broadcast.OrgID, receipts.Select("member_id").Where("is_pending")).
+		Order("sort_name, members.id")
 	return pagination.Find(query, params,
 		func(query *gorm.DB, key nameKey) *gorm.DB {
-			return query.Where("("+sortNameSQL+", member_id) > (?, ?)", key.SortName, key.MemberID)
+			return query.Where("("+sortNameSQL+", members.id) > (?, ?)", key.SortName, key.MemberID)
 		},
 		func(row sortedReceipt) nameKey { return nameKey{SortName: row.SortName, MemberID: row.MemberID} })
 }

@@ -45,6 +45,18 @@ func TestLatestImageSkipsAnUnreadableOne(t *testing.T) {
 	require.Equal(t, []uuid.UUID{readable.ID}, listLatestIDs(f.Member))
 }
 
+func TestLatestImageIsFoundBehindManyUnreadableOnes(t *testing.T) {
+	f := setUpFixture(t)
+	f.sendPhoto(f.CreateSharedTopic(), f.downtown)
+	readable := f.sendPhoto(f.topic, f.downtown)
+	unreadableTopic := f.createTopicWithoutMember()
+	for range 10 {
+		f.sendPhoto(unreadableTopic, f.downtown)
+	}
+
+	require.Equal(t, []uuid.UUID{readable.ID}, listLatestIDs(f.Member))
+}
+
 func TestVideoIsAnItemButNotALatestImage(t *testing.T) {
 	f := setUpFixture(t)
 	photo := f.sendPhoto(f.topic, f.downtown)

@@ -16,6 +16,8 @@ type messageSource struct{}
 // isMediaMessage repeats the predicate of the partial indexes, which PostgreSQL matches only against literals.
 const isMediaMessage = "kind IN ('image', 'video') AND deleted_at IS NULL"
 
+const locationSampleRowCount = 8
+
 func (messageSource) listItems(db *gorm.DB, principal access.Principal, query pageQuery) ([]item, error) {
 	media := query.restrictToDates(selectWorkspaceMedia(db)).Order("created_at DESC, id DESC").Limit(query.RowLimit)
 	if query.LocationID != nil {
@@ -35,22 +37,26 @@ func (messageSource) listItems(db *gorm.DB, principal access.Principal, query pa
 	return loadMessageItems(db, page)
 }
 
-// listLatestImages skips from location to location in each workspace's index, reading one entry for each.
+// listLatestImages looks for a readable image among the newest few of each location. Only when there is none does it
+// read the location's range in each of the caller's workspaces.
 func (messageSource) listLatestImages(db *gorm.DB, principal access.Principal) ([]item, error) {
-	selectFirstImage := func(condition string) *gorm.DB {
-		return db.Table("messages").Select("workspace_id, location_id, created_at, id").
-			Where(isMediaMessage + " AND kind = 'image' AND " + condition).
-			Order("location_id DESC, created_at DESC, id DESC").Limit(1)
+	selectNewestImages := func(rowCount int) *gorm.DB {
+		return db.Table("messages").Select("workspace_id, created_at, id").
+			Where(isMediaMessage + " AND kind = 'image' AND location_id = locations.id").Order("created_at DESC, id DESC").Limit(rowCount)
 	}
 	return loadMessageItems(db, db.Raw(`
-		WITH RECURSIVE latest AS (
-			?
-			UNION ALL
-			SELECT media.* FROM latest CROSS JOIN LATERAL (?) media
-		)
-		SELECT DISTINCT ON (location_id) id FROM latest ORDER BY location_id, created_at DESC, id DESC`,
-		selectForEachWorkspace(db, principal, selectFirstImage("workspace_id = membership.workspace_id AND location_id IS NOT NULL")),
-		selectFirstImage("workspace_id = latest.workspace_id AND location_id < latest.location_id")))
+		WITH readable AS MATERIALIZED (@workspaces)
+		SELECT coalesce(
+			(SELECT id FROM (@sample) sample WHERE (workspace_id IN (TABLE readable)) IS TRUE ORDER BY created_at DESC, id DESC LIMIT 1),
+			(SELECT id FROM readable CROSS JOIN LATERAL (@newest) newest ORDER BY created_at DESC, id DESC LIMIT 1)
+		) AS id
+		FROM locations WHERE org_id = @orgID`,
+		map[string]any{
+			"workspaces": selectMemberships(db, principal).Select("membership.workspace_id"),
+			"sample":     selectNewestImages(locationSampleRowCount),
+			"newest":     selectNewestImages(1).Where("workspace_id = readable.workspace_id"),
+			"orgID":      principal.OrgID,
+		}))
 }
 
 func (messageSource) countUnseen(db *gorm.DB, principal access.Principal, seenAt time.Time) (int, error) {
@@ -64,11 +70,14 @@ func selectWorkspaceMedia(db *gorm.DB) *gorm.DB {
 	return db.Table("messages").Select("created_at, id").Where(isMediaMessage + " AND workspace_id = membership.workspace_id")
 }
 
-// selectForEachWorkspace concatenates the rows of media for each of the caller's workspaces. The join leaves out
-// direct conversations, which have memberships and no row in workspaces.
+// selectForEachWorkspace concatenates the rows of media for each of the caller's workspaces.
 func selectForEachWorkspace(db *gorm.DB, principal access.Principal, media *gorm.DB) *gorm.DB {
-	return db.Table("workspace_members membership").Select("media.*").
-		Joins("JOIN workspaces ON workspaces.id = membership.workspace_id").Joins("CROSS JOIN LATERAL (?) media", media).
+	return selectMemberships(db, principal).Select("media.*").Joins("CROSS JOIN LATERAL (?) media", media)
+}
+
+// selectMemberships leaves out direct conversations, which have memberships and no row in workspaces.
+func selectMemberships(db *gorm.DB, principal access.Principal) *gorm.DB {
+	return db.Table("workspace_members membership").Joins("JOIN workspaces ON workspaces.id = membership.workspace_id").
 		Where("membership.member_id = ? AND membership.org_id = ?", principal.MemberID, principal.OrgID)
 }
 

@@ -3,6 +3,9 @@ package org
 import (
 	"context"
 	"fmt"
+	"sync"
+
+	"golang.org/x/sync/errgroup"
 
 	"awning/internal/access"
 	"awning/internal/api"
@@ -39,10 +42,26 @@ func (s *Service) GetMe(ctx context.Context, principal access.Principal) (api.Me
 		return api.Me{}, err
 	}
 	me.EventSequence, me.Member, me.Org = counter.Sequence, &member, &org
+	me.Badges, err = s.countBadges(ctx, principal)
+	return me, err
+}
+
+// countBadges runs the counters in parallel.
+func (s *Service) countBadges(ctx context.Context, principal access.Principal) (map[string]int, error) {
+	badges := make(map[string]int, len(s.BadgeCounters))
+	var mutex sync.Mutex
+	var counters errgroup.Group
 	for tabName, countBadge := range s.BadgeCounters {
-		if me.Badges[tabName], err = countBadge(ctx, principal); err != nil {
-			return api.Me{}, fmt.Errorf("count the %s badge: %w", tabName, err)
-		}
+		counters.Go(func() error {
+			count, err := countBadge(ctx, principal)
+			if err != nil {
+				return fmt.Errorf("count the %s badge: %w", tabName, err)
+			}
+			mutex.Lock()
+			defer mutex.Unlock()
+			badges[tabName] = count
+			return nil
+		})
 	}
-	return me, nil
+	return badges, counters.Wait()
 }

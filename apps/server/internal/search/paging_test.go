@@ -2,6 +2,7 @@ package search_test
 
 import (
 	"fmt"
+	"slices"
 	"testing"
 	"time"
 
@@ -61,6 +62,19 @@ func TestMatchesAreFoundAtEveryDepthOfTheHistory(t *testing.T) {
 	for _, words := range []string{"scarf", "xl"} {
 		require.Equal(t, []uuid.UUID{newest.ID, middle.ID, oldest.ID}, getSourceIDs(listAllPages(f.Member, getSearchPath(words)+"&limit=1")))
 	}
+}
+
+func TestMatchesAroundTheEndOfTheSampleAreListedOnce(t *testing.T) {
+	f := setUpFixture(t)
+	var expectedIDs []uuid.UUID
+	for range 4 {
+		f.Server.Clock.Advance(time.Minute)
+		expectedIDs = slices.Insert(expectedIDs, 0, f.sendText("Red scarf").ID)
+	}
+	// The second match is the last of the 500 sampled messages.
+	f.insertFillerMessages(t, 498)
+
+	require.Equal(t, expectedIDs, getSourceIDs(searchFor(f.Member, "scarf")))
 }
 
 func TestResultFarBackOpensAPageThatContinuesBothWays(t *testing.T) {

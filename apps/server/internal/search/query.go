@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"awning/internal/api"
 	"awning/internal/apperror"
@@ -52,17 +53,18 @@ func (q pageQuery) isMatch(value string) bool {
 	return !slices.ContainsFunc(q.NormalizedWords, func(word string) bool { return !strings.Contains(searchText, word) })
 }
 
-// restrictToMatches limits db to the rows whose search_text column contains every word.
-func (q pageQuery) restrictToMatches(db *gorm.DB) *gorm.DB {
-	for _, word := range q.NormalizedWords {
+// buildMatchCondition returns a condition that is true when the search_text column contains every word.
+func (q pageQuery) buildMatchCondition() clause.Expression {
+	conditions := make([]clause.Expression, len(q.NormalizedWords))
+	for index, word := range q.NormalizedWords {
 		if trigramPattern.MatchString(word) {
-			db = db.Where("search_text LIKE ?", "%"+wildcardEscaper.Replace(word)+"%")
+			conditions[index] = gorm.Expr("search_text LIKE ?", "%"+wildcardEscaper.Replace(word)+"%")
 		} else {
 			// LIKE could make PostgreSQL read the whole trigram index, which is slower than reading the table.
-			db = db.Where("strpos(search_text, ?) > 0", word)
+			conditions[index] = gorm.Expr("strpos(search_text, ?) > 0", word)
 		}
 	}
-	return db
+	return clause.And(conditions...)
 }
 
 // restrictToPage orders and limits db by its created_at and id columns.
@@ -75,6 +77,6 @@ func (q pageQuery) restrictToPage(db *gorm.DB) *gorm.DB {
 
 // findPage returns the page of matches among the rows that db selects.
 func (q pageQuery) findPage(db *gorm.DB) (results []result, err error) {
-	err = q.restrictToPage(q.restrictToMatches(database.WithCustomPlan(db))).Scan(&results).Error
+	err = q.restrictToPage(database.WithCustomPlan(db).Where(q.buildMatchCondition())).Scan(&results).Error
 	return results, err
 }
