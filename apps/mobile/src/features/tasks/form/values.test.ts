@@ -4,10 +4,20 @@ import { EMPTY_VALUES, getValuesFromMessage, validateValues } from './values';
 const NOW = Date.parse('2027-01-10T12:00:00Z');
 const overdueValues = { ...EMPTY_VALUES, dueAt: '2027-01-09T12:00:00Z' };
 
-test('a message gives its first line as the title and all its text as the description', () => {
+test('a message gives its first line as the title and the other lines as the description', () => {
   const values = getValuesFromMessage(buildMessage({ body: 'Lights are out\nBoth windows' }));
 
-  expect(values).toMatchObject({ title: 'Lights are out', description: 'Lights are out\nBoth windows' });
+  expect(values).toMatchObject({ title: 'Lights are out', description: 'Both windows' });
+});
+
+test('a message of one line gives no description', () => {
+  expect(getValuesFromMessage(buildMessage({ body: 'Lights are out' })).description).toBe('');
+});
+
+test('a message whose first line exceeds the title limit gives all its text as the description', () => {
+  const body = 'x'.repeat(121);
+
+  expect(getValuesFromMessage(buildMessage({ body })).description).toBe(body);
 });
 
 test('a long message gives a title of 120 characters without a split emoji', () => {

@@ -37,12 +37,14 @@ function suggestTitle({ body, attachment }: Message): string {
   return attachment.kind === 'file' ? attachment.fileName : TITLES_BY_KIND[attachment.kind];
 }
 
-/** The title is a starting point for the creator to rewrite, so the description keeps the whole text. */
+/** The description holds the text after the title, or the whole text when the title had to be truncated. */
 export function getValuesFromMessage(message: Message): TaskFormValues {
+  const title = fitTitle(suggestTitle(message));
+  const body = message.body?.trim() ?? '';
   return {
     ...EMPTY_VALUES,
-    title: fitTitle(suggestTitle(message)),
-    description: message.body ?? '',
+    title,
+    description: body.startsWith(title) ? body.slice(title.length).trim() : body,
     attachments: message.attachment ? [message.attachment] : [],
   };
 }
