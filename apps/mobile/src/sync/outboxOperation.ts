@@ -16,6 +16,8 @@ export interface OutboxRequest<Payload> {
 export interface OutboxOperation<Payload> {
   /** Stored with each item, so it never changes. */
   name: string;
+  /** What the connection banner counts, such as "message". Without it, the banner says "item". */
+  noun?: string;
   /** Names the topic or record whose writes must stay in order. */
   getQueueKey(payload: Payload, clientId: string): string;
   /** Sends the write, after its attachments, and puts the result in the cache. Rejects with an ApiError. */

@@ -33,6 +33,7 @@ export const retractOperation: OutboxOperation<BroadcastReference> = {
 
 export const sendOperation: OutboxOperation<SendBroadcastPayload> = {
   name: 'broadcast.send',
+  noun: 'broadcast',
   getQueueKey: (_payload, clientId) => getBroadcastQueueKey({ broadcastId: clientId }),
   describe: ({ payload }) => ({
     title: payload.isDirective ? 'Directive' : 'Announcement',

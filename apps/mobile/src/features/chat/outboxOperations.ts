@@ -36,6 +36,7 @@ export const deleteMessageOperation: OutboxOperation<DeleteMessagePayload> = {
 
 export const sendMessageOperation: OutboxOperation<SendMessagePayload> = {
   name: 'message.send',
+  noun: 'message',
   getQueueKey: ({ topicId }) => getTopicKey(topicId),
   describe: ({ payload }) => ({ title: MESSAGE_KIND_LABELS[payload.kind], text: payload.body }),
   selectDestination: selectTopicTitle,

@@ -29,6 +29,7 @@ export const withdrawOperation: OutboxOperation<{ submissionId: string }> = {
 
 export const submitOperation: OutboxOperation<SubmittedForm> = {
   name: 'submission.create',
+  noun: 'form',
   getQueueKey: (_form, clientId) => `submission:${clientId}`,
   describe: ({ payload }) => ({ title: `Form: ${payload.templateName}`, text: describeAnswers(payload) }),
   send:

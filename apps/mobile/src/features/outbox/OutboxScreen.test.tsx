@@ -9,7 +9,7 @@ test('the offline banner opens the list of what is waiting', async () => {
   await setOnline(false);
   await typeAndSend('Van at nine');
 
-  await pressControl(/1 item will send later/);
+  await pressControl(/1 message will send later/);
 
   expect(await screen.findByText('Message in Window displays')).toBeVisible();
   expect(screen.getByText('Van at nine')).toBeVisible();
@@ -20,7 +20,7 @@ test('failed items show their reason and can be retried together', async () => {
   server.on('POST /topics/:id/messages', new ErrorResponse(409, 'topic_archived'));
   await openChat(server);
   await typeAndSend('Van at nine');
-  await pressControl(/1 item didn't go through/);
+  await pressControl(/1 message didn't go through/);
   await screen.findByText('Not sent. This topic has been archived.');
   server.on('POST /topics/:id/messages', ({ body }) => server.addMessage(body));
 
