@@ -1,6 +1,6 @@
 import Store from 'lucide-react-native/icons/store';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Channel } from '../../api/api.gen';
 import { Button } from '../../ui/Button';
@@ -9,6 +9,8 @@ import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { usePicker } from '../../ui/sheets/usePicker';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
 import { useHasRole, useServerNow } from '../common/account';
 import { useAppNavigation } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
@@ -34,6 +36,22 @@ function NoLocations() {
   );
 }
 
+/** Shown whether or not unreadable photos exist, so that it reveals nothing about them. */
+function AccessNote() {
+  const navigation = useAppNavigation();
+  const isAdmin = useHasRole('admin');
+  return (
+    <View style={styles.note}>
+      <Text variant="secondary" color="textMuted" align="center">
+        Photos in workspaces that you don&apos;t belong to aren&apos;t shown.
+      </Text>
+      {isAdmin && (
+        <Button label="Manage workspaces" variant="text" onPress={() => navigation.navigate('ManageWorkspaces')} />
+      )}
+    </View>
+  );
+}
+
 /** One row for each location, with its latest image. */
 export function ChannelOverview() {
   const [channel, setChannel] = useState<Channel>();
@@ -53,11 +71,8 @@ export function ChannelOverview() {
     return buildOverviewRows(shownLocations, latestImages ?? [], sort);
   }, [locations, latestImages, channel, sort]);
 
-  const staleCount = rows.filter((row) => getFreshness(row, now) === 'stale').length;
-  const summary =
-    staleCount > 0
-      ? `${staleCount} of ${rows.length} ${staleCount === 1 ? 'needs' : 'need'} a photo`
-      : 'All up to date';
+  const recentCount = rows.filter((row) => getFreshness(row, now) !== 'stale').length;
+  const summary = recentCount < rows.length ? `Recent photos from ${recentCount} of ${rows.length}` : 'All up to date';
   const pickSort = () =>
     showPicker({
       title: 'Sort by',
@@ -103,6 +118,7 @@ export function ChannelOverview() {
               rows.length > 0 ? <SectionHeader title={summary} action={{ label: 'Sort', onPress: pickSort }} /> : null
             }
             ListHeaderComponentStyle={styles.header}
+            ListFooterComponent={recentCount < rows.length ? <AccessNote /> : null}
             ListEmptyComponent={emptyState}
           />
         )}
@@ -111,4 +127,4 @@ export function ChannelOverview() {
   );
 }
 
-const styles = StyleSheet.create({ header: { marginTop: -4 } });
+const styles = StyleSheet.create({ header: { marginTop: -4 }, note: { padding: spacing.lg } });

@@ -80,13 +80,21 @@ test("a colleague's photo raises the badge, and is not marked seen from another 
   expect(server.listRequests('PUT /gallery/seen-marker')).toEqual([]);
 });
 
-test('the overview counts the locations that need a photo', async () => {
+test('the overview counts the locations that have a recent photo', async () => {
   await openGallery([buildGalleryItem({ locationId: downtown.id })]);
 
   await fireEvent.press(screen.getByRole('tab', { name: 'By location' }));
 
-  expect(await screen.findByText('1 of 2 needs a photo')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Spring fair, Event, No photos yet' })).toBeVisible();
+  expect(await screen.findByText('Recent photos from 1 of 2')).toBeVisible();
+});
+
+test('the overview does not claim that a location without a readable photo has none', async () => {
+  await openGallery([buildGalleryItem({ locationId: downtown.id })]);
+
+  await fireEvent.press(screen.getByRole('tab', { name: 'By location' }));
+
+  expect(await screen.findByRole('button', { name: 'Spring fair, Event, None shared with you' })).toBeVisible();
+  expect(screen.getByText(/workspaces that you don't belong to/)).toBeVisible();
 });
 
 test("a broadcast's photo opens its broadcast", async () => {

@@ -18,8 +18,8 @@ export function LocationPhotosScreen({ route }: ScreenProps<'LocationPhotos'>) {
           <EmptyState
             icon={ImageOff}
             tone="neutral"
-            title="No photos yet"
-            text="Photos tagged with this location in your workspaces appear here."
+            title="No photos shared with you"
+            text="Photos of this location appear here when they are posted in a workspace that you belong to."
           >
             <PostPhotoButton locationId={locationId} />
           </EmptyState>

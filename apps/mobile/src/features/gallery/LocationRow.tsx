@@ -30,7 +30,8 @@ export function LocationRow({ row, now }: { row: OverviewRow; now: number }) {
   const { location, image } = row;
   const sender = useMember(image?.senderId);
   const subtitle = [CHANNEL_LABELS[location.channel], sender?.displayName].filter(Boolean).join(' · ');
-  const status = image ? formatAge(image.createdAt, now) : 'No photos yet';
+  // The location may have photos that this member cannot read.
+  const status = image ? formatAge(image.createdAt, now) : 'None shared with you';
   return (
     <Touchable
       label={`${location.name}, ${subtitle}, ${status}`}
@@ -53,7 +54,7 @@ export function LocationRow({ row, now }: { row: OverviewRow; now: number }) {
           {subtitle}
         </Text>
         <View style={styles.status}>
-          <Pill label={status} {...FRESHNESS_PILLS[getFreshness(row, now)]} />
+          <Pill label={status} {...(image && FRESHNESS_PILLS[getFreshness(row, now)])} />
         </View>
       </View>
       <Icon icon={ChevronRight} size={18} color="textMuted" />
