@@ -36,6 +36,7 @@ test('removed member', async ({ org, openPhone }) => {
 test('new organization', async ({ baseURL, openPhone }) => {
   const admin = await ApiUser.signIn(baseURL);
   await admin.post('/orgs', { name: LONG_NAME, displayName: LONG_NAME });
+  await admin.post('/workspaces', { name: 'Stores', memberIds: [] });
   const phone = await openPhone(admin);
   await expect(phone.getText('Get set up')).toBeVisible();
   await phone.captureScreen('setup-checklist');

@@ -18,7 +18,7 @@ import { useAppNavigation } from '../common/feature';
 import { useDirectoryQuery } from '../org/directory';
 import { selectLocations, selectMemberCount } from '../org/sortedDirectory';
 import { useIsReadOnly } from '../org/trial';
-import { workspaceApi } from '../workspaces/workspaceApi';
+import { useWorkspaces } from '../workspaces/useWorkspaces';
 import { useInvitesQuery } from './inviteApi';
 
 /** Holds the ID of the organization whose checklist is hidden on this phone. */
@@ -30,12 +30,10 @@ function useSetupSteps() {
   const locationCount = useAppSelector(selectLocations).length;
   const memberCount = useAppSelector(selectMemberCount);
   const invites = useInvitesQuery().data;
-  const workspaces = workspaceApi.useGetAllOrgWorkspacesQuery().data;
-  if (!hasDirectory || !invites || !workspaces) return undefined;
+  if (!hasDirectory || !invites) return undefined;
   return [
     { title: 'Add your locations', route: 'Locations', isDone: locationCount > 0 },
-    { title: 'Create a workspace', route: 'CreateWorkspace', isDone: workspaces.length > 0 },
-    // Inviting comes last, because an invite can place people in a location and a workspace.
+    // Inviting comes last, because an invite can place people in a location.
     { title: 'Invite your team', route: 'CreateInvite', isDone: memberCount > 1 || invites.length > 0 },
   ] as const;
 }
@@ -78,11 +76,13 @@ function ChecklistCard({ hide }: { hide: () => void }) {
   );
 }
 
+/** Follows the first workspace. Until then, the empty workspace list holds the next actions. */
 export function SetupChecklist() {
   const { storage } = useDevice();
   const orgId = useOrg().id;
   const isAdmin = useHasRole('admin');
   const isReadOnly = useIsReadOnly();
+  const hasWorkspaces = useWorkspaces().length > 0;
   const [isHidden, setIsHidden] = useState(true);
   useEffect(() => {
     void storage.getItem(HIDDEN_KEY).then((hiddenOrgId) => setIsHidden(hiddenOrgId === orgId));
@@ -93,7 +93,7 @@ export function SetupChecklist() {
     void storage.setItem(HIDDEN_KEY, orgId);
   }
 
-  return isAdmin && !isReadOnly && !isHidden && <ChecklistCard hide={hideChecklist} />;
+  return isAdmin && hasWorkspaces && !isReadOnly && !isHidden && <ChecklistCard hide={hideChecklist} />;
 }
 
 const styles = StyleSheet.create({

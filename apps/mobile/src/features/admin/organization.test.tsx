@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildLocation, buildMember } from '../../../test/builders';
+import { buildLocation, buildMember, buildWorkspace } from '../../../test/builders';
 import { ErrorResponse } from '../../../test/fakes/server';
 import { buildTeam, getTimestampIn, renderAdminApp } from '../../../test/orgBuilders';
 import { pressControl } from '../../../test/press';
@@ -60,9 +60,17 @@ test('closing the organization needs its name', async () => {
   expect(app.server.listRequests('DELETE /org')).toEqual([]);
 });
 
+test('the setup checklist stays hidden while the empty workspace list offers the next actions', async () => {
+  await renderAdminApp();
+
+  await screen.findByText('Create your first workspace');
+
+  expect(screen.queryByText('Get set up')).toBeNull();
+});
+
 test('the setup checklist marks a finished step', async () => {
-  const app = await renderAdminApp();
-  await screen.findByText('0 of 3 done');
+  const app = await renderAdminApp({ routes: { 'GET /workspaces': { items: [buildWorkspace()] } } });
+  await screen.findByText('0 of 2 done');
 
   await app.emitEvent('location.updated', buildLocation());
 

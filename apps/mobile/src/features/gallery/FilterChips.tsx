@@ -9,8 +9,8 @@ import { usePicker } from '../../ui/sheets/usePicker';
 import { compareNames } from '../../ui/strings';
 import { CHANNEL_LABELS, useLocation } from '../org/directory';
 import { useLocationPicker } from '../org/pickers';
+import { useWorkspaces } from '../workspaces/useWorkspaces';
 import { DATE_PRESETS, formatDateFilter, hasFilters, type DatePreset, type GalleryFilters } from './filters';
-import { useWorkspaces } from './useWorkspaces';
 
 const CHANNEL_OPTIONS = Object.entries(CHANNEL_LABELS).map(([id, title]) => ({ id, title }));
 const CUSTOM_RANGE_ID = 'range';

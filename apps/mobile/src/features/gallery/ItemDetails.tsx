@@ -14,7 +14,7 @@ import { spacing } from '../../ui/tokens';
 import { useServerNow } from '../common/account';
 import { useAppNavigation } from '../common/feature';
 import { formatLocation, useLocation, useMemberName } from '../org/directory';
-import { useWorkspaces } from './useWorkspaces';
+import { useWorkspaces } from '../workspaces/useWorkspaces';
 
 function SourceButton({
   item: { source, sourceId, topicId = '', sequence, photoRequestId = '' },

@@ -2,8 +2,8 @@ import type { Message } from '../../api/api.gen';
 import { saveDraft, useDraft } from '../../sync/drafts';
 import type { LocalAttachment } from '../../sync/outboxSlice';
 import type { AppThunk } from '../../sync/types';
+import { useWorkspaces } from '../workspaces/useWorkspaces';
 import { workspaceApi } from '../workspaces/workspaceApi';
-import { useWorkspaces } from './useWorkspaces';
 
 const LAST_TOPIC_KEY = 'lastTopic';
 

@@ -86,7 +86,7 @@ test.each([
   ['nobody else remains', [], 'Continue', 'CloseOrg'],
 ])('guides the last admin who deletes their account when %s', async (_case, members, buttonName, expectedRoute) => {
   const app = await renderAdminApp({ members });
-  await screen.findByText('Get set up');
+  await screen.findByText('Create your first workspace');
   await app.navigate('Settings');
 
   await pressControl('Delete account');

@@ -1,5 +1,5 @@
 import type { Workspace } from '../../api/api.gen';
-import { workspaceApi } from '../workspaces/workspaceApi';
+import { workspaceApi } from './workspaceApi';
 
 const NO_WORKSPACES: Workspace[] = [];
 
