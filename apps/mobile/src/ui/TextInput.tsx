@@ -1,22 +1,26 @@
-import type { Ref } from 'react';
+import { use, type Ref } from 'react';
 import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
 
+import { DisabledContext } from './DisabledContext';
 import { createStyles, useColors, useTheme } from './theme';
-import { fonts, typography } from './tokens';
+import { DISABLED_OPACITY, fonts, typography } from './tokens';
 
 export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
 
 /** A themed input without an outline. */
 export function TextInput({ style, ...props }: TextInputProps) {
   const colors = useColors();
+  const styles = useStyles();
+  const isDisabled = use(DisabledContext);
   return (
     <NativeTextInput
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.primary}
       keyboardAppearance={useTheme().scheme}
       maxFontSizeMultiplier={2}
+      editable={!isDisabled}
       {...props}
-      style={[useStyles().input, style]}
+      style={[styles.input, style, isDisabled && styles.disabled]}
     />
   );
 }
@@ -30,4 +34,5 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -1,6 +1,9 @@
+import { use } from 'react';
 import { Pressable, type AccessibilityRole, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { DisabledContext } from './DisabledContext';
 import { createStyles } from './theme';
+import { DISABLED_OPACITY } from './tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'role'> {
   role?: AccessibilityRole;
@@ -14,12 +17,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'role'> {
 /** The base of everything that can be pressed. */
 export function Touchable({ role = 'button', label, feedback = 'dim', style, ...props }: TouchableProps) {
   const styles = useStyles();
+  const isDisabled = use(DisabledContext) || props.disabled;
   return (
     <Pressable
       accessibilityRole={role}
       accessibilityLabel={label}
       {...props}
-      style={({ pressed }) => [style, pressed && styles[feedback], props.disabled && styles.disabled]}
+      disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && styles[feedback], isDisabled && styles.disabled]}
     />
   );
 }
@@ -27,5 +32,5 @@ export function Touchable({ role = 'button', label, feedback = 'dim', style, ...
 const useStyles = createStyles((colors) => ({
   dim: { opacity: 0.65 },
   highlight: { backgroundColor: colors.surfaceVariant },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 }));

@@ -96,3 +96,5 @@ export const typography = {
   secondary: { fontSize: 14, lineHeight: 20, fontFamily: fonts.regular },
   caption: { fontSize: 12, lineHeight: 16, fontFamily: fonts.regular },
 };
+
+export const DISABLED_OPACITY = 0.45;

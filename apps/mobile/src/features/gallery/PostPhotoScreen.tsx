@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '../../sync/hooks';
 import { enqueue } from '../../sync/outboxOperation';
-import { FormBody } from '../../ui/FormBody';
 import { IconButton } from '../../ui/IconButton';
 import { SelectField } from '../../ui/SelectField';
 import { usePicker } from '../../ui/sheets/usePicker';
@@ -23,6 +22,7 @@ import { useAttachmentPicker } from '../media/useAttachmentPicker';
 import { formatLocation, useLocation } from '../org/directory';
 import { useLocationPicker } from '../org/pickers';
 import { SubmitBar } from '../org/SubmitBar';
+import { WriteFormBody } from '../org/WriteFormBody';
 import { useDestination, usePhotoDraft } from './postPhoto';
 
 export function PostPhotoScreen({ navigation }: ScreenProps<'PostPhoto'>) {
@@ -88,7 +88,7 @@ export function PostPhotoScreen({ navigation }: ScreenProps<'PostPhoto'>) {
 
   return (
     <MemberScreen title="Post a photo">
-      <FormBody
+      <WriteFormBody
         footer={
           <SubmitBar
             label="Post photo"
@@ -137,7 +137,7 @@ export function PostPhotoScreen({ navigation }: ScreenProps<'PostPhoto'>) {
           error={captionError}
           onChangeText={(text) => updateDraft({ caption: text })}
         />
-      </FormBody>
+      </WriteFormBody>
     </MemberScreen>
   );
 }

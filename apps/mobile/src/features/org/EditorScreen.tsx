@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import { toApiError } from '../../api/errors';
-import { FormBody } from '../../ui/FormBody';
 import { IconButton } from '../../ui/IconButton';
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt';
 import { useAppNavigation } from '../common/feature';
@@ -12,6 +11,7 @@ import { useAction } from '../common/useAction';
 import { useConfirmedAction, type Confirmation } from '../common/useConfirmedAction';
 import { SubmitBar } from './SubmitBar';
 import { useIsReadOnly } from './trial';
+import { WriteFormBody } from './WriteFormBody';
 
 interface Deletion {
   confirmation: Confirmation;
@@ -73,13 +73,13 @@ export function EditorScreen<Values extends FieldValues, Result>(props: EditorSc
   const deleteButton = deletion && <DeleteButton {...deletion} onDeleted={closeEditor} />;
   return (
     <MemberScreen title={title} actions={deleteButton}>
-      <FormBody
+      <WriteFormBody
         footer={
           <SubmitBar label={submitLabel} isBusy={submit.isBusy} errorText={submit.errorText} onPress={submit.run} />
         }
       >
         {children}
-      </FormBody>
+      </WriteFormBody>
     </MemberScreen>
   );
 }

@@ -55,7 +55,7 @@ test('lifts the restriction on activation', async () => {
 
   await app.emitEvent('org.updated', app.server.org);
 
-  expect(await screen.findByText('Get set up')).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Create workspace', disabled: false })).toBeVisible();
   expect(screen.queryByText(EXPIRED_TITLE)).toBeNull();
 });
 
@@ -76,4 +76,28 @@ test("addresses an admin's upgrade e-mail to the upgrade contact", async () => {
   await pressControl('Write an e-mail');
 
   expect(device.links.open).toHaveBeenCalledWith(expect.stringMatching(/^mailto:sales@awning\.example\?.*org-1$/));
+});
+
+test('disables the text fields of a form', async () => {
+  const app = await renderAdminApp({ org: buildExpiredOrg() });
+
+  await app.navigate('CreateTask');
+
+  expect(await screen.findByLabelText('Title')).toBeDisabled();
+});
+
+test('disables the pickers of a form', async () => {
+  const app = await renderAdminApp({ org: buildExpiredOrg() });
+
+  await app.navigate('CreateTask');
+
+  expect(await screen.findByRole('button', { name: /^Assign to/ })).toBeDisabled();
+});
+
+test('keeps the upgrade button of a disabled form enabled', async () => {
+  const app = await renderAdminApp({ org: buildExpiredOrg() });
+
+  await app.navigate('CreateTask');
+
+  expect(await screen.findByRole('button', { name: 'How to upgrade' })).toBeEnabled();
 });

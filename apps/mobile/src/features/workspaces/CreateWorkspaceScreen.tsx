@@ -4,7 +4,6 @@ import { useController, useForm } from 'react-hook-form';
 import { api } from '../../api/api.gen';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { useAppDispatch } from '../../sync/hooks';
-import { FormBody } from '../../ui/FormBody';
 import { FormTextField } from '../../ui/FormTextField';
 import { SelectField } from '../../ui/SelectField';
 import { pluralize } from '../../ui/strings';
@@ -15,6 +14,7 @@ import { MemberScreen } from '../common/MemberScreen';
 import { useAction } from '../common/useAction';
 import { useMemberPicker } from '../org/pickers';
 import { SubmitBar } from '../org/SubmitBar';
+import { WriteFormBody } from '../org/WriteFormBody';
 import { storeWorkspaces } from './cacheUpdates';
 import { WORKSPACE_NAME_FIELD } from './nameFields';
 
@@ -39,7 +39,7 @@ export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspa
 
   return (
     <MemberScreen title="New workspace">
-      <FormBody
+      <WriteFormBody
         footer={
           <SubmitBar
             label="Create workspace"
@@ -65,7 +65,7 @@ export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspa
             })
           }
         />
-      </FormBody>
+      </WriteFormBody>
     </MemberScreen>
   );
 }

@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 
-import { FormBody } from '../../ui/FormBody';
 import { FormTextField } from '../../ui/FormTextField';
 import { useDiscardPrompt } from '../../ui/useDiscardPrompt';
 import { useAction } from '../common/useAction';
 import { SubmitBar } from '../org/SubmitBar';
+import { WriteFormBody } from '../org/WriteFormBody';
 
 interface NameFormProps<Result> {
   field: { label: string; placeholder: string; validate: (name: string) => string | undefined };
@@ -26,7 +26,7 @@ export function NameForm<Result>({ field, initialName = '', submitLabel, saveNam
     }),
   );
   return (
-    <FormBody
+    <WriteFormBody
       footer={
         <SubmitBar label={submitLabel} isBusy={submit.isBusy} errorText={submit.errorText} onPress={submit.run} />
       }
@@ -39,6 +39,6 @@ export function NameForm<Result>({ field, initialName = '', submitLabel, saveNam
         enterKeyHint="done"
         onSubmitEditing={() => submit.run()}
       />
-    </FormBody>
+    </WriteFormBody>
   );
 }

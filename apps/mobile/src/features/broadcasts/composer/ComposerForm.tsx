@@ -3,11 +3,11 @@ import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { FormBody } from '../../../ui/FormBody';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField } from '../../../ui/TextField';
 import { useServerNow } from '../../common/account';
 import { SubmitBar } from '../../org/SubmitBar';
+import { WriteFormBody } from '../../org/WriteFormBody';
 import { PhotoRequestField } from '../../photoRequests/composer/PhotoRequestField';
 import { validatePhotoRequest } from '../../photoRequests/composer/reach';
 import { getKindLabel } from '../labels';
@@ -38,7 +38,7 @@ export function ComposerForm() {
 
   const sendLabel = `Send ${getKindLabel(draft).toLowerCase()}`;
   return (
-    <FormBody
+    <WriteFormBody
       scrollRef={scrollRef}
       footer={
         <SubmitBar
@@ -93,6 +93,6 @@ export function ComposerForm() {
         attachments={draft.attachments}
         onChange={(update) => updateDraft(({ attachments }) => ({ attachments: update(attachments) }))}
       />
-    </FormBody>
+    </WriteFormBody>
   );
 }

@@ -1,12 +1,12 @@
 import type { FormField } from '../../../api/api.gen';
 import { BottomBar } from '../../../ui/BottomBar';
 import { Button } from '../../../ui/Button';
-import { FormBody } from '../../../ui/FormBody';
 import { SelectField } from '../../../ui/SelectField';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField } from '../../../ui/TextField';
 import type { ScreenProps } from '../../common/feature';
 import { MemberScreen } from '../../common/MemberScreen';
+import { WriteFormBody } from '../../org/WriteFormBody';
 import { FIELD_TYPES } from '../labels';
 import { MAX_LABEL_LENGTH } from '../rules/validation';
 import { useBuilderDraft } from './builderDraft';
@@ -32,7 +32,7 @@ export function FieldEditorScreen({ route: { params }, navigation }: ScreenProps
   );
   return (
     <MemberScreen title="Edit field" subtitle={definition.name.trim() || undefined}>
-      <FormBody footer={footer}>
+      <WriteFormBody footer={footer}>
         {field && (
           <>
             <TextField
@@ -61,7 +61,7 @@ export function FieldEditorScreen({ route: { params }, navigation }: ScreenProps
             />
           </>
         )}
-      </FormBody>
+      </WriteFormBody>
     </MemberScreen>
   );
 }

@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import type { FormTemplate } from '../../../api/api.gen';
 import { useAppDispatch } from '../../../sync/hooks';
 import { Field } from '../../../ui/Field';
-import { FormBody } from '../../../ui/FormBody';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { validateText } from '../../../ui/strings';
 import { TextField } from '../../../ui/TextField';
@@ -13,6 +12,7 @@ import { spacing } from '../../../ui/tokens';
 import type { ScreenProps } from '../../common/feature';
 import { MemberScreen } from '../../common/MemberScreen';
 import { useAction } from '../../common/useAction';
+import { WriteFormBody } from '../../org/WriteFormBody';
 import { ButtonPair } from '../ButtonPair';
 import { hasErrors, selectErrorsAt } from '../rules/errorCodes';
 import { MAX_NAME_LENGTH, validateFields } from '../rules/validation';
@@ -95,7 +95,7 @@ export function FormBuilderScreen({ route: { params }, navigation }: ScreenProps
       <View style={styles.modes}>
         <SegmentedControl options={MODES} value={mode} onChange={setMode} />
       </View>
-      <FormBody scrollRef={scrollRef} footer={footer}>
+      <WriteFormBody scrollRef={scrollRef} footer={footer}>
         {mode === 'preview' ? (
           <FormPreview fields={definition.fields} />
         ) : (
@@ -117,7 +117,7 @@ export function FormBuilderScreen({ route: { params }, navigation }: ScreenProps
             </Field>
           </>
         )}
-      </FormBody>
+      </WriteFormBody>
     </MemberScreen>
   );
 }

@@ -1,9 +1,10 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { DisabledContext } from '../../../ui/DisabledContext';
 import { triggerHaptic } from '../../../ui/haptics';
 import { Icon } from '../../../ui/Icon';
 import { createStyles } from '../../../ui/theme';
@@ -30,6 +31,7 @@ function Row({ isDragged, shift, onDrag, onDrop, onLayout, children }: RowProps)
   const distance = useSharedValue(0);
   // The gesture starts without movement, so the surrounding scroll view never takes the touch.
   const pan = Gesture.Pan()
+    .enabled(!use(DisabledContext))
     .runOnJS(true)
     .minDistance(0)
     .onStart(() => {

@@ -6,7 +6,6 @@ import { Keyboard } from 'react-native';
 import type { FormTemplate } from '../../../api/api.gen';
 import { useAppDispatch, useAppSelector } from '../../../sync/hooks';
 import { enqueue } from '../../../sync/outboxOperation';
-import { FormBody } from '../../../ui/FormBody';
 import { triggerHaptic } from '../../../ui/haptics';
 import { IconButton } from '../../../ui/IconButton';
 import { useSheets } from '../../../ui/sheets/useSheets';
@@ -18,6 +17,7 @@ import { UnavailableState } from '../../common/UnavailableState';
 import { useAction } from '../../common/useAction';
 import { isLocalAttachment } from '../../media/attachment';
 import { SubmitBar } from '../../org/SubmitBar';
+import { WriteFormBody } from '../../org/WriteFormBody';
 import { FormSkeleton } from '../FormSkeleton';
 import { useTemplatesQuery } from '../formApi';
 import { APPROVER_NAMES } from '../labels';
@@ -68,7 +68,7 @@ function FillForm({ template }: { template: FormTemplate }) {
   });
 
   return (
-    <FormBody
+    <WriteFormBody
       scrollRef={scrollRef}
       footer={<SubmitBar label="Submit" isBusy={submit.isBusy} errorText={submit.errorText} onPress={submit.run} />}
     >
@@ -81,7 +81,7 @@ function FillForm({ template }: { template: FormTemplate }) {
         onChange={updateDraft}
         onFieldLayout={recordOffset}
       />
-    </FormBody>
+    </WriteFormBody>
   );
 }
 

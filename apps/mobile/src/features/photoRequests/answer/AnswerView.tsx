@@ -3,6 +3,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import type { PhotoRequest, PhotoRequestResponse } from '../../../api/api.gen';
 import { useAppSelector } from '../../../sync/hooks';
+import { DisabledContext } from '../../../ui/DisabledContext';
 import { Field } from '../../../ui/Field';
 import { FormBody } from '../../../ui/FormBody';
 import { validateText } from '../../../ui/strings';
@@ -14,6 +15,7 @@ import { OutboxStatus } from '../../common/OutboxStatus';
 import { MAX_ATTACHMENT_COUNT } from '../../media/attachment';
 import { AttachmentStrip } from '../../media/AttachmentStrip';
 import { useAttachmentPicker } from '../../media/useAttachmentPicker';
+import { useIsReadOnly } from '../../org/trial';
 import { EntryHistory } from '../EntryHistory';
 import { EntryRow } from '../EntryRow';
 import { MAX_NOTE_LENGTH } from '../labels';
@@ -26,6 +28,7 @@ import { useAnswerDraft } from './draft';
 /** What a recipient sees: the request, their unsent photos, and what their location has sent. */
 export function AnswerView({ request, response }: { request: PhotoRequest; response: PhotoRequestResponse }) {
   const memberId = useCurrentMember().id;
+  const isReadOnly = useIsReadOnly();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { draft, updateDraft } = useAnswerDraft(request.id);
   const hasPhotos = draft.attachments.length > 0;
@@ -60,7 +63,7 @@ export function AnswerView({ request, response }: { request: PhotoRequest; respo
     >
       <AnswerStatus request={request} response={response} />
       {hasPhotos && (
-        <>
+        <DisabledContext value={isReadOnly}>
           <Field label="Your photos">
             <AttachmentStrip
               attachments={draft.attachments}
@@ -76,7 +79,7 @@ export function AnswerView({ request, response }: { request: PhotoRequest; respo
             error={validateText(draft.note, MAX_NOTE_LENGTH)}
             onChangeText={(note) => updateDraft({ note })}
           />
-        </>
+        </DisabledContext>
       )}
       <BroadcastContent broadcast={request} isCompact={response.entries.length + queuedAnswers.length > 0} />
       {queuedAnswers.reverse().map((item) => {

@@ -7,7 +7,6 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useDraft } from '../../../sync/drafts';
 import { Banner } from '../../../ui/Banner';
 import { Field } from '../../../ui/Field';
-import { FormBody } from '../../../ui/FormBody';
 import { SelectField } from '../../../ui/SelectField';
 import { useSheets } from '../../../ui/sheets/useSheets';
 import { TextField } from '../../../ui/TextField';
@@ -19,6 +18,7 @@ import { useAttachmentPicker } from '../../media/useAttachmentPicker';
 import { useLocation, useMember } from '../../org/directory';
 import { useMemberPicker } from '../../org/pickers';
 import { SubmitBar } from '../../org/SubmitBar';
+import { WriteFormBody } from '../../org/WriteFormBody';
 import { DueField } from './DueField';
 import { validateValues, type TaskFormValues } from './values';
 
@@ -100,7 +100,7 @@ export function TaskForm({ draftKey, initialValues, submitLabel, onSubmit }: Tas
   }
 
   return (
-    <FormBody
+    <WriteFormBody
       scrollRef={scrollRef}
       footer={
         <SubmitBar label={submitLabel} isBusy={submit.isBusy} errorText={submit.errorText} onPress={submit.run} />
@@ -140,6 +140,6 @@ export function TaskForm({ draftKey, initialValues, submitLabel, onSubmit }: Tas
           }
         />
       </Field>
-    </FormBody>
+    </WriteFormBody>
   );
 }
