@@ -153,8 +153,10 @@ paths:
     post:
       operationId: completeUpload
       summary: Join and validate the chunks. A repeat returns the same attachment.
-      description: 409 `upload_incomplete` while bytes are missing. 413
-        `video_too_long` above 60 s and `voice_too_long` above 300 s.
+      description: The metadata of an MP4 or MOV video, which can hold its location,
+        is erased, also with `asFile`. 409 `upload_incomplete` while bytes are
+        missing. 413 `video_too_long` above 60 s and `voice_too_long` above 300
+        s.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -4656,6 +4658,12 @@ components:
           pattern: ^[!-~]+$
         platform:
           $ref: "#/components/schemas/PushPlatform"
+        channelId:
+          type: string
+          description: The Android notification channel. Without it the channel is
+            `default`.
+          maxLength: 100
+          pattern: ^[!-~]+$
     ReactionKind:
       type: string
       enum:

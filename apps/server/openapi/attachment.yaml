@@ -53,7 +53,7 @@ paths:
     post:
       operationId: completeUpload
       summary: Join and validate the chunks. A repeat returns the same attachment.
-      description: 409 `upload_incomplete` while bytes are missing. 413 `video_too_long` above 60 s and `voice_too_long` above 300 s.
+      description: The metadata of an MP4 or MOV video, which can hold its location, is erased, also with `asFile`. 409 `upload_incomplete` while bytes are missing. 413 `video_too_long` above 60 s and `voice_too_long` above 300 s.
       x-access: member
       parameters:
         - $ref: '#/components/parameters/ID'

@@ -1889,6 +1889,8 @@ export type PushTokenInput = {
   /** The APNs or FCM device token. */
   token: string;
   platform: PushPlatform;
+  /** The Android notification channel. Without it the channel is `default`. */
+  channelId?: string;
 };
 export type ReactionInput = {
   clientId: string;

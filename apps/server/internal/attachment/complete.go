@@ -81,6 +81,9 @@ func (s *Service) joinChunks(ctx context.Context, attachment Attachment, chunks 
 		if joined.Info, err = inspectContent(ctx, content, attachment.AsFile); err != nil {
 			return err
 		}
+		if err := media.EraseVideoMetadata(file, size, joined.Mime); err != nil {
+			return fmt.Errorf("erase video metadata: %w", err)
+		}
 		joined.storageKey, err = s.storeBlob(ctx, content)
 		return err
 	})

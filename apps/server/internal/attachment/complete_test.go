@@ -66,6 +66,19 @@ func TestLongVideoSentAsAFileIsAPlainFile(t *testing.T) {
 	require.Equal(t, api.AttachmentKindFile, apitest.Decode[api.Attachment](response).Kind)
 }
 
+func TestStoredVideoHoldsNoLocation(t *testing.T) {
+	f := newFixture(t)
+	location := "+48.8577+002.2950"
+	require.Contains(t, string(mediafile.Read("located.mov")), location)
+	for _, asFile := range []bool{false, true} {
+		video := apitest.Decode[api.Attachment](completeMediaFile(f.Member, api.UploadInput{FileName: "located.mov", AsFile: &asFile}))
+
+		content := f.Member.Get(apitest.GetAttachmentPath(video.ID)).RequireStatus(http.StatusOK).Body
+
+		require.NotContains(t, string(content), location)
+	}
+}
+
 func TestVoiceNoteKeepsItsWaveform(t *testing.T) {
 	waveform := api.Waveform{0, 40, 100}
 

@@ -64,8 +64,6 @@ func (d Download) serve(writer http.ResponseWriter, request *http.Request) error
 	header.Set("Content-Disposition", mime.FormatMediaType(disposition, map[string]string{"filename": d.FileName}))
 	header.Set("X-Content-Type-Options", "nosniff")
 	header.Set("ETag", `"`+d.StorageKey+`"`)
-	// Clients revalidate, so that lost access also applies to an HTTP cache.
-	header.Set("Cache-Control", "private, no-cache")
 	http.ServeContent(writer, request, "", time.Time{}, d.Content)
 	return d.Content.Close()
 }

@@ -96,3 +96,12 @@ func TestFileNameIsTheSameInChatAndDownload(t *testing.T) {
 	require.Equal(t, expectedName, message.Attachment.FileName)
 	require.Equal(t, expectedName, parameters["filename"])
 }
+
+func TestResponsesStayOutOfHTTPCaches(t *testing.T) {
+	f := newFixture(t)
+	file := f.Member.UploadFile("plan.txt", []byte("plan"))
+
+	for _, path := range []string{"/me", apitest.GetAttachmentPath(file.ID)} {
+		require.Equal(t, "no-store", f.Member.Get(path).RequireStatus(http.StatusOK).Header.Get("Cache-Control"), path)
+	}
+}

@@ -4,11 +4,17 @@ package media
 import (
 	"context"
 	"io"
+	"slices"
 	"time"
 
 	"github.com/gabriel-vasile/mimetype"
 
 	"awning/internal/api"
+)
+
+var (
+	imageMimes = []string{"image/jpeg", "image/png", "image/gif", "image/webp"}
+	movieMimes = []string{"video/mp4", "video/quicktime", "video/x-m4v", "video/3gpp", "audio/mp4", "audio/x-m4a"}
 )
 
 // Info describes a file. A file that cannot be shown inline has the kind file.
@@ -33,10 +39,10 @@ func Inspect(ctx context.Context, file *io.SectionReader) (Info, error) {
 	if err != nil {
 		return Info{}, err
 	}
-	switch info.Mime {
-	case "image/jpeg", "image/png", "image/gif", "image/webp":
+	switch {
+	case slices.Contains(imageMimes, info.Mime):
 		err = inspectImage(ctx, file, &info)
-	case "video/mp4", "video/quicktime", "video/x-m4v", "video/3gpp", "audio/mp4", "audio/x-m4a":
+	case slices.Contains(movieMimes, info.Mime):
 		inspectMovie(file, &info)
 	}
 	return info, err

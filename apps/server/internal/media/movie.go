@@ -1,7 +1,6 @@
 package media
 
 import (
-	"errors"
 	"fmt"
 	"io"
 	"time"
@@ -20,8 +19,6 @@ const (
 	maxReportedDuration = 1000 * time.Hour
 )
 
-var errFragmented = errors.New("the movie is fragmented, so its header holds no duration")
-
 // movie collects the headers of an MP4, M4A or MOV file.
 type movie struct {
 	file      *io.SectionReader
@@ -32,13 +29,26 @@ type movie struct {
 	currentTrack  *mp4.Tkhd
 	videoTrack    *mp4.Tkhd
 	hasAudioTrack bool
+	// hasHeader is whether a whole moov box was read.
+	hasHeader bool
+	// isFragmented means that the header does not hold the duration.
+	isFragmented  bool
+	metadataBoxes []*mp4.BoxInfo
+}
+
+// readMovie returns what precedes the first invalid box. That is not a failure, because some phones append a trailer
+// that is not a box.
+func readMovie(file *io.SectionReader) *movie {
+	m := &movie{file: rewindFile(file)}
+	_ = m.readBoxes(0, uint64(file.Size()), "")
+	return m
 }
 
 // inspectMovie leaves info as a plain file when the duration cannot be read. The tracks decide the kind, because
 // audio-only files often carry the brand of a video.
 func inspectMovie(file *io.SectionReader, info *Info) {
-	m := movie{file: rewindFile(file)}
-	if err := m.readBoxes(0, uint64(file.Size()), ""); err != nil || m.timescale == 0 || m.durationUnits == 0 {
+	m := readMovie(file)
+	if !m.hasHeader || m.isFragmented || m.timescale == 0 || m.durationUnits == 0 {
 		return
 	}
 	switch {
@@ -78,9 +88,8 @@ func (m *movie) readBoxes(offset, end uint64, parentPath string) error {
 		if err := m.readBox(box, path); err != nil {
 			return err
 		}
-		// Some phones append a trailer that is not a box, so reading ends with the movie header.
-		if path == "/moov" {
-			return nil
+		if m.isMetadataBox(box) {
+			m.metadataBoxes = append(m.metadataBoxes, box)
 		}
 		offset += box.Size
 	}
@@ -89,10 +98,13 @@ func (m *movie) readBoxes(offset, end uint64, parentPath string) error {
 
 func (m *movie) readBox(box *mp4.BoxInfo, path string) (err error) {
 	switch path {
-	case "/moov", "/moov/trak", "/moov/trak/mdia":
+	case "/moov":
+		err = m.readBoxes(box.Offset+box.HeaderSize, box.Offset+box.Size, path)
+		m.hasHeader = err == nil
+	case "/moov/trak", "/moov/trak/mdia":
 		err = m.readBoxes(box.Offset+box.HeaderSize, box.Offset+box.Size, path)
 	case "/moov/mvex":
-		err = errFragmented
+		m.isFragmented = true
 	case "/moov/mvhd":
 		var header mp4.Mvhd
 		err = m.decodeBox(box, &header)

@@ -2,12 +2,14 @@ package push
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
 	"io"
 	"net/http"
+	"net/url"
 	"slices"
 	"strconv"
 	"strings"
@@ -18,15 +20,18 @@ import (
 	"awning/internal/api"
 )
 
-const maxGatewayResponseBytes = 1 << 20
+const (
+	maxGatewayResponseBytes = 1 << 20
+	defaultChannelID        = "default"
+)
 
 var gatewayPlatforms = map[api.PushPlatform]int{api.PushPlatformIos: 1, api.PushPlatformAndroid: 2}
 
-// androidConfig names the channel that the app creates, whose importance makes a notification appear as a banner.
-var androidConfig = json.RawMessage(`{"priority":"high","notification":{"channel_id":"default"}}`)
-
 // deadTokenErrors are how APNs and FCM report a token that will never work again.
-var deadTokenErrors = []string{"Unregistered", "ExpiredToken", "BadDeviceToken", "NotRegistered", "Requested entity was not found."}
+var deadTokenErrors = []string{
+	"Unregistered", "ExpiredToken", "BadDeviceToken",
+	"NotRegistered", "Requested entity was not found.", "The registration token is not a valid FCM registration token",
+}
 
 // gatewayNotification is an element of "notifications" in gorush's POST /api/push.
 type gatewayNotification struct {
@@ -38,13 +43,25 @@ type gatewayNotification struct {
 	Priority string            `json:"priority"`
 	Sound    string            `json:"sound"`
 	Data     map[string]string `json:"data,omitempty"`
-	// Android is FCM's AndroidConfig.
-	Android json.RawMessage `json:"android,omitempty"`
+	Android  *androidConfig    `json:"android,omitempty"`
 	// The remaining fields are for iOS only. FCM would read Topic as a broadcast topic.
 	Topic    string `json:"topic,omitempty"`
 	PushType string `json:"push_type,omitempty"`
 	ThreadID string `json:"thread-id,omitempty"`
 	Badge    *int   `json:"badge,omitempty"`
+}
+
+// androidConfig is FCM's AndroidConfig.
+type androidConfig struct {
+	Priority     string              `json:"priority"`
+	Notification androidNotification `json:"notification"`
+}
+
+type androidNotification struct {
+	ChannelID string `json:"channel_id"`
+	// Tag repeats the data as a query string, because the app can read only the tag of a notification that arrived in
+	// the background. A notification replaces an earlier one with the same tag.
+	Tag string `json:"tag"`
 }
 
 // gatewayFailure is an element of "logs" in the response, which lists only the notifications that failed.
@@ -120,9 +137,18 @@ func (g GatewaySender) buildNotification(id string, token Token, title, body str
 		notification.Topic, notification.PushType = g.IOSBundleID, "alert"
 		notification.ThreadID, notification.Badge = appData["topicId"], badgeCount
 	} else {
-		notification.Android = androidConfig
+		notification.Android = buildAndroidConfig(token, appData)
 	}
 	return notification
+}
+
+func buildAndroidConfig(token Token, appData map[string]string) *androidConfig {
+	tag := url.Values{}
+	for key, value := range appData {
+		tag.Set(key, value)
+	}
+	channelID := *cmp.Or(token.ChannelID, new(defaultChannelID))
+	return &androidConfig{Priority: "high", Notification: androidNotification{ChannelID: channelID, Tag: tag.Encode()}}
 }
 
 func (g GatewaySender) postNotifications(ctx context.Context, notifications []gatewayNotification) ([]gatewayFailure, error) {

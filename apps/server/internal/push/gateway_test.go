@@ -79,9 +79,21 @@ func TestGatewayReceivesEachDeviceInTheGorushFormat(t *testing.T) {
 	common := fmt.Sprintf(`"title": "Window displays · Stores", "message": "Max Manager: Hello", "priority": "high", "sound": "default",
 		"data": {"screen": "Chat", "topicId": %q, "sequence": "1"}`, f.topic.ID)
 	require.JSONEq(t, fmt.Sprintf(`{"notifications": [
-		{"notif_id": "0", "tokens": ["android-token"], "platform": 2, %[1]s, "android": {"priority": "high", "notification": {"channel_id": "default"}}},
+		{"notif_id": "0", "tokens": ["android-token"], "platform": 2, %[1]s,
+			"android": {"priority": "high", "notification": {"channel_id": "default", "tag": "screen=Chat&sequence=1&topicId=%[2]s"}}},
 		{"notif_id": "1", "tokens": ["ios-token"], "platform": 1, %[1]s, "topic": "example.awning", "push_type": "alert", "thread-id": %[2]q, "badge": 1}
 	]}`, common, f.topic.ID), string(<-f.requests))
+}
+
+func TestAndroidNotificationNamesTheRegisteredChannel(t *testing.T) {
+	f := setUpGateway(t, acceptRequest)
+	for _, channelID := range []string{"default-1", "default-2"} {
+		f.Member.Put("/push-token", api.PushTokenInput{Token: "phone", Platform: api.PushPlatformAndroid, ChannelID: &channelID})
+	}
+
+	f.deliverMessage()
+
+	require.Contains(t, string(<-f.requests), `"channel_id":"default-2"`)
 }
 
 func TestGatewayAnswerDecidesRetryAndTokenDeletion(t *testing.T) {

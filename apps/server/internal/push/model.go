@@ -16,6 +16,8 @@ type Token struct {
 	MemberID  uuid.UUID        `gorm:"type:uuid;not null;index"`
 	SessionID uuid.UUID        `gorm:"type:uuid;not null;index"`
 	Platform  api.PushPlatform `gorm:"not null"`
+	// ChannelID is the Android notification channel, which the app blocks at sign-out.
+	ChannelID *string
 }
 
 // TableName implements schema.Tabler.

@@ -15,7 +15,7 @@ import (
 // RegisterToken makes input the only token of the caller's login session. It takes the token from any other
 // session, so a phone that signed out while offline stops receiving the previous user's notifications.
 func (s *Service) RegisterToken(ctx context.Context, principal access.Principal, input api.PushTokenInput) error {
-	token := Token{Token: input.Token, OrgID: principal.OrgID, MemberID: principal.MemberID, SessionID: principal.SessionID, Platform: input.Platform}
+	token := Token{Token: input.Token, OrgID: principal.OrgID, MemberID: principal.MemberID, SessionID: principal.SessionID, Platform: input.Platform, ChannelID: input.ChannelID}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The lock orders this after a concurrent registration or sign-out of the same session.
 		if err := tx.Clauses(database.ForUpdate).Take(&auth.LoginSession{ID: principal.SessionID}).Error; err != nil {

@@ -21,7 +21,7 @@ func newRouter(platform *platform.Platform, handlers api.StrictServerInterface, 
 	router.IPExtractor = newIPExtractor(platform.Config.TrustedProxies)
 	router.HTTPErrorHandler = writeError
 	router.Use(newObservingMiddleware(platform.Logger, metrics), middleware.RecoverWithConfig(middleware.RecoverConfig{DisableStackAll: true}))
-	router.Use(newBodyTimeoutMiddleware(platform.Config.BodyIdleTimeout))
+	router.Use(newBodyTimeoutMiddleware(platform.Config.BodyIdleTimeout), forbidCaching)
 	compress, err := newCompressionMiddleware()
 	if err != nil {
 		return nil, err
@@ -39,6 +39,14 @@ func newRouter(platform *platform.Platform, handlers api.StrictServerInterface, 
 	}
 	api.RegisterHandlersWithOptions(router, api.NewStrictHandler(handlers, nil), api.RegisterHandlersOptions{OperationMiddlewares: operationMiddlewares})
 	return router, nil
+}
+
+// forbidCaching keeps responses out of the HTTP caches of iOS and Android, which the app cannot erase at sign-out.
+func forbidCaching(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c *echo.Context) error {
+		c.Response().Header().Set(echo.HeaderCacheControl, "no-store")
+		return next(c)
+	}
 }
 
 // newIPExtractor believes X-Forwarded-For only from trustedProxies.

@@ -13,6 +13,7 @@ encode_video 61 video-61s.mp4
 encode_video 62 video-62s.mp4
 encode_video 62 -movflags frag_keyframe+empty_moov fragmented.mp4
 run_ffmpeg -i video.mp4 -c copy -metadata:s:v rotate=90 portrait.mov
+run_ffmpeg -i video.mp4 -c copy -metadata location=+48.8577+002.2950/ located.mov
 encode_voice 3 voice.m4a
 encode_voice 300 -brand mp42 voice-300s.mp4
 encode_voice 302 voice-302s.m4a
