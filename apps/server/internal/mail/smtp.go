@@ -2,12 +2,15 @@ package mail
 
 import (
 	"context"
+	"crypto/rand"
 	"crypto/tls"
 	"errors"
 	"fmt"
 	"net"
+	netmail "net/mail"
 	"net/url"
 	"strconv"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -17,8 +20,10 @@ const sendTimeout = 10 * time.Second
 
 // SMTPMailer delivers through one SMTP server.
 type SMTPMailer struct {
-	host    string
-	from    string
+	host string
+	from string
+	// domain replaces the host name in EHLO and Message-ID. That of a container is not qualified, which filters refuse.
+	domain  string
 	options []gomail.Option
 	dial    gomail.DialContextFunc
 }
@@ -29,11 +34,13 @@ func NewSMTPMailer(smtpURL, from string) (*SMTPMailer, error) {
 	if err != nil || address.Hostname() == "" || (address.Scheme != "smtp" && address.Scheme != "smtps") {
 		return nil, errors.New("SMTP_URL must have the form smtp://[user:password@]host[:port] or smtps://…")
 	}
-	if err := gomail.NewMsg().From(from); err != nil {
+	sender, err := netmail.ParseAddress(from)
+	if err != nil {
 		return nil, fmt.Errorf("MAIL_FROM: %w", err)
 	}
+	domain := sender.Address[strings.LastIndex(sender.Address, "@")+1:]
 
-	mailer := &SMTPMailer{host: address.Hostname(), from: from, dial: (&net.Dialer{}).DialContext}
+	mailer := &SMTPMailer{host: address.Hostname(), from: from, domain: domain, dial: (&net.Dialer{}).DialContext}
 	port, authType := gomail.DefaultPortTLS, gomail.SMTPAuthAutoDiscover
 	switch {
 	case address.Scheme == "smtps":
@@ -48,7 +55,7 @@ func NewSMTPMailer(smtpURL, from string) (*SMTPMailer, error) {
 	if explicitPort, err := strconv.Atoi(address.Port()); err == nil {
 		port = explicitPort
 	}
-	mailer.options = append(mailer.options, gomail.WithPort(port), gomail.WithTimeout(sendTimeout))
+	mailer.options = append(mailer.options, gomail.WithPort(port), gomail.WithTimeout(sendTimeout), gomail.WithHELO(domain))
 	if password, ok := address.User.Password(); ok {
 		mailer.options = append(mailer.options,
 			gomail.WithSMTPAuth(authType), gomail.WithUsername(address.User.Username()), gomail.WithPassword(password))
@@ -65,6 +72,7 @@ func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
 	if err := errors.Join(email.From(m.from), email.To(message.To)); err != nil {
 		return err
 	}
+	email.SetMessageIDWithValue(rand.Text() + "@" + m.domain)
 	email.Subject(message.Subject)
 	email.SetBodyString(gomail.TypeTextPlain, message.Body)
 

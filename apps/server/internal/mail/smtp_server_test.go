@@ -38,8 +38,8 @@ const (
 )
 
 type receivedMail struct {
-	from, to, username, content string
-	isEncrypted                 bool
+	clientHost, from, to, username, content string
+	isEncrypted                             bool
 }
 
 // startSMTPServer accepts the password "p@ss word", and returns its address and the mail that it receives.
@@ -86,7 +86,7 @@ func (s *smtpSession) Auth(string) (sasl.Server, error) {
 }
 
 func (s *smtpSession) Mail(from string, _ *smtp.MailOptions) error {
-	s.mail.from = from
+	s.mail.clientHost, s.mail.from = s.connection.Hostname(), from
 	return nil
 }
 

@@ -31,6 +31,16 @@ func TestMailCarriesItsAddressesSubjectAndBody(t *testing.T) {
 	require.Contains(t, actual.content, "It is 481902")
 }
 
+func TestGreetingAndMessageIDNameTheSendersDomain(t *testing.T) {
+	address, received := startSMTPServer(t, tlsNone)
+
+	require.NoError(t, sendTestMail(t.Context(), t, "smtp://"+address+"?tls=none"))
+
+	actual := <-received
+	require.Equal(t, "awning.example", actual.clientHost)
+	require.Regexp(t, `Message-ID: <\w+@awning\.example>`, actual.content)
+}
+
 func TestEachURLFormAuthenticatesOverItsTransport(t *testing.T) {
 	for name, testCase := range map[string]struct {
 		mode          tlsMode
