@@ -1,9 +1,14 @@
-/** Builds the iOS and Android bundles and the server binary, and fails when one contains dev code or a test login. */
+/**
+ * Builds the iOS and Android bundles and the server binary, and fails when one contains dev code or a test login. It
+ * also checks the generated native projects.
+ */
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+
+import { checkNativeProjects } from './nativeProjects';
 
 const MAX_BYTECODE_BYTES = 7_000_000;
 const DEV_MARKERS = [
@@ -63,6 +68,7 @@ function checkServer(binaryPath: string): void {
 const workDirectory = mkdtempSync(join(tmpdir(), 'awning-release-'));
 try {
   checkBundles(join(workDirectory, 'bundles'));
+  checkNativeProjects(join(workDirectory, 'native'));
   checkServer(join(workDirectory, 'awning'));
 } finally {
   rmSync(workDirectory, { recursive: true });

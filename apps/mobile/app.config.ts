@@ -12,6 +12,28 @@ if (!isDevelopment && apiUrl !== undefined && !apiUrl.startsWith('https://')) {
   throw new Error(`EXPO_PUBLIC_API_URL is ${apiUrl}, expected an https:// address unless APP_VARIANT is development`);
 }
 const applicationId = process.env.APPLICATION_ID ?? 'app.awning.mobile';
+/** Each upload to a store needs a higher one. */
+const buildNumber = Number(process.env.BUILD_NUMBER ?? 1);
+
+/** What the server stores about a user, by Apple's names. */
+const COLLECTED_DATA_TYPES = [
+  'Name',
+  'EmailAddress',
+  'EmailsOrTextMessages',
+  'PhotosorVideos',
+  'AudioData',
+  'OtherUserContent',
+  'UserID',
+  'DeviceID',
+];
+
+/** The reasons in the privacy manifests of React Native and the Expo modules, which are linked into the app. */
+const REASONS_BY_API_CATEGORY = {
+  DiskSpace: ['E174.1', '85F4.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
 
 const config: ExpoConfig = {
   name: 'Awning',
@@ -22,9 +44,27 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: applicationId,
+    buildNumber: String(buildNumber),
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+      NSPrivacyAccessedAPITypes: Object.entries(REASONS_BY_API_CATEGORY).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
+  },
   android: {
     package: applicationId,
+    versionCode: buildNumber,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -33,9 +73,11 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // A backup would restore the outbox without its token, onto a phone that may belong to someone else.
     allowBackup: false,
-    // The system picker needs no access to the whole library.
     blockedPermissions: [
+      // The system picker needs no access to the whole library.
       'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+      // The app schedules no notification on the phone.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       ...(isDevelopment ? [] : ['android.permission.SYSTEM_ALERT_WINDOW']),
     ],
   },
@@ -68,7 +110,6 @@ const config: ExpoConfig = {
       {
         icon: './assets/notification-icon.png',
         color: BRAND_COLOR,
-        defaultChannel: 'default',
         mode: isDevelopment ? 'development' : 'production',
       },
     ],
@@ -83,6 +124,7 @@ const config: ExpoConfig = {
       },
     ],
     'expo-video',
+    './plugins/withoutDocumentBackup',
   ],
 };
 
