@@ -7,7 +7,7 @@ import { createExpoDevice } from './src/device/expo/createExpoDevice';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must hold the address of the Awning server');
-const device = createExpoDevice(apiUrl);
+const device = createExpoDevice();
 
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { apiUrl, device }));

@@ -4,8 +4,8 @@ import { registerRootComponent } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { setItemAsync } from 'expo-secure-store';
 
+import { expoSecureStorage } from '../src/device/expo/secureStorage';
 import { buildTopic, buildWorkspace } from './builders';
 import { API_URL } from './fakes/server';
 import { FakeChatServer } from './startSync';
@@ -84,7 +84,7 @@ test('the production entry sends a photo that was queued before a restart', asyn
   server.on('GET /workspaces/:id/topics', { items: [buildTopic()] }).on('GET /topics/:id', buildTopic());
   server.on('GET /topics/:id/messages', { items: [], lastSequence: 0, lastReadSequence: 0 });
   const encodedFile = mockLibraryPhoto();
-  await setItemAsync('token', 'test-token');
+  await expoSecureStorage.setItem('token', 'test-token');
   const Root = importRootComponent();
   await render(<Root />);
   await pressButton(/Stores/);

@@ -1,5 +1,5 @@
 import type { FileStore, MediaSource } from '@awning/mobile/src/device/files';
-import { clear, createStore, del, get, keys, set } from 'idb-keyval';
+import { clear, createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 const CACHE_KEY = 'state';
 const cacheStore = createStore('awning-cache', 'entries');
@@ -36,6 +36,10 @@ export const stubFileStore: FileStore = {
   deleteCaches() {
     sourcesByKey.clear();
     return clear(cacheStore);
+  },
+  async deleteCachedMedia(_cacheKey, imageUrls) {
+    imageUrls.forEach((url) => sourcesByKey.delete(url));
+    await delMany(imageUrls, cacheStore);
   },
   async importFile(sourceUri, fileId) {
     const file = await (await fetch(sourceUri)).blob();

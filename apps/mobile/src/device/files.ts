@@ -10,6 +10,8 @@ export interface FileStore {
   writeCache(content: string): Promise<void>;
   /** Deletes the cache and all downloaded media. */
   deleteCaches(): Promise<void>;
+  /** Deletes the download with `cacheKey` and the cached images of `imageUrls`. */
+  deleteCachedMedia(cacheKey: string, imageUrls: string[]): Promise<void>;
 
   /** Copies a captured or picked file to where the operating system does not purge it, and returns its size in bytes. */
   importFile(sourceUri: string, fileId: string): Promise<number>;

@@ -7,6 +7,8 @@ export type NotificationPermission = 'granted' | 'askable' | 'blocked';
 export interface PushToken {
   token: string;
   platform: 'ios' | 'android';
+  /** The Android channel that shows this member's notifications. */
+  channelId?: string;
 }
 
 /** What the server attached to a notification, possibly with keys that the operating system added. */
@@ -22,7 +24,10 @@ export interface Notifications {
   /** Needs no permission. Rejects without a network, and on a phone or build without a push service. */
   getToken(): Promise<PushToken>;
   subscribeToToken(listener: (token: PushToken) => void): Unsubscribe;
-  /** Stops delivery to this phone until the next `getToken`, regardless of what the server has stored. */
+  /**
+   * Shows no notification until the next `getToken`, regardless of what the server has stored. On Android it rejects
+   * without a network: notifications then still reach the phone, hidden.
+   */
   revokeToken(): Promise<void>;
 
   /** Reports each tap once. A tap that had no listener, such as the one that launched the app, is reported at once. */

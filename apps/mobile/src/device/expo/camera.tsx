@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +14,8 @@ function getCapturedUri(capture: { uri: string } | undefined): string {
 }
 
 function ExpoCameraPreview({ ref, mode, facing, isFlashOn, isMuted, onReady, onError }: CameraPreviewProps) {
+  // The screen's timeout would end a video early.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const viewRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     takePhoto: async () => getCapturedUri(await viewRef.current?.takePictureAsync()),

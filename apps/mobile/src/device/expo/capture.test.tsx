@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { AudioModule, getRecordingPermissionsAsync, setAudioModeAsync } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { createRef } from 'react';
 
 import { expoCamera } from './camera';
@@ -29,6 +30,14 @@ jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
 }));
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+  useKeepAwake: jest.fn(),
+}));
+
+beforeEach(() => jest.clearAllMocks());
 
 describe('recorder', () => {
   function mockNativeRecorder(overrides = {}) {
@@ -72,6 +81,16 @@ describe('recorder', () => {
 
     expect(await recording.stop()).toBe('file:///note.m4a');
     expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ allowsRecording: false }));
+  });
+
+  test('keeps the screen on until it stops', async () => {
+    mockNativeRecorder();
+    const recording = await expoRecorder.startRecording(300);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+
+    await recording.stop();
+
+    expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.lastCall[0]);
   });
 
   test('releases the microphone when it fails to start', async () => {

@@ -17,13 +17,13 @@ import { expoRecorder } from './recorder';
 import { expoSecureStorage } from './secureStorage';
 import { expoSharing } from './sharing';
 
-export function createExpoDevice(apiUrl: string): Device {
+export function createExpoDevice(): Device {
   return {
     generateUuid: randomUUID,
     storage: AsyncStorage,
     secureStorage: expoSecureStorage,
     files: expoFileStore,
-    connectivity: createNetInfoConnectivity(apiUrl),
+    connectivity: createNetInfoConnectivity(),
     lifecycle: appStateLifecycle,
     links: expoLinks,
     notifications: expoNotifications,

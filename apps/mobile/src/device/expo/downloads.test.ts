@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
@@ -28,6 +29,27 @@ test('a download keeps its file name', async () => {
   const uri = await expoDownloads.downloadFile(buildRequest({ fileName: 'Витрина 春 50%.pdf' }));
 
   expect(new File(uri).name).toBe('Витрина 春 50%.pdf');
+});
+
+test("a download's URI escapes the characters that Android refuses", async () => {
+  const uri = await expoDownloads.downloadFile(buildRequest({ fileName: "Ann's [v2]|^.pdf" }));
+
+  expect(uri.split('/').at(-1)).toBe('Ann%27s%20%5Bv2%5D%7C%5E.pdf');
+});
+
+test('deleting cached media removes its download and its images, and no others', async () => {
+  const [deletedRequest, keptRequest] = [buildRequest(), buildRequest()];
+  const uris = [await expoDownloads.downloadFile(deletedRequest), await expoDownloads.downloadFile(keptRequest)];
+  const image = new File(Paths.cache, randomUUID());
+  image.write('thumbnail');
+  jest.spyOn(Image, 'clearMemoryCache').mockResolvedValue(true);
+  jest
+    .spyOn(Image, 'getCachePathAsync')
+    .mockImplementation(async (url) => (url === 'cached' ? new URL(image.uri).pathname : null));
+
+  await expoFileStore.deleteCachedMedia(deletedRequest.cacheKey, ['cached', 'never-loaded']);
+
+  expect([image.uri, ...uris].map((uri) => new File(uri).exists)).toEqual([false, false, true]);
 });
 
 test('a cached file is not downloaded again', async () => {

@@ -6,7 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import type { DownloadRequest, Downloads } from '../downloads';
-import { getDownloadDirectory, toSafeFileName } from './files';
+import { getDownloadDirectory, getNamedFile } from './files';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const IDLE_TIMEOUT_MS = 30_000;
@@ -39,7 +39,7 @@ export const expoDownloads: Downloads = {
     const { cacheKey, fileName, source } = request;
     const directory = new Directory(getDownloadDirectory(), cacheKey);
     directory.create({ idempotent: true });
-    const file = new File(directory, toSafeFileName(fileName));
+    const file = getNamedFile(directory, fileName);
     if (file.exists) return file.uri;
 
     // The file gets its name only when it is whole, so an interrupted download is never taken for a cached one.

@@ -31,6 +31,20 @@ export function toSafeFileName(fileName: string): string {
   return isTooLong ? [...safeName].slice(-MAX_FILE_NAME_LENGTH).join('') : safeName;
 }
 
+/** Expo leaves characters such as `[` unescaped, and Android refuses such a URI or cannot read its extension. */
+export function getNamedFile(directory: Directory, fileName: string): File {
+  const escapedName = encodeURIComponent(toSafeFileName(fileName)).replace(
+    /[!'*~]/g,
+    (character) => `%${character.charCodeAt(0).toString(16)}`,
+  );
+  return new File(Paths.join(directory, '/') + escapedName);
+}
+
+async function deleteCachedImage(url: string): Promise<void> {
+  const path = await Image.getCachePathAsync(url);
+  if (path) new File(`file://${path}`).delete();
+}
+
 export const expoFileStore: FileStore = {
   async readCache() {
     const file = getCacheFile();
@@ -47,6 +61,12 @@ export const expoFileStore: FileStore = {
     getCacheDirectory().delete();
     getDownloadDirectory().delete();
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+
+  async deleteCachedMedia(cacheKey, imageUrls) {
+    const directory = new Directory(getDownloadDirectory(), cacheKey);
+    if (directory.exists) directory.delete();
+    await Promise.all([Image.clearMemoryCache(), ...imageUrls.map(deleteCachedImage)]);
   },
 
   async importFile(sourceUri, fileId) {

@@ -36,14 +36,15 @@ function waitForDuration(player: VideoPlayer): Promise<number> {
       () => reject(new Error(`the video did not load within ${VIDEO_LOAD_TIMEOUT_MS} ms`)),
       VIDEO_LOAD_TIMEOUT_MS,
     );
-    player.addListener('sourceLoad', ({ duration }) => resolve(duration));
+    // iOS also reports a load that failed, without a duration.
+    player.addListener('sourceLoad', ({ duration }) => Number.isFinite(duration) && resolve(duration));
     player.addListener('statusChange', ({ error }) => error && reject(new Error(error.message)));
   }).finally(() => clearTimeout(timer));
 }
 
 async function createPoster(player: VideoPlayer): Promise<EncodedPhoto | undefined> {
   const [frame] = await player.generateThumbnailsAsync([0]);
-  return frame && encodeJpeg(frame, MAX_POSTER_EDGE);
+  return frame && encodeJpeg(frame, MAX_POSTER_EDGE).finally(() => frame.release());
 }
 
 export const expoMediaProcessor: MediaProcessor = {
@@ -54,9 +55,9 @@ export const expoMediaProcessor: MediaProcessor = {
   },
 
   async inspectVideo(uri) {
-    const player = createVideoPlayer(null);
+    const player = createVideoPlayer(uri);
     try {
-      const [durationSec] = await Promise.all([waitForDuration(player), player.replaceAsync(uri)]);
+      const durationSec = await waitForDuration(player);
       // A video is still worth sending without its poster.
       return { durationSec, poster: await createPoster(player).catch(() => undefined) };
     } finally {

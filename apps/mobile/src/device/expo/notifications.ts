@@ -2,17 +2,7 @@ import * as ExpoNotifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import type { NotificationData, NotificationPermission, Notifications, PushToken } from '../notifications';
-
-/** The server names this channel in each Android notification. */
-const ANDROID_CHANNEL_ID = 'default';
-
-async function createAndroidChannel(): Promise<void> {
-  if (Platform.OS !== 'android') return;
-  await ExpoNotifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-    name: 'Messages, broadcasts, tasks and forms',
-    importance: ExpoNotifications.AndroidImportance.HIGH,
-  });
-}
+import { blockChannels, createChannel, deleteChannels } from './androidChannel';
 
 /** Android 13 reports `denied` before the first prompt too, so `canAskAgain` decides. */
 function convertPermission(permission: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
@@ -20,12 +10,15 @@ function convertPermission(permission: ExpoNotifications.NotificationPermissions
   return permission.canAskAgain ? 'askable' : 'blocked';
 }
 
-function convertToken({ type, data }: ExpoNotifications.DevicePushToken): PushToken {
-  return { token: String(data), platform: type === 'ios' ? 'ios' : 'android' };
+async function convertToken({ type, data }: ExpoNotifications.DevicePushToken): Promise<PushToken> {
+  return { token: String(data), platform: type === 'ios' ? 'ios' : 'android', channelId: await createChannel() };
 }
 
-/** On iOS, `content.data` holds only the `body` key of Expo's own push service. The trigger holds the whole payload. */
-function getData({ request: { content, trigger } }: ExpoNotifications.Notification): NotificationData {
+function getData({ request: { identifier, content, trigger } }: ExpoNotifications.Notification): NotificationData {
+  // A notification that FCM displayed in the background has no data, so the server repeats the data in its tag.
+  const tag = new URLSearchParams(identifier.split('?')[1]).get('tag');
+  if (tag) return Object.fromEntries(new URLSearchParams(tag));
+  // On iOS, `content.data` holds only the `body` key of Expo's own push service. The trigger holds the whole payload.
   return (trigger && 'payload' in trigger ? trigger.payload : undefined) ?? content.data ?? {};
 }
 
@@ -33,23 +26,26 @@ export const expoNotifications: Notifications = {
   getPermission: async () => convertPermission(await ExpoNotifications.getPermissionsAsync()),
 
   async requestPermission() {
-    await createAndroidChannel();
+    await createChannel();
     return convertPermission(await ExpoNotifications.requestPermissionsAsync());
   },
 
   openSettings: () => Linking.openSettings(),
 
-  async getToken() {
-    await createAndroidChannel();
-    return convertToken(await ExpoNotifications.getDevicePushTokenAsync());
-  },
+  getToken: async () => convertToken(await ExpoNotifications.getDevicePushTokenAsync()),
 
   subscribeToToken(listener) {
-    const subscription = ExpoNotifications.addPushTokenListener((token) => listener(convertToken(token)));
+    const subscription = ExpoNotifications.addPushTokenListener(
+      (token) => void Promise.allSettled([convertToken(token).then(listener)]),
+    );
     return () => subscription.remove();
   },
 
-  revokeToken: () => ExpoNotifications.unregisterForNotificationsAsync(),
+  async revokeToken() {
+    const blockedChannelIds = await blockChannels();
+    await ExpoNotifications.unregisterForNotificationsAsync();
+    await deleteChannels(blockedChannelIds);
+  },
 
   subscribeToTaps(listener) {
     function reportTap({ notification }: ExpoNotifications.NotificationResponse) {
@@ -88,6 +84,7 @@ export const expoNotifications: Notifications = {
   },
 
   async setBadgeCount(count) {
-    await ExpoNotifications.setBadgeCountAsync(count);
+    // Android counts the notifications itself, and a count of zero would dismiss them all.
+    if (Platform.OS === 'ios') await ExpoNotifications.setBadgeCountAsync(count);
   },
 };

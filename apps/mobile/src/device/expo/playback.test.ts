@@ -97,17 +97,16 @@ describe('media processor', () => {
     expect(context.resize).toHaveBeenCalledWith({ height: 2560 });
   });
 
-  function mockVideo(eventName, payload, generateThumbnailsAsync?) {
-    const player = mockNativePlayer(createVideoPlayer, {
-      generateThumbnailsAsync,
-      replaceAsync: async () => player.emit(eventName, payload),
-    });
+  /** Makes the next player emit `payloadsByEvent` in order, once it has listeners. */
+  function mockVideo(payloadsByEvent, generateThumbnailsAsync?) {
+    const player = mockNativePlayer(createVideoPlayer, { generateThumbnailsAsync });
+    setTimeout(() => Object.entries(payloadsByEvent).forEach(([name, payload]) => player.emit(name, payload)));
     return player;
   }
 
   test('reads the duration of a video and encodes its first frame', async () => {
     mockDecodedImage(720, 405);
-    mockVideo('sourceLoad', { duration: 12.5 }, async () => [{}]);
+    mockVideo({ sourceLoad: { duration: 12.5 } }, async () => [{ release: jest.fn() }]);
 
     expect(await expoMediaProcessor.inspectVideo('file:///clip.mp4')).toEqual({
       durationSec: 12.5,
@@ -116,13 +115,13 @@ describe('media processor', () => {
   });
 
   test('returns a video without a poster when no frame decodes', async () => {
-    mockVideo('sourceLoad', { duration: 3 }, () => Promise.reject(new Error('no decoder')));
+    mockVideo({ sourceLoad: { duration: 3 } }, () => Promise.reject(new Error('no decoder')));
 
     expect(await expoMediaProcessor.inspectVideo('file:///clip.mp4')).toEqual({ durationSec: 3 });
   });
 
   test('rejects a corrupt video and releases its player', async () => {
-    const player = mockVideo('statusChange', { error: { message: 'corrupt' } });
+    const player = mockVideo({ sourceLoad: { duration: NaN }, statusChange: { error: { message: 'corrupt' } } });
 
     await expect(expoMediaProcessor.inspectVideo('file:///clip.mp4')).rejects.toThrow('corrupt');
     expect(player.release).toHaveBeenCalled();

@@ -1,4 +1,5 @@
 import { AudioModule, RecordingPresets, setAudioModeAsync, type RecordingOptions } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
 import type { Recorder } from '../recorder';
@@ -14,8 +15,13 @@ const OPTIONS: RecordingOptions = {
 /** The meter reading, in decibels below full scale, that counts as silence. */
 const SILENCE_DB = -50;
 
-const setRecordingMode = (allowsRecording: boolean) =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+const KEEP_AWAKE_TAG = 'voice-note';
+
+async function setRecordingMode(allowsRecording: boolean): Promise<void> {
+  // The screen's timeout would end a long note. Recording still works when the screen cannot be kept on.
+  void Promise.allSettled([(allowsRecording ? activateKeepAwakeAsync : deactivateKeepAwake)(KEEP_AWAKE_TAG)]);
+  await setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'doNotMix' });
+}
 
 export const expoRecorder: Recorder = {
   async startRecording(maxDurationSec) {

@@ -1,9 +1,8 @@
-import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { Sharing } from '../sharing';
-import { getDownloadDirectory, toSafeFileName } from './files';
+import { getDownloadDirectory, getNamedFile } from './files';
 
 export const expoSharing: Sharing = {
   async shareText(text) {
@@ -11,7 +10,7 @@ export const expoSharing: Sharing = {
   },
 
   async shareTextFile(fileName, mime, content) {
-    const file = new File(getDownloadDirectory(), toSafeFileName(fileName));
+    const file = getNamedFile(getDownloadDirectory(), fileName);
     file.write(content);
     await shareAsync(file.uri, { mimeType: mime });
   },

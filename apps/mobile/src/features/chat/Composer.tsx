@@ -25,7 +25,7 @@ import { VoiceRecorder } from '../media/voice/VoiceRecorder';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { useMentionInput } from '../mentions/useMentionInput';
 import { useLocationPicker } from '../org/pickers';
-import { EMPTY_TOPIC_DRAFT, getTopicKey } from '../workspaces/topicDraft';
+import { EMPTY_TOPIC_DRAFT, getTopicKey, getVoiceDraftKey } from '../workspaces/topicDraft';
 import { LengthCounter, LocationTag, ReplyPreview } from './ComposerAccessories';
 import { getLocationId, sendDraft, sendVoiceNote } from './sendDraft';
 
@@ -119,7 +119,7 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
           />
         ) : (
           <VoiceRecorder
-            draftKey={`voice/${topicId}`}
+            draftKey={getVoiceDraftKey(topicId)}
             onRecorded={(note) => dispatch(sendVoiceNote(topicId, note)).then(onSent)}
           />
         )}

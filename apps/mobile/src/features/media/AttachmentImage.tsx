@@ -25,6 +25,8 @@ export function AttachmentImage({ attachment, rendition, contentFit, fallback }:
       source={source}
       recyclingKey={attachment.id}
       contentFit={contentFit}
+      // A cached copy of a local file would outlive the file and its message.
+      cachePolicy={source?.uri.startsWith('file:') ? 'none' : 'disk'}
       // A downscaled original would be blurred when zoomed.
       allowDownscaling={rendition === 'thumbnail'}
       onError={() => setFailedSource(source)}

@@ -14,6 +14,10 @@ export function getLocalFileId(attachment: AnyAttachment, rendition: Rendition):
   return rendition === 'thumbnail' && attachment.kind === 'video' ? attachment.posterId : attachment.id;
 }
 
+export function getAttachmentUrl(apiUrl: string, attachmentId: string, rendition: Rendition): string {
+  return `${apiUrl}/attachments/${attachmentId}${rendition === 'thumbnail' ? '/thumbnail' : ''}`;
+}
+
 export function resolveSource(
   attachmentId: string,
   localFileId: string | undefined,
@@ -23,7 +27,7 @@ export function resolveSource(
     // The local file is deleted once it is sent, which can happen while a screen still shows it.
     if (localFileId && (await device.files.listFileIds()).includes(localFileId))
       return device.files.getLocalSource(localFileId);
-    const url = `${apiUrl}/attachments/${attachmentId}${rendition === 'thumbnail' ? '/thumbnail' : ''}`;
+    const url = getAttachmentUrl(apiUrl, attachmentId, rendition);
     return device.files.getRemoteSource(url, getAuthorizationHeaders(getState().account.token));
   };
 }

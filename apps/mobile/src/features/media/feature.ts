@@ -1,5 +1,6 @@
 import type { Feature } from '../common/feature';
 import type { AnyAttachment } from './attachment';
+import { deleteAllMedia } from './cachedMedia';
 import { VIEWER_SCREEN_OPTIONS } from './viewer/screenOptions';
 import { ViewerScreen } from './ViewerScreen';
 
@@ -11,6 +12,10 @@ declare module '../common/feature' {
 
 export const mediaFeature: Feature = {
   screens: [{ name: 'Viewer', component: ViewerScreen, options: VIEWER_SCREEN_OPTIONS }],
+  eventHandlers: {
+    'broadcast.retracted': deleteAllMedia,
+    'photo_request.deleted': deleteAllMedia,
+  },
   errorTexts: {
     video_too_long: 'Videos can be up to 60 seconds.',
     voice_too_long: 'Voice notes can be up to 5 minutes.',

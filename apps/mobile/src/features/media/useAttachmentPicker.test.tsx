@@ -52,6 +52,20 @@ describe('library and files', () => {
     expect(device.files.files.get(photo.id)).toBe(encodedContent);
   });
 
+  test.each([
+    ['Photo library', { kind: 'image', fileName: 'IMG_2.jpg' }],
+    ['File', { kind: 'file', fileName: 'IMG_2.DNG' }],
+  ])('a RAW photo from %s becomes %o', async (label, expectedAttachment) => {
+    const rawPhoto = { uri: 'file:///library/IMG_2.DNG', fileName: 'IMG_2.DNG', mime: 'image/x-adobe-dng' };
+    const { device, waitForPicked } = await openMenu();
+    device.picker.pickFromLibrary.mockResolvedValue([rawPhoto]);
+    device.picker.pickDocuments.mockResolvedValue([rawPhoto]);
+
+    await press(label);
+
+    expect(await waitForPicked()).toMatchObject([expectedAttachment]);
+  });
+
   test('a file of exactly 100 MiB is accepted under its own name', async () => {
     const { device, waitForPicked } = await openMenu();
     device.picker.pickDocuments.mockResolvedValue([{ ...PDF, bytes: 100 * 1024 * 1024 }]);

@@ -3,6 +3,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { Feature } from '../common/feature';
 import { dropWorkspaces, storeTopics, storeWorkspaces, updateLastMessages } from './cacheUpdates';
 import { CreateWorkspaceScreen } from './CreateWorkspaceScreen';
+import { deleteLostDrafts } from './lostDrafts';
 import { ManageWorkspacesScreen } from './ManageWorkspacesScreen';
 import { CreateTopicScreen, RenameTopicScreen, RenameWorkspaceScreen } from './nameScreens';
 import { cachedReadMarkers } from './readMarkers';
@@ -41,6 +42,7 @@ export const workspacesFeature: Feature = {
   MemberEffects: WorkspaceEffects,
   cachedSlices: [cachedReadMarkers],
   pinnedEndpoints: [getAllWorkspaces.name, listUnread.name],
+  onCatchUp: deleteLostDrafts(),
   eventHandlers: {
     'workspace.updated': storeWorkspaces,
     'topic.updated': storeTopics,
@@ -53,6 +55,7 @@ export const workspacesFeature: Feature = {
       const recordIds = changes.map(({ id }) => id);
       dispatch(dropWorkspaces(recordIds));
       dispatch(dropUnreadCounts(recordIds));
+      dispatch(deleteLostDrafts());
     },
   },
 };

@@ -17,13 +17,36 @@ export interface TopicDraft {
 
 export const EMPTY_TOPIC_DRAFT: TopicDraft = { body: '', attachments: [] };
 
+const TOPIC_KEY_PREFIX = 'topic:';
+const VOICE_KEY_PREFIX = 'voice/';
+
 /** The key of a topic's draft and of its outbox queue. */
 export function getTopicKey(topicId: string): string {
-  return `topic:${topicId}`;
+  return TOPIC_KEY_PREFIX + topicId;
+}
+
+/** The key of the voice note that was recorded in a topic and not sent. */
+export function getVoiceDraftKey(topicId: string): string {
+  return VOICE_KEY_PREFIX + topicId;
+}
+
+/** Returns the topics that have a draft or an unsent voice note. */
+export function selectDraftTopicIds(state: AppState): string[] {
+  const keys = Object.keys(state.drafts);
+  const topicIds = [TOPIC_KEY_PREFIX, VOICE_KEY_PREFIX].flatMap((prefix) =>
+    keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
+  );
+  return [...new Set(topicIds)];
 }
 
 export function selectTopicDraft(state: AppState, topicId: string): TopicDraft {
   return (state.drafts[getTopicKey(topicId)] as TopicDraft | undefined) ?? EMPTY_TOPIC_DRAFT;
+}
+
+/** Returns the attachments of a topic's draft, with its unsent voice note. */
+export function selectDraftAttachments(state: AppState, topicId: string): LocalAttachment[] {
+  const voiceDraft = state.drafts[getVoiceDraftKey(topicId)] as { note?: LocalAttachment } | undefined;
+  return selectTopicDraft(state, topicId).attachments.concat(voiceDraft?.note ?? []);
 }
 
 /** Describes what the member wrote in a topic and has not delivered, or returns undefined. */

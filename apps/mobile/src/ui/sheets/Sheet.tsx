@@ -5,6 +5,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
@@ -32,6 +33,9 @@ export function Sheet({ title, isTall = false, renderContent, onClosed }: SheetO
   const insets = useSafeAreaInsets();
   // The sheet has no height until its first layout. Without a maximum, a list in it mounts every row.
   const { height: maxHeight } = useWindowDimensions();
+  // The keyboard covers the home indicator, whose inset the content of a tall sheet already has.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const tallStyle = [styles.tall, { maxHeight, paddingBottom: Math.max(keyboardHeight - insets.bottom, 0) }];
   const sheetRef = useRef<BottomSheet>(null);
   const close = useCallback(() => sheetRef.current?.forceClose(), []);
 
@@ -43,7 +47,7 @@ export function Sheet({ title, isTall = false, renderContent, onClosed }: SheetO
       aria-label={title}
       aria-modal
       onAccessibilityEscape={close}
-      style={isTall ? [styles.tall, { maxHeight }] : { paddingBottom: insets.bottom + spacing.md }}
+      style={isTall ? tallStyle : { paddingBottom: insets.bottom + spacing.md }}
     >
       {title !== undefined && (
         <Text role="heading" variant="heading" numberOfLines={3} style={styles.title}>

@@ -1,0 +1,24 @@
+import { buildWorkspace } from '../../../test/builders';
+import { FakeChatServer, settleTimers, startSync } from '../../../test/startSync';
+import { workspaceApi } from '../workspaces/workspaceApi';
+
+const DELETED_AT = '2027-01-10T10:00:00Z';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+test.each([
+  ['access.changed', { id: buildWorkspace().id }],
+  ['broadcast.retracted', { id: 'broadcast-1', retractedAt: DELETED_AT, attachments: [] }],
+  ['photo_request.deleted', { id: 'request-1' }],
+])('%s deletes all cached media', async (eventType, data) => {
+  const server = new FakeChatServer().on('GET /workspaces', { items: [buildWorkspace()] });
+  const { store, device } = await startSync({ server });
+  await store.dispatch(workspaceApi.endpoints.getAllWorkspaces.initiate());
+  const deleteCaches = jest.spyOn(device.files, 'deleteCaches');
+
+  server.emitEvent(eventType, data);
+  await settleTimers();
+
+  expect(deleteCaches).toHaveBeenCalledTimes(1);
+});
