@@ -20,7 +20,11 @@ info:
     declares `x-allowed-when-expired`. A write that requires a `clientId` is
     idempotent: a repeat changes
 
-    nothing and returns the record as it is now.
+    nothing and returns the record as it is now, or 204 when the caller can no
+    longer read it. After
+
+    `POST /write-cancellations`, a write that is not stored yet answers 409
+    `write_cancelled`.
 
 
     String lengths count Unicode code points.
@@ -60,6 +64,30 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/EventPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /write-cancellations:
+    post:
+      operationId: cancelWrite
+      summary: Stop one of the caller's writes from taking effect, unless it is
+        already stored.
+      description: Send it after giving up on a write that got no answer, whose
+        request may still arrive.
+      x-access: member
+      x-allowed-when-expired: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WriteCancellationInput"
+      responses:
+        "200":
+          description: The final state of the write. A repeat answers the same.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WriteCancellation"
         default:
           $ref: "#/components/responses/Error"
   /ws:
@@ -348,6 +376,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Broadcast"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /broadcasts/{id}:
@@ -421,6 +451,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/BroadcastReceipt"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /broadcasts/{id}/receipts:
@@ -742,8 +774,8 @@ paths:
     post:
       operationId: sendMessage
       summary: Send a message.
-      description: Errors include 409 `topic_archived`, `conversation_closed`,
-        `attachment_missing` and `message_withdrawn`, and 429 `rate_limited`.
+      description: Errors include 409 `topic_archived`, `conversation_closed` and
+        `attachment_missing`, and 429 `rate_limited`.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -760,6 +792,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Message"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /messages/{id}:
@@ -770,7 +804,7 @@ paths:
         An ID that was never stored answers 404, and a send that arrives later
         with that `clientId` is refused
 
-        with 409 `message_withdrawn`.
+        with 409 `write_cancelled`.
       x-access: member
       parameters:
         - $ref: "#/components/parameters/ID"
@@ -877,6 +911,8 @@ paths:
     post:
       operationId: createFormTemplate
       summary: Create a template as a draft.
+      description: 409 `template_changed` when `id` names a template with another
+        definition.
       x-access: admin
       requestBody:
         required: true
@@ -902,6 +938,7 @@ paths:
       x-access: admin
       parameters:
         - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/TemplateRevision"
       requestBody:
         required: true
         content:
@@ -924,6 +961,7 @@ paths:
       x-access: admin
       parameters:
         - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/TemplateRevision"
       responses:
         "204":
           description: The draft is gone.
@@ -938,6 +976,7 @@ paths:
       x-access: admin
       parameters:
         - $ref: "#/components/parameters/ID"
+        - $ref: "#/components/parameters/TemplateRevision"
       responses:
         "200":
           description: The template.
@@ -1037,6 +1076,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Submission"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /form-submissions/{id}:
@@ -1719,6 +1760,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/PhotoRequestResponse"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /photo-responses/{id}/reviews:
@@ -1781,6 +1824,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Preferences"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /preferences/quiet-hours:
@@ -1801,6 +1846,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Preferences"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /preferences/blocks/{id}:
@@ -1826,6 +1873,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Preferences"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /push-token:
@@ -1879,6 +1928,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Message"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /messages/{id}/reports:
@@ -1904,6 +1955,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ReportReference"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /reports:
@@ -2021,6 +2074,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Task"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /tasks/{id}:
@@ -2062,6 +2117,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Task"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /tasks/{id}/status:
@@ -2092,6 +2149,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Task"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /tasks/{id}/comments:
@@ -2115,6 +2174,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/TaskActivity"
+        "204":
+          $ref: "#/components/responses/StoredWithoutRecord"
         default:
           $ref: "#/components/responses/Error"
   /tasks/{id}/activity:
@@ -2209,6 +2270,18 @@ components:
         type: integer
         minimum: 1
         maximum: 500
+    TemplateRevision:
+      name: revision
+      in: query
+      description: >
+        The `revision` that the caller started from. When the template has
+        another, the answer is 409
+
+        `template_changed`, unless the request changes nothing, as a repeat
+        does.
+      schema:
+        type: integer
+        minimum: 0
   responses:
     Error:
       description: A refusal or a failure.
@@ -2216,6 +2289,8 @@ components:
         application/json:
           schema:
             $ref: "#/components/schemas/ErrorBody"
+    StoredWithoutRecord:
+      description: The write is stored, and the caller can no longer read its record.
   schemas:
     ErrorBody:
       type: object
@@ -2233,6 +2308,23 @@ components:
           description: The reason for each invalid field.
           additionalProperties:
             type: string
+    WriteCancellationInput:
+      type: object
+      required:
+        - writeId
+      properties:
+        writeId:
+          type: string
+          format: uuid
+          description: The `clientId` of the write.
+    WriteCancellation:
+      type: object
+      required:
+        - wasStored
+      properties:
+        wasStored:
+          type: boolean
+          description: True when the write took effect before the cancellation.
     EventPage:
       type: object
       required:
@@ -3578,6 +3670,7 @@ components:
             - id
             - status
             - version
+            - revision
           properties:
             id:
               type: string
@@ -3593,6 +3686,9 @@ components:
             version:
               type: integer
               description: The `templateVersion` of a new submission. Counts from 1.
+            revision:
+              type: integer
+              description: Counts the changes of the definition that admins edit.
             draft:
               $ref: "#/components/schemas/FormDefinition"
     FormTemplateList:

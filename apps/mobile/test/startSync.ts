@@ -18,10 +18,15 @@ export function settleTimers() {
 /** A FakeServer that stores each message once by its clientId, as the real one does. */
 export class FakeChatServer extends FakeServer {
   messages = [];
+  private readonly cancelledIds = new Set();
 
   constructor() {
     super();
     this.on('POST /topics/:id/messages', (request) => this.storeMessage(request));
+    this.on('POST /write-cancellations', ({ body: { writeId } }) => {
+      this.cancelledIds.add(writeId);
+      return { wasStored: this.messages.some(({ id }) => id === writeId) };
+    });
     this.on('DELETE /messages/:id', ({ params }) => {
       const message = this.messages.find(({ id }) => id === params.id);
       if (!message) return new ErrorResponse(404, 'not_found');
@@ -32,6 +37,7 @@ export class FakeChatServer extends FakeServer {
   storeMessage({ params, body }) {
     const stored = this.messages.find(({ id }) => id === body.clientId);
     if (stored) return stored;
+    if (this.cancelledIds.has(body.clientId)) return new ErrorResponse(409, 'write_cancelled');
     const sequence = this.messages.filter(({ topicId }) => topicId === params.id).length + 1;
     const message = buildMessage({ ...body, topicId: params.id, sequence, senderId: this.member.id });
     this.messages.push(message);

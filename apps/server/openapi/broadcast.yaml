@@ -27,6 +27,7 @@ paths:
         '201':
           description: The broadcast.
           content: { application/json: { schema: { $ref: '#/components/schemas/Broadcast' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /broadcasts/{id}:
     get:
@@ -80,6 +81,7 @@ paths:
         '200':
           description: The caller's receipt.
           content: { application/json: { schema: { $ref: '#/components/schemas/BroadcastReceipt' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /broadcasts/{id}/receipts:
     get:

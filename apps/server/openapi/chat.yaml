@@ -178,7 +178,7 @@ paths:
     post:
       operationId: sendMessage
       summary: Send a message.
-      description: Errors include 409 `topic_archived`, `conversation_closed`, `attachment_missing` and `message_withdrawn`, and 429 `rate_limited`.
+      description: Errors include 409 `topic_archived`, `conversation_closed` and `attachment_missing`, and 429 `rate_limited`.
       x-access: member
       parameters:
         - $ref: '#/components/parameters/ID'
@@ -189,6 +189,7 @@ paths:
         '201':
           description: The message.
           content: { application/json: { schema: { $ref: '#/components/schemas/Message' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /messages/{id}:
     delete:
@@ -196,7 +197,7 @@ paths:
       summary: Delete one of the caller's messages.
       description: |
         An ID that was never stored answers 404, and a send that arrives later with that `clientId` is refused
-        with 409 `message_withdrawn`.
+        with 409 `write_cancelled`.
       x-access: member
       parameters:
         - $ref: '#/components/parameters/ID'

@@ -10,7 +10,8 @@ info:
 
     A write on an organization whose trial has ended answers 403 `trial_expired`, unless the operation
     declares `x-allowed-when-expired`. A write that requires a `clientId` is idempotent: a repeat changes
-    nothing and returns the record as it is now.
+    nothing and returns the record as it is now, or 204 when the caller can no longer read it. After
+    `POST /write-cancellations`, a write that is not stored yet answers 409 `write_cancelled`.
 
     String lengths count Unicode code points.
 security:
@@ -38,6 +39,21 @@ paths:
         '200':
           description: Events in ascending order.
           content: { application/json: { schema: { $ref: '#/components/schemas/EventPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /write-cancellations:
+    post:
+      operationId: cancelWrite
+      summary: Stop one of the caller's writes from taking effect, unless it is already stored.
+      description: Send it after giving up on a write that got no answer, whose request may still arrive.
+      x-access: member
+      x-allowed-when-expired: true
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/WriteCancellationInput' } } }
+      responses:
+        '200':
+          description: The final state of the write. A repeat answers the same.
+          content: { application/json: { schema: { $ref: '#/components/schemas/WriteCancellation' } } }
         default: { $ref: '#/components/responses/Error' }
   /ws:
     get:
@@ -71,6 +87,8 @@ components:
     Error:
       description: A refusal or a failure.
       content: { application/json: { schema: { $ref: '#/components/schemas/ErrorBody' } } }
+    StoredWithoutRecord:
+      description: The write is stored, and the caller can no longer read its record.
   schemas:
     ErrorBody:
       type: object
@@ -82,6 +100,16 @@ components:
           type: object
           description: The reason for each invalid field.
           additionalProperties: { type: string }
+    WriteCancellationInput:
+      type: object
+      required: [writeId]
+      properties:
+        writeId: { type: string, format: uuid, description: 'The `clientId` of the write.' }
+    WriteCancellation:
+      type: object
+      required: [wasStored]
+      properties:
+        wasStored: { type: boolean, description: 'True when the write took effect before the cancellation.' }
     EventPage:
       type: object
       required: [items, lastSequence, hasMore]

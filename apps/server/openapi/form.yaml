@@ -12,6 +12,7 @@ paths:
     post:
       operationId: createFormTemplate
       summary: Create a template as a draft.
+      description: 409 `template_changed` when `id` names a template with another definition.
       x-access: admin
       requestBody:
         required: true
@@ -29,6 +30,7 @@ paths:
       x-access: admin
       parameters:
         - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/TemplateRevision'
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/FormDefinition' } } }
@@ -43,6 +45,7 @@ paths:
       x-access: admin
       parameters:
         - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/TemplateRevision'
       responses:
         '204': { description: The draft is gone. }
         default: { $ref: '#/components/responses/Error' }
@@ -54,6 +57,7 @@ paths:
       x-access: admin
       parameters:
         - $ref: '#/components/parameters/ID'
+        - $ref: '#/components/parameters/TemplateRevision'
       responses:
         '200':
           description: The template.
@@ -118,6 +122,7 @@ paths:
         '201':
           description: The submission.
           content: { application/json: { schema: { $ref: '#/components/schemas/Submission' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /form-submissions/{id}:
     get:
@@ -163,6 +168,14 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Submission' } } }
         default: { $ref: '#/components/responses/Error' }
 components:
+  parameters:
+    TemplateRevision:
+      name: revision
+      in: query
+      description: |
+        The `revision` that the caller started from. When the template has another, the answer is 409
+        `template_changed`, unless the request changes nothing, as a repeat does.
+      schema: { type: integer, minimum: 0 }
   schemas:
     ServerEvent:
       oneOf:
@@ -220,7 +233,7 @@ components:
       allOf:
         - $ref: '#/components/schemas/FormDefinition'
         - type: object
-          required: [id, status, version]
+          required: [id, status, version, revision]
           properties:
             id: { type: string, format: uuid }
             orgId:
@@ -228,6 +241,7 @@ components:
             builtIn: { $ref: '#/components/schemas/BuiltInForm' }
             status: { $ref: '#/components/schemas/FormTemplateStatus' }
             version: { type: integer, description: 'The `templateVersion` of a new submission. Counts from 1.' }
+            revision: { type: integer, description: 'Counts the changes of the definition that admins edit.' }
             draft: { $ref: '#/components/schemas/FormDefinition' }
     FormTemplateList:
       type: object

@@ -87,6 +87,7 @@ paths:
         '201':
           description: The response.
           content: { application/json: { schema: { $ref: '#/components/schemas/PhotoRequestResponse' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /photo-responses/{id}/reviews:
     post:

@@ -24,6 +24,7 @@ paths:
         '200':
           description: The preferences.
           content: { application/json: { schema: { $ref: '#/components/schemas/Preferences' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /preferences/quiet-hours:
     put:
@@ -37,6 +38,7 @@ paths:
         '200':
           description: The preferences.
           content: { application/json: { schema: { $ref: '#/components/schemas/Preferences' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /preferences/blocks/{id}:
     put:
@@ -54,6 +56,7 @@ paths:
         '200':
           description: The preferences.
           content: { application/json: { schema: { $ref: '#/components/schemas/Preferences' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:

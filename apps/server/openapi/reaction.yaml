@@ -14,6 +14,7 @@ paths:
         '200':
           description: The message.
           content: { application/json: { schema: { $ref: '#/components/schemas/Message' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
 components:
   schemas:

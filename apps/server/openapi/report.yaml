@@ -15,6 +15,7 @@ paths:
         '200':
           description: The message is reported.
           content: { application/json: { schema: { $ref: '#/components/schemas/ReportReference' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /reports:
     get:

@@ -36,6 +36,7 @@ paths:
         '201':
           description: The task.
           content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /tasks/{id}:
     get:
@@ -64,6 +65,7 @@ paths:
         '200':
           description: The task.
           content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /tasks/{id}/status:
     post:
@@ -83,6 +85,7 @@ paths:
         '200':
           description: The task.
           content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /tasks/{id}/comments:
     post:
@@ -99,6 +102,7 @@ paths:
         '201':
           description: The comment.
           content: { application/json: { schema: { $ref: '#/components/schemas/TaskActivity' } } }
+        '204': { $ref: '#/components/responses/StoredWithoutRecord' }
         default: { $ref: '#/components/responses/Error' }
   /tasks/{id}/activity:
     get:

@@ -14,6 +14,9 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    cancelWrite: build.mutation<CancelWriteApiResponse, CancelWriteApiArg>({
+      query: (queryArg) => ({ url: `/write-cancellations`, method: 'POST', body: queryArg.writeCancellationInput }),
+    }),
     openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
       query: () => ({ url: `/ws` }),
     }),
@@ -210,13 +213,28 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/form-templates/${queryArg.id}/draft`,
         method: 'PUT',
         body: queryArg.formDefinition,
+        params: {
+          revision: queryArg.revision,
+        },
       }),
     }),
     discardFormDraft: build.mutation<DiscardFormDraftApiResponse, DiscardFormDraftApiArg>({
-      query: (queryArg) => ({ url: `/form-templates/${queryArg.id}/draft`, method: 'DELETE' }),
+      query: (queryArg) => ({
+        url: `/form-templates/${queryArg.id}/draft`,
+        method: 'DELETE',
+        params: {
+          revision: queryArg.revision,
+        },
+      }),
     }),
     publishFormTemplate: build.mutation<PublishFormTemplateApiResponse, PublishFormTemplateApiArg>({
-      query: (queryArg) => ({ url: `/form-templates/${queryArg.id}/publish`, method: 'POST' }),
+      query: (queryArg) => ({
+        url: `/form-templates/${queryArg.id}/publish`,
+        method: 'POST',
+        params: {
+          revision: queryArg.revision,
+        },
+      }),
     }),
     retireFormTemplate: build.mutation<RetireFormTemplateApiResponse, RetireFormTemplateApiArg>({
       query: (queryArg) => ({ url: `/form-templates/${queryArg.id}/retire`, method: 'POST' }),
@@ -527,6 +545,11 @@ export type ListEventsApiArg = {
   /** The page size, 50 when absent. */
   limit?: number;
 };
+export type CancelWriteApiResponse =
+  /** status 200 The final state of the write. A repeat answers the same. */ WriteCancellation;
+export type CancelWriteApiArg = {
+  writeCancellationInput: WriteCancellationInput;
+};
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = void;
 export type StartUploadApiResponse = /** status 201 The upload. */ Upload;
@@ -734,15 +757,27 @@ export type CreateFormTemplateApiArg = {
 export type SaveFormDraftApiResponse = /** status 200 The template. */ FormTemplate;
 export type SaveFormDraftApiArg = {
   id: string;
+  /** The `revision` that the caller started from. When the template has another, the answer is 409
+    `template_changed`, unless the request changes nothing, as a repeat does.
+     */
+  revision?: number;
   formDefinition: FormDefinition;
 };
 export type DiscardFormDraftApiResponse = unknown;
 export type DiscardFormDraftApiArg = {
   id: string;
+  /** The `revision` that the caller started from. When the template has another, the answer is 409
+    `template_changed`, unless the request changes nothing, as a repeat does.
+     */
+  revision?: number;
 };
 export type PublishFormTemplateApiResponse = /** status 200 The template. */ FormTemplate;
 export type PublishFormTemplateApiArg = {
   id: string;
+  /** The `revision` that the caller started from. When the template has another, the answer is 409
+    `template_changed`, unless the request changes nothing, as a repeat does.
+     */
+  revision?: number;
 };
 export type RetireFormTemplateApiResponse = /** status 200 The template. */ FormTemplate;
 export type RetireFormTemplateApiArg = {
@@ -1535,6 +1570,14 @@ export type EventPage = {
   lastSequence: number;
   hasMore: boolean;
 };
+export type WriteCancellation = {
+  /** True when the write took effect before the cancellation. */
+  wasStored: boolean;
+};
+export type WriteCancellationInput = {
+  /** The `clientId` of the write. */
+  writeId: string;
+};
 export type FrameAck = {
   clientId: string;
   id: string;
@@ -1690,6 +1733,8 @@ export type FormTemplate = FormDefinition & {
   status: FormTemplateStatus;
   /** The `templateVersion` of a new submission. Counts from 1. */
   version: number;
+  /** Counts the changes of the definition that admins edit. */
+  revision: number;
   draft?: FormDefinition;
 };
 export type FormTemplateList = {
@@ -1999,6 +2044,7 @@ export type TaskSeenInput = {
 export const {
   useGetHealthQuery,
   useListEventsMutation,
+  useCancelWriteMutation,
   useOpenSocketQuery,
   useStartUploadMutation,
   useGetUploadOffsetMutation,

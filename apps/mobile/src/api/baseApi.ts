@@ -7,7 +7,7 @@ import {
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query/react';
 
-import { createNetworkError, type ApiError } from './errors';
+import { createNetworkError, STORED_WITHOUT_RECORD, type ApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
@@ -46,6 +46,10 @@ const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (request, con
     return { error };
   }
   if (request.method !== undefined) context.dispatch(writeAccepted());
+  // The generated type of a write with a clientId promises a record, so its absence is reported as an error.
+  const hasClientId = (request.body as { clientId?: string } | undefined)?.clientId !== undefined;
+  if (hasClientId && result.meta?.response?.status === STORED_WITHOUT_RECORD.status)
+    return { error: STORED_WITHOUT_RECORD };
   return { data: result.data };
 };
 

@@ -31,6 +31,13 @@ export function isSessionError({ code }: ApiError): boolean {
   return code === 'unauthenticated' || code === 'no_membership';
 }
 
+/** Stands for the record of a stored write that its author can no longer read, as after a reassignment. */
+export const STORED_WITHOUT_RECORD: ApiError = {
+  status: 204,
+  code: 'stored_without_record',
+  message: 'the write is stored, and the response has no record',
+};
+
 /** Whether the record is deleted or outside the member's access. */
 export function isAccessError({ code }: ApiError): boolean {
   return code === 'not_found' || code === 'forbidden';
@@ -56,6 +63,7 @@ const COMMON_ERROR_TEXTS: ErrorTexts = {
   file_missing: 'The file is no longer on this phone.',
   storage_failed: "This couldn't be saved. Check that your phone has free space.",
   upload_failed: "The upload didn't get through.",
+  write_cancelled: 'It was discarded earlier. Copy it to send it again.',
   dependency_failed: "It depends on something else that wasn't sent.",
 };
 

@@ -24,9 +24,13 @@ export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
-    sessionStarted: (_state, { payload }: PayloadAction<{ token: string; account?: Account }>) => ({
+    sessionStarted: (
+      _state,
+      { payload }: PayloadAction<{ token: string; account?: Account; notice?: AccessNotice }>,
+    ) => ({
       isRestored: true,
       token: payload.token,
+      notice: payload.notice,
       ...payload.account,
     }),
     sessionEnded: (_state, { payload }: PayloadAction<AccessNotice | undefined>) => ({

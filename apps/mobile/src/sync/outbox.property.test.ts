@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { ErrorResponse } from '../../test/fakes/server';
 import { FakeChatServer, settleTimers, startSync } from '../../test/startSync';
+import { discardOutboxItem } from './outboxOperation';
 
 const TOPIC_IDS = ['topic-1', 'topic-2'];
 
@@ -58,4 +59,30 @@ test('every accepted message is stored once and in order under faults and restar
   );
 
   await fc.assert(property, { seed: 1, numRuns: 60 });
+});
+
+test('a discarded message is never left on the server, whenever its request arrives', async () => {
+  const delayArbitrary = fc.constantFrom(0, 50, 5_000, 40_000, 100_000);
+  const property = fc.asyncProperty(
+    fc.record({ arrivalDelayMs: delayArbitrary, discardDelayMs: delayArbitrary, shouldRestart: fc.boolean() }),
+    async ({ arrivalDelayMs, discardDelayMs, shouldRestart }) => {
+      const server = new FakeChatServer();
+      server.on('POST /topics/:id/messages', (request) => {
+        setTimeout(() => server.storeMessage(request), arrivalDelayMs);
+        return new Promise(() => undefined);
+      });
+      const app = await startSync({ server });
+      const clientId = await app.sendText('Discarded');
+      await jest.advanceTimersByTimeAsync(discardDelayMs);
+
+      await app.store.dispatch(discardOutboxItem(clientId));
+      if (shouldRestart) await app.restart();
+      await settleTimers();
+      jest.clearAllTimers();
+
+      expect(server.listBodies()).toEqual([]);
+    },
+  );
+
+  await fc.assert(property, { seed: 1, numRuns: 30 });
 });

@@ -1,9 +1,12 @@
 import { buildPhoto } from '../../test/builders';
 import { ErrorResponse } from '../../test/fakes/server';
 import { settleTimers, startSync } from '../../test/startSync';
+import { enqueueTaskWrite } from '../features/tasks/outboxOperations';
 import { discardOutboxItem, retryOutboxItem } from './outboxOperation';
 
 const SEND_ROUTE = 'POST /topics/:id/messages';
+const CANCEL_ROUTE = 'POST /write-cancellations';
+const TASK = { id: 'task-1', title: 'Restock' };
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -148,6 +151,100 @@ test('discarding a message that the server stored deletes it there', async () =>
   await settleTimers();
 
   expect(server.messages).toMatchObject([{ id: clientId, deletedAt: expect.any(String) }]);
+});
+
+/** Returns an app whose first message has been sent and has got no answer. */
+async function startWithStalledSend() {
+  const app = await startSync();
+  interceptFirstSend(app.server, () => new Promise(() => undefined));
+  const clientId = await app.sendText('A');
+  await jest.advanceTimersByTimeAsync(100);
+  return { ...app, clientId };
+}
+
+test('discarding a write that got no answer cancels it, although its operation has no reversal', async () => {
+  const { server, store } = await startSync();
+  server.on('POST /tasks/:id/comments', () => new Promise(() => undefined));
+  const clientId = await store.dispatch(enqueueTaskWrite(TASK, { kind: 'comment', body: 'On it' }));
+  await jest.advanceTimersByTimeAsync(100);
+
+  await store.dispatch(discardOutboxItem(clientId));
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(server.listRequests(CANCEL_ROUTE)).toMatchObject([{ body: { writeId: clientId } }]);
+});
+
+test('a discarded message that the server did not store is not reversed', async () => {
+  const { server, store, clientId } = await startWithStalledSend();
+
+  await store.dispatch(discardOutboxItem(clientId));
+  await settleTimers();
+
+  expect(server.listRequests('DELETE /messages/:id')).toEqual([]);
+});
+
+test('a discarded message is not listed after a restart, while its cancellation waits', async () => {
+  const app = await startWithStalledSend();
+  app.setOnline(false);
+  await app.store.dispatch(discardOutboxItem(app.clientId));
+
+  const { listOutboxItems } = await app.restart();
+
+  expect(listOutboxItems()).toEqual([]);
+});
+
+test('a cancellation is sent after a restart', async () => {
+  const app = await startWithStalledSend();
+  app.setOnline(false);
+  await app.store.dispatch(discardOutboxItem(app.clientId));
+
+  (await app.restart()).setOnline(true);
+  await settleTimers();
+
+  expect(app.server.listRequests(CANCEL_ROUTE)).toMatchObject([{ body: { writeId: app.clientId } }]);
+});
+
+test('later messages wait until the server has cancelled a discarded one', async () => {
+  const { server, store, sendText, clientId } = await startWithStalledSend();
+  server.on(CANCEL_ROUTE, new ErrorResponse(503, 'unavailable'));
+  await sendText('B');
+
+  await store.dispatch(discardOutboxItem(clientId));
+  await settleTimers();
+
+  expect(server.listBodies()).toEqual([]);
+});
+
+test('a refused cancellation stops blocking later messages', async () => {
+  const { server, store, sendText, clientId } = await startWithStalledSend();
+  server.on(CANCEL_ROUTE, new ErrorResponse(400, 'invalid_input'));
+  await sendText('B');
+
+  await store.dispatch(discardOutboxItem(clientId));
+  await settleTimers();
+
+  expect(server.listBodies()).toEqual(['B']);
+});
+
+test('a stored write whose record is no longer readable leaves the outbox', async () => {
+  const { server, store, listOutboxItems } = await startSync();
+  server.on('POST /tasks/:id/status', () => new Response(null, { status: 204 }));
+
+  await store.dispatch(enqueueTaskWrite(TASK, { kind: 'status', status: 'done' }));
+  await settleTimers();
+
+  expect(listOutboxItems()).toEqual([]);
+});
+
+test('a refused write keeps its field errors across a restart', async () => {
+  const app = await startSync();
+  app.server.on('POST /tasks/:id/comments', new ErrorResponse(400, 'invalid_input', { body: 'too_long' }));
+  await app.store.dispatch(enqueueTaskWrite(TASK, { kind: 'comment', body: 'On it' }));
+  await settleTimers();
+
+  const { listOutboxItems } = await app.restart();
+
+  expect(listOutboxItems()).toMatchObject([{ failureFields: { body: 'too_long' } }]);
 });
 
 test('discarding a refused message queues nothing', async () => {

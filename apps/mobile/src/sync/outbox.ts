@@ -1,5 +1,7 @@
-import { isSessionError, isTransientError, toApiError, type ApiError } from '../api/errors';
+import { api } from '../api/api.gen';
+import { isSessionError, isTransientError, STORED_WITHOUT_RECORD, toApiError, type ApiError } from '../api/errors';
 import { getBackoffDelayMs } from './backoff';
+import { callEndpoint } from './callEndpoint';
 import type { MemberStorage } from './memberStorage';
 import type { OutboxOperation } from './outboxOperation';
 import { itemRemoved, itemsAdded, itemUpdated, listFileIds, type OutboxItem } from './outboxSlice';
@@ -57,7 +59,7 @@ export class Outbox {
   async retry(clientId: string): Promise<void> {
     const dependents = this.listDependents(clientId).filter((item) => item.failureCode === DEPENDENCY_FAILED);
     await Promise.all([
-      this.updateItem(clientId, { failureCode: undefined }),
+      this.updateItem(clientId, { failureCode: undefined, failureFields: undefined }),
       ...dependents.map((item) => this.retry(item.clientId)),
     ]);
     this.flush();
@@ -66,21 +68,20 @@ export class Outbox {
   async discard(clientId: string): Promise<void> {
     const item = this.findItem(clientId);
     if (!item) return;
-    const attempt = this.attempts.get(item.queueKey);
-    if (attempt?.clientId === clientId) attempt.controller.abort();
-    // The reversal is written before the item is removed, so a crash between the two cannot lose it.
-    const undo = item.wasAttempted ? this.getOperation(item).undo?.(item) : undefined;
+    this.abortAttempt(item);
     const dependentsFailed = this.listDependents(clientId).map((dependent) =>
       this.updateItem(dependent.clientId, { failureCode: DEPENDENCY_FAILED }),
     );
-    await Promise.all([undo && this.store.dispatch(undo), ...dependentsFailed, this.removeItem(item)]);
+    await Promise.all([...dependentsFailed, item.wasAttempted ? this.markDiscarded(item) : this.removeItem(item)]);
     this.flush();
   }
 
   private flush(): void {
     if (!this.isOnline) return;
+    const { items, discardedItems } = this.store.getState().outbox;
     const visitedQueueKeys = new Set(this.attempts.keys());
-    for (const item of this.listItems()) {
+    // A cancellation goes first in its queue, so that the discarded write cannot be stored after a later one.
+    for (const item of [...discardedItems, ...items]) {
       if (item.failureCode || visitedQueueKeys.has(item.queueKey)) continue;
       visitedQueueKeys.add(item.queueKey);
       const isWaiting =
@@ -91,16 +92,37 @@ export class Outbox {
   }
 
   private async runAttempt(item: OutboxItem): Promise<void> {
-    const controller = new AbortController();
-    this.attempts.set(item.queueKey, { clientId: item.clientId, controller });
+    const attempt = { clientId: item.clientId, controller: new AbortController() };
+    const { signal } = attempt.controller;
+    this.attempts.set(item.queueKey, attempt);
     try {
-      await this.sendItem(item, controller.signal);
+      await (item.isDiscarded ? this.cancelWrite(item, signal) : this.sendItem(item, signal));
     } catch (error) {
-      if (!controller.signal.aborted) await this.handleFailure(item, toApiError(error));
+      if (!signal.aborted) await this.handleFailure(item, toApiError(error));
     } finally {
-      this.attempts.delete(item.queueKey);
+      if (this.attempts.get(item.queueKey) === attempt) this.attempts.delete(item.queueKey);
       this.flush();
     }
+  }
+
+  /** Frees the item's queue without waiting for its request or its retry delay to end. */
+  private abortAttempt({ clientId, queueKey }: OutboxItem): void {
+    clearTimeout(this.retryTimers.get(clientId));
+    this.retryTimers.delete(clientId);
+    const attempt = this.attempts.get(queueKey);
+    if (attempt?.clientId !== clientId) return;
+    attempt.controller.abort();
+    this.attempts.delete(queueKey);
+  }
+
+  /** Makes the server refuse a request of `item` that arrives late, and reverses a write that it has stored. */
+  private async cancelWrite(item: OutboxItem, signal: AbortSignal): Promise<void> {
+    const request = { writeCancellationInput: { writeId: item.clientId } };
+    const { wasStored } = await this.store.dispatch(callEndpoint(api.endpoints.cancelWrite, request, signal));
+    // The reversal is written before the item is removed, so a crash between the two cannot lose it.
+    const undo = wasStored && this.getOperation(item).undo?.(item);
+    if (undo) await this.store.dispatch(undo);
+    await this.removeItem(item);
   }
 
   private async sendItem(item: OutboxItem, signal: AbortSignal): Promise<void> {
@@ -121,12 +143,17 @@ export class Outbox {
   private async handleFailure(item: OutboxItem, error: ApiError): Promise<void> {
     if (isTransientError(error) || isSessionError(error)) {
       this.scheduleRetry(item.clientId);
+    } else if (item.isDiscarded || error.code === STORED_WITHOUT_RECORD.code) {
+      await this.removeItem(item);
     } else if (error.code === 'attachment_missing' && item.hasUploaded && item.attachments.length > 0) {
       // An earlier attempt uploaded the files, and the server has since cleaned them up.
       await this.updateItem(item.clientId, { hasUploaded: false });
     } else {
-      // The server accepts the repeat of a stored write, so a refused one is not stored and needs no reversal.
-      await this.updateItem(item.clientId, { failureCode: error.code, hasUploaded: false, wasAttempted: false });
+      await this.updateItem(item.clientId, {
+        failureCode: error.code,
+        failureFields: error.fields,
+        hasUploaded: false,
+      });
     }
   }
 
@@ -146,6 +173,13 @@ export class Outbox {
     const updatedItem = { ...item, ...changes };
     this.store.dispatch(itemUpdated(updatedItem));
     await this.storage.put('outbox', clientId, updatedItem);
+  }
+
+  private async markDiscarded(item: OutboxItem): Promise<void> {
+    const discardedItem = { ...item, isDiscarded: true, failureCode: undefined, dependencyIds: [] };
+    this.store.dispatch(itemRemoved(item.clientId));
+    this.store.dispatch(itemsAdded([discardedItem]));
+    await this.storage.put('outbox', item.clientId, discardedItem);
   }
 
   private async removeItem(item: OutboxItem): Promise<void> {

@@ -37,20 +37,26 @@ export interface OutboxItem<Payload = unknown> {
   /** By the device's clock, for display only. */
   createdAt: string;
   hasUploaded: boolean;
-  /** Whether the server may have stored the write. */
+  /** Whether a request was sent, which the server may have stored or may still receive. */
   wasAttempted: boolean;
   /** Set when the item has failed and waits for the user. */
   failureCode?: string;
+  /** The `fields` of the error that failed the item. */
+  failureFields?: Record<string, string>;
+  /** Set when the user has discarded an attempted item. It stays until the server has cancelled the write. */
+  isDiscarded?: boolean;
 }
 
 export interface OutboxState {
   /** In ascending position. */
   items: OutboxItem[];
+  /** The items with `isDiscarded`, which no screen shows. */
+  discardedItems: OutboxItem[];
   /** The uploaded fraction of each item whose upload has begun, by clientId. */
   uploadProgress: Record<string, number>;
 }
 
-const initialState: OutboxState = { items: [], uploadProgress: {} };
+const initialState: OutboxState = { items: [], discardedItems: [], uploadProgress: {} };
 
 /** Iterating over the draft's items would create a proxy for each of them. */
 function getOriginalItems(draft: OutboxState): OutboxItem[] {
@@ -62,7 +68,7 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     itemsAdded(state, { payload }: PayloadAction<OutboxItem[]>) {
-      state.items.push(...payload);
+      for (const item of payload) (item.isDiscarded ? state.discardedItems : state.items).push(item);
     },
     // A flush dispatches these two for each item. Batching lets the screens render once a frame.
     itemUpdated: {
@@ -75,6 +81,8 @@ export const outboxSlice = createSlice({
       prepare: prepareAutoBatched<string>(),
       reducer(state, { payload: clientId }: PayloadAction<string>) {
         state.items = getOriginalItems(state).filter((item) => item.clientId !== clientId);
+        const discardedIndex = state.discardedItems.findIndex((item) => item.clientId === clientId);
+        if (discardedIndex >= 0) state.discardedItems.splice(discardedIndex, 1);
         delete state.uploadProgress[clientId];
       },
     },

@@ -2,8 +2,9 @@ import { buildMember } from '../../test/builders';
 import { ErrorResponse } from '../../test/fakes/server';
 import { settleTimers, startSync } from '../../test/startSync';
 import { directoryApi, selectDirectory } from '../features/org/directory';
+import { endMembership } from '../features/org/membership';
 import { saveDraft } from './drafts';
-import { signIn, signOut } from './session';
+import { refreshAccount, signIn, signOut } from './session';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -88,6 +89,29 @@ test('removal erases the member from the phone and says why', async () => {
 
   expect(listStoredData(device)).toEqual([]);
   expect(store.getState().account.notice).toEqual({ reason: 'membershipEnded', orgName: 'Test org' });
+});
+
+test('the notice of a removal survives a restart', async () => {
+  const app = await startSync();
+  app.server.member = undefined;
+  await app.store.dispatch(refreshAccount());
+
+  const { store } = await app.restart();
+
+  expect(store.getState().account.notice).toEqual({ reason: 'membershipEnded', orgName: 'Test org' });
+});
+
+test.each([
+  ['leaving the organization', endMembership(() => Promise.resolve())],
+  ['a removal and a sign-out', (dispatch) => dispatch(refreshAccount()).then(() => dispatch(signOut()))],
+])('a restart after %s shows no notice', async (_name, endAccess) => {
+  const app = await startSync();
+  app.server.member = undefined;
+  await app.store.dispatch(endAccess);
+
+  const { store } = await app.restart();
+
+  expect(store.getState().account.notice).toBeUndefined();
 });
 
 test('the outbox is sent when the same member signs in after their token expired', async () => {

@@ -1,5 +1,6 @@
 import { api } from '../api/api.gen';
 import { toApiError } from '../api/errors';
+import { readAccessNotice } from './accessNotice';
 import {
   accountLoaded,
   sessionEnded,
@@ -20,17 +21,18 @@ const SIGN_OUT_TIMEOUT_MS = 4_000;
 /** Restores the stored session without a request, then connects. */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { device, connection }) => {
-    const [token, accountJson] = await Promise.all([
+    const [token, accountJson, notice] = await Promise.all([
       device.secureStorage.getItem(TOKEN_KEY),
       device.storage.getItem(ACCOUNT_KEY),
+      readAccessNotice(device),
     ]);
     if (!token) {
-      dispatch(sessionEnded());
+      dispatch(sessionEnded(notice));
       return;
     }
     const account = accountJson ? (JSON.parse(accountJson) as Account) : undefined;
     if (account) await dispatch(loadMemberData(account.me));
-    dispatch(sessionStarted({ token, account }));
+    dispatch(sessionStarted({ token, account, notice }));
     connection.start();
   };
 }

@@ -2,6 +2,7 @@ import { combineReducers, configureStore, type Middleware, type Reducer, type Un
 
 import { baseApi, cacheRestored, requestRefused, writeAccepted } from '../api/baseApi';
 import { isSessionError } from '../api/errors';
+import { createAccessNoticeMiddleware } from './accessNotice';
 import { accountSlice } from './accountSlice';
 import { cacheDropped, memberUnloaded } from './actions';
 import { CacheWriter } from './cache';
@@ -63,7 +64,7 @@ export function createStore({ apiUrl, device, features }: Pick<Services, 'apiUrl
         // Both checks walk the whole cache on every action, and upload actions carry bytes.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, createRequestMiddleware(connection)),
+      }).concat(baseApi.middleware, createRequestMiddleware(connection), createAccessNoticeMiddleware(device)),
   });
   store.subscribe(() => cacheWriter.scheduleWrite());
   return store;

@@ -48,6 +48,7 @@ export class FakeServer {
     });
     this.on('GET /preferences', () => this.preferences);
     this.on('POST /auth/sign-out', () => ({}));
+    this.on('POST /write-cancellations', { wasStored: false });
     this.on('POST /attachments', ({ body }) => ({ id: body.id, target: `/attachments/${body.id}/content`, offset: 0 }));
     this.on('PUT /attachments/:id/content', () => ({}));
     this.on('PUT /attachments/:id/thumbnail', () => ({}));
@@ -115,6 +116,7 @@ export class FakeServer {
     const isJson = request.headers.get('Content-Type')?.includes('json');
     const body = isJson ? await request.json() : new Uint8Array(await request.arrayBuffer());
     const result = await this.handleRequest(request.method, new URL(request.url), body, request.headers);
+    if (result instanceof Response) return result;
     return new Response(JSON.stringify(result ?? {}), {
       status: result instanceof ErrorResponse ? result.status : 200,
     });

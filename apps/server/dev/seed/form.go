@@ -34,9 +34,9 @@ func (s *seeder) seedForms() {
 	admin := s.members["elin"]
 	s.setAge(16 * day)
 	auditID := requireValue(s.Forms.CreateTemplate(s.ctx, admin, displayAudit)).ID
-	requireValue(s.Forms.PublishTemplate(s.ctx, admin, auditID))
+	requireValue(s.Forms.PublishTemplate(s.ctx, admin, auditID, nil))
 	giftWrapID := requireValue(s.Forms.CreateTemplate(s.ctx, admin, giftWrapCount)).ID
-	requireValue(s.Forms.PublishTemplate(s.ctx, admin, giftWrapID))
+	requireValue(s.Forms.PublishTemplate(s.ctx, admin, giftWrapID, nil))
 	requireValue(s.Forms.RetireTemplate(s.ctx, admin, giftWrapID))
 	requireValue(s.Forms.CreateTemplate(s.ctx, admin, uniformOrder))
 

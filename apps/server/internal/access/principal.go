@@ -38,6 +38,14 @@ func (p Principal) IsMember() bool { return p.MemberID != uuid.Nil }
 // HasRole reports whether the member holds role or a higher one.
 func (p Principal) HasRole(role api.Role) bool { return roleRanks[p.Role] >= roleRanks[role] }
 
+// CheckRole returns 403 forbidden unless the member holds role or a higher one.
+func (p Principal) CheckRole(role api.Role) error {
+	if !p.HasRole(role) {
+		return apperror.Forbidden("the operation needs the %s role", role)
+	}
+	return nil
+}
+
 // CheckWritable returns ErrTrialExpired when the organization is read-only.
 func (p Principal) CheckWritable() error {
 	if p.OrgStatus == api.OrgStatusExpired {

@@ -79,7 +79,7 @@ func TestSendThatArrivesAfterItsDeletionIsNotDelivered(t *testing.T) {
 	input := apitest.NewTextInput("Discarded")
 	deleteMessage(org.Member, input.ClientID).RequireStatus(http.StatusNotFound)
 
-	org.Member.Post(apitest.GetMessagesPath(topic.ID), input).RequireError(http.StatusConflict, "message_withdrawn")
+	org.Member.Post(apitest.GetMessagesPath(topic.ID), input).RequireError(http.StatusConflict, "write_cancelled")
 
 	require.Empty(t, org.Manager.ListMessages(topic.ID))
 }

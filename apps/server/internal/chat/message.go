@@ -75,8 +75,8 @@ func getPageRange(params api.ListMessagesParams, lastSequence int64) (first, las
 // DeleteMessage erases the content of one of the caller's messages. A repeat changes nothing.
 // It returns 403 forbidden for another member's message, and 404 for one that is not stored, which then never will be.
 func (s *Service) DeleteMessage(ctx context.Context, principal access.Principal, messageID uuid.UUID) (api.Message, error) {
-	// Taking the send's idempotency key waits for a send in progress, and refuses one that arrives later.
-	_, err := idempotency.Transact(ctx, s.Events, principal, operationSendMessage, messageID, func(*event.Tx) error { return nil })
+	// Release 0.1.0 of the app discards a send by deleting it, without a cancellation.
+	_, err := idempotency.Cancel(s.DB.WithContext(ctx), principal, messageID)
 	if err != nil {
 		return api.Message{}, err
 	}

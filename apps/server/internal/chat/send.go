@@ -20,13 +20,10 @@ import (
 
 const operationSendMessage = "sendMessage"
 
-var (
-	errTopicArchived    = apperror.Conflict("topic_archived", "the topic is archived")
-	errMessageWithdrawn = apperror.Conflict("message_withdrawn", "clientId was deleted before this send arrived")
-)
+var errTopicArchived = apperror.Conflict("topic_archived", "the topic is archived")
 
 // SendMessage appends a message to a topic, once for each clientId. It returns 403 trial_expired,
-// 409 topic_archived, conversation_closed, attachment_missing or message_withdrawn, and 429 rate_limited.
+// 409 topic_archived, conversation_closed, attachment_missing or write_cancelled, and 429 rate_limited.
 func (s *Service) SendMessage(ctx context.Context, principal access.Principal, topicID uuid.UUID, input api.MessageInput) (api.Message, error) {
 	if err := s.sendLimiter.checkLimit(principal.MemberID, s.Clock.Now()); err != nil {
 		return api.Message{}, err
@@ -75,9 +72,6 @@ func (s *Service) SendMessage(ctx context.Context, principal access.Principal, t
 func findRepeatedMessage(db *gorm.DB, principal access.Principal, clientID uuid.UUID) (Message, error) {
 	var message Message
 	err := db.Take(&message, "id = ? AND sender_id = ?", clientID, principal.MemberID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Message{}, errMessageWithdrawn
-	}
 	return message, err
 }
 

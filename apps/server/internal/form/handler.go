@@ -26,16 +26,16 @@ func (h Handler) CreateFormTemplate(ctx context.Context, request api.CreateFormT
 }
 
 func (h Handler) SaveFormDraft(ctx context.Context, request api.SaveFormDraftRequestObject) (api.SaveFormDraftResponseObject, error) {
-	template, err := h.Service.SaveDraft(ctx, access.GetPrincipal(ctx), request.ID, *request.Body)
+	template, err := h.Service.SaveDraft(ctx, access.GetPrincipal(ctx), request.ID, request.Params.Revision, *request.Body)
 	return api.SaveFormDraft200JSONResponse(template), err
 }
 
 func (h Handler) DiscardFormDraft(ctx context.Context, request api.DiscardFormDraftRequestObject) (api.DiscardFormDraftResponseObject, error) {
-	return api.DiscardFormDraft204Response{}, h.Service.DiscardDraft(ctx, access.GetPrincipal(ctx), request.ID)
+	return api.DiscardFormDraft204Response{}, h.Service.DiscardDraft(ctx, access.GetPrincipal(ctx), request.ID, request.Params.Revision)
 }
 
 func (h Handler) PublishFormTemplate(ctx context.Context, request api.PublishFormTemplateRequestObject) (api.PublishFormTemplateResponseObject, error) {
-	template, err := h.Service.PublishTemplate(ctx, access.GetPrincipal(ctx), request.ID)
+	template, err := h.Service.PublishTemplate(ctx, access.GetPrincipal(ctx), request.ID, request.Params.Revision)
 	return api.PublishFormTemplate200JSONResponse(template), err
 }
 

@@ -16,6 +16,8 @@ type Template struct {
 	Status api.FormTemplateStatus `gorm:"not null"`
 	// Version is the number of the latest published version, or zero.
 	Version int `gorm:"not null"`
+	// Revision counts the changes of the definition that admins edit: the draft, or else the published version.
+	Revision int `gorm:"not null;default:0"`
 	// Draft is the next version, which only admins see.
 	Draft *api.FormDefinition `gorm:"type:jsonb;serializer:json"`
 }

@@ -79,7 +79,7 @@ func presentTemplates(db *gorm.DB, orgID uuid.UUID, templates []Template) ([]api
 	}
 	items := make([]api.FormTemplate, len(templates))
 	for index, template := range templates {
-		item := api.FormTemplate{ID: template.ID, BuiltIn: getBuiltInKind(template.ID), Status: template.Status, Version: template.Version, Draft: template.Draft}
+		item := api.FormTemplate{ID: template.ID, BuiltIn: getBuiltInKind(template.ID), Status: template.Status, Version: template.Version, Revision: template.Revision, Draft: template.Draft}
 		definition := definitions[keys[index]]
 		if template.Status == api.FormTemplateStatusDraft {
 			definition, item.Draft, item.Version = *template.Draft, nil, 1

@@ -85,19 +85,20 @@ func setUpServices(platform *platform.Platform, pushSender push.Sender) Services
 
 // Embedded fields need distinct names, and every feature calls its type Handler.
 type (
-	authHandler       = auth.Handler
-	orgHandler        = org.Handler
-	attachmentHandler = attachment.Handler
-	chatHandler       = chat.Handler
-	pushHandler       = push.Handler
-	taskHandler       = task.Handler
-	broadcastHandler  = broadcast.Handler
-	photoHandler      = photorequest.Handler
-	formHandler       = form.Handler
-	galleryHandler    = gallery.Handler
-	searchHandler     = search.Handler
-	preferenceHandler = preference.Handler
-	reportHandler     = report.Handler
+	authHandler        = auth.Handler
+	orgHandler         = org.Handler
+	attachmentHandler  = attachment.Handler
+	chatHandler        = chat.Handler
+	pushHandler        = push.Handler
+	taskHandler        = task.Handler
+	broadcastHandler   = broadcast.Handler
+	photoHandler       = photorequest.Handler
+	formHandler        = form.Handler
+	galleryHandler     = gallery.Handler
+	searchHandler      = search.Handler
+	preferenceHandler  = preference.Handler
+	reportHandler      = report.Handler
+	idempotencyHandler = idempotency.Handler
 )
 
 // handlers implements api.StrictServerInterface.
@@ -105,6 +106,7 @@ type handlers struct {
 	*event.Log
 	*realtime.Hub
 	healthHandler
+	idempotencyHandler
 	authHandler
 	orgHandler
 	attachmentHandler
@@ -122,21 +124,22 @@ type handlers struct {
 
 func newHandlers(platform *platform.Platform, services Services) handlers {
 	return handlers{
-		Log:               platform.Events,
-		Hub:               platform.Sockets,
-		healthHandler:     healthHandler{db: platform.DB},
-		authHandler:       authHandler{Service: services.Auth},
-		orgHandler:        orgHandler{Service: services.Orgs},
-		attachmentHandler: attachmentHandler{Service: services.Attachments},
-		chatHandler:       chatHandler{Service: services.Chat},
-		pushHandler:       pushHandler{Service: services.Push},
-		taskHandler:       taskHandler{Service: services.Tasks},
-		broadcastHandler:  broadcastHandler{Service: services.Broadcasts},
-		photoHandler:      photoHandler{Service: services.PhotoRequests},
-		formHandler:       formHandler{Service: services.Forms},
-		galleryHandler:    galleryHandler{Service: services.Gallery},
-		searchHandler:     searchHandler{Service: services.Search},
-		preferenceHandler: preferenceHandler{Service: services.Preferences},
-		reportHandler:     reportHandler{Service: services.Reports},
+		Log:                platform.Events,
+		Hub:                platform.Sockets,
+		healthHandler:      healthHandler{db: platform.DB},
+		idempotencyHandler: idempotencyHandler{DB: platform.DB},
+		authHandler:        authHandler{Service: services.Auth},
+		orgHandler:         orgHandler{Service: services.Orgs},
+		attachmentHandler:  attachmentHandler{Service: services.Attachments},
+		chatHandler:        chatHandler{Service: services.Chat},
+		pushHandler:        pushHandler{Service: services.Push},
+		taskHandler:        taskHandler{Service: services.Tasks},
+		broadcastHandler:   broadcastHandler{Service: services.Broadcasts},
+		photoHandler:       photoHandler{Service: services.PhotoRequests},
+		formHandler:        formHandler{Service: services.Forms},
+		galleryHandler:     galleryHandler{Service: services.Gallery},
+		searchHandler:      searchHandler{Service: services.Search},
+		preferenceHandler:  preferenceHandler{Service: services.Preferences},
+		reportHandler:      reportHandler{Service: services.Reports},
 	}
 }

@@ -8,8 +8,8 @@ import (
 
 	"awning/internal/access"
 	"awning/internal/api"
-	"awning/internal/apperror"
 	"awning/internal/contract"
+	"awning/internal/idempotency"
 )
 
 const maxJSONBodyBytes = 1 << 20
@@ -17,6 +17,9 @@ const maxJSONBodyBytes = 1 << 20
 // newAuthorizationMiddleware enforces the operation's x-access level and the trial, before the body is read.
 func newAuthorizationMiddleware(authenticator *access.Authenticator, operation contract.Operation) echo.MiddlewareFunc {
 	return func(next echo.HandlerFunc) echo.HandlerFunc {
+		if operation.IsIdempotent {
+			next = idempotency.WrapHandler(next, api.Role(operation.Level))
+		}
 		return func(c *echo.Context) (err error) {
 			c.Set(operationKey, operation.ID)
 			ctx := c.Request().Context()
@@ -48,12 +51,15 @@ func authorizePrincipal(principal access.Principal, operation contract.Operation
 		if !principal.IsMember() {
 			return access.ErrNoMembership
 		}
-		if !principal.HasRole(api.Role(operation.Level)) {
-			return apperror.Forbidden("%s needs the %s role", operation.ID, operation.Level)
+		// An idempotent operation checks the role and the trial after its key, in idempotency.Transact.
+		if operation.IsIdempotent {
+			return nil
+		}
+		if err := principal.CheckRole(api.Role(operation.Level)); err != nil {
+			return err
 		}
 	}
-	// An idempotent operation checks the trial after its key, in idempotency.Transact.
-	if operation.IsAllowedWhenExpired || operation.IsIdempotent {
+	if operation.IsAllowedWhenExpired {
 		return nil
 	}
 	return principal.CheckWritable()

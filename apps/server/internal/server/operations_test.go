@@ -30,7 +30,7 @@ var writesAllowedWhenExpired = []string{
 	"signOut", "markTopicRead", "registerPushToken", "unregisterPushToken",
 	"markBroadcastRead", "markTasksSeen", "markSubmissionSeen", "markGallerySeen",
 	"removeMember", "revokeInvite", "leaveOrg", "closeOrg", "deleteAccount",
-	"reportMessage", "resolveReport", "setBlock",
+	"reportMessage", "resolveReport", "setBlock", "cancelWrite",
 }
 
 // operationsForNewUsers succeed only for a caller without a membership.
@@ -177,7 +177,6 @@ func TestExpiredTrialAllowsReadsAndListedWrites(t *testing.T) {
 }
 
 func TestRepeatOfAStoredWriteSucceedsAfterTheTrialExpired(t *testing.T) {
-	isIdempotent := func(operation contract.Operation) bool { return operation.IsIdempotent }
 	forEachOperation(t, isIdempotent, func(t *testing.T, _ contract.Operation, f operationFixture) {
 		first := f.caller.Send(f.request)
 		endTrial(f.org)

@@ -26,13 +26,16 @@ function getFailureReason(features: Feature[], { failureCode }: OutboxItem): str
   return failureCode && getErrorText({ status: 400, code: failureCode }, errorTexts);
 }
 
-function useDiscardConfirmation(): (clientId: string) => Promise<void> {
+function useDiscardConfirmation(): (item: OutboxItem) => Promise<void> {
   const dispatch = useAppDispatch();
   const { confirm } = useSheets();
-  return async (clientId) => {
+  return async ({ clientId, wasAttempted, failureCode }) => {
     const isConfirmed = await confirm({
       title: 'Discard this?',
-      text: "It will be removed from this phone and won't be sent.",
+      text:
+        wasAttempted && !failureCode
+          ? "It may already have arrived. If it hasn't, it won't be sent."
+          : "It will be removed from this phone and won't be sent.",
       confirmLabel: 'Discard',
       cancelLabel: 'Keep it',
       isDestructive: true,
@@ -67,19 +70,19 @@ export function useOutboxItemMenu(): (item: OutboxItem) => void {
         icon: Copy,
         onPress: () => copyText(text),
       });
-    items.push({ label: 'Discard', icon: Trash, isDestructive: true, onPress: () => confirmDiscard(item.clientId) });
+    items.push({ label: 'Discard', icon: Trash, isDestructive: true, onPress: () => confirmDiscard(item) });
     showMenu({ title: failureReason ?? 'Waiting to send', items });
   };
 }
 
-function UploadProgress({ clientId, fraction }: { clientId: string; fraction: number }) {
+function UploadProgress({ item, fraction }: { item: OutboxItem; fraction: number }) {
   const confirmDiscard = useDiscardConfirmation();
   return (
     <>
       <View style={styles.progress}>
         <ProgressBar fraction={fraction} label="Upload" />
       </View>
-      <Touchable label="Cancel upload" hitSlop={14} onPress={() => void confirmDiscard(clientId)}>
+      <Touchable label="Cancel upload" hitSlop={14} onPress={() => void confirmDiscard(item)}>
         <Text variant="caption" weight="semibold" color="primary">
           Cancel
         </Text>
@@ -113,7 +116,7 @@ export function OutboxStatus({ item }: { item: OutboxItem }) {
           {failureText ?? sendingText}
         </Text>
       </Touchable>
-      {fraction !== undefined && !failureText && <UploadProgress clientId={item.clientId} fraction={fraction} />}
+      {fraction !== undefined && !failureText && <UploadProgress item={item} fraction={fraction} />}
     </View>
   );
 }

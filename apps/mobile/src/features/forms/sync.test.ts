@@ -19,8 +19,9 @@ async function loadPendingList(firstPage) {
   return { server, listPending: () => submissionPages.select('pending')(store.getState()).data?.pages[0].items };
 }
 
-async function discardAfterResponse(response) {
+async function discardAfterResponse(response, { wasStored }) {
   const server = new FakeFormServer().on('POST /form-submissions', response);
+  server.on('POST /write-cancellations', { wasStored });
   server.on('POST /form-submissions/:id/status', buildSubmission());
   const { store } = await startSync({ server });
   const clientId = await store.dispatch(enqueue(submitOperation, { payload: FORM }));
@@ -61,10 +62,12 @@ test("drops others' submissions when the member's role changes", async () => {
   expect(listPending()).toBeUndefined();
 });
 
-test('withdraws a discarded submission that the server may have stored', async () => {
-  expect(await discardAfterResponse(new ErrorResponse(504, 'gateway_timeout'))).toEqual(['withdrawn']);
+test('withdraws a discarded submission that the server has stored', async () => {
+  expect(await discardAfterResponse(new ErrorResponse(504, 'gateway_timeout'), { wasStored: true })).toEqual([
+    'withdrawn',
+  ]);
 });
 
 test('does not withdraw a discarded submission that the server refused', async () => {
-  expect(await discardAfterResponse(new ErrorResponse(409, 'template_retired'))).toEqual([]);
+  expect(await discardAfterResponse(new ErrorResponse(409, 'template_retired'), { wasStored: false })).toEqual([]);
 });

@@ -12,7 +12,7 @@ export function listTemplates(stored: FormTemplate[], builderDrafts: Record<stri
   return [
     ...stored.map((template) => ({ ...template, isStored: true, hasUnsavedEdits: template.id in builderDrafts })),
     ...unsaved.map(([id, definition]): ListedTemplate => {
-      return { ...definition, id, status: 'draft', version: 1, isStored: false, hasUnsavedEdits: true };
+      return { ...definition, id, status: 'draft', version: 1, revision: 0, isStored: false, hasUnsavedEdits: true };
     }),
   ];
 }
