@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { isAccessError, toApiError } from '../../api/errors';
 import { selectCatchUpCount, selectIsOffline } from '../../sync/connectionSlice';
@@ -26,15 +26,24 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Repeats a failed query after each reconnection. */
-export function useRetryOnReconnect(query: Pick<Query<unknown>, 'isError' | 'refetch'>): void {
-  const catchUpCount = useAppSelector(selectCatchUpCount);
+type RetryableQuery = Pick<Query<unknown>, 'isError' | 'refetch'>;
+
+/** Nested boundaries share the banner of the outer one. `retryCount` counts its presses. */
+const RefreshBannerContext = createContext({ isVisible: false, retryCount: 0 });
+
+/** Repeats a failed query each time `triggerCount` increases. */
+function useRetryOnTrigger(query: RetryableQuery, triggerCount: number): void {
   const retryIfFailed = useEffectEvent(() => query.isError && query.refetch());
   // On mount the query's own hook fetches, and refetch throws until that hook's effect has run.
-  const [initialCatchUpCount] = useState(catchUpCount);
+  const [initialTriggerCount] = useState(triggerCount);
   useEffect(() => {
-    if (catchUpCount !== initialCatchUpCount) retryIfFailed();
-  }, [catchUpCount, initialCatchUpCount]);
+    if (triggerCount !== initialTriggerCount) retryIfFailed();
+  }, [triggerCount, initialTriggerCount]);
+}
+
+/** Repeats a failed query after each reconnection. */
+export function useRetryOnReconnect(query: RetryableQuery): void {
+  useRetryOnTrigger(query, useAppSelector(selectCatchUpCount));
 }
 
 /** Shows the loading, failed, offline and no-access states of a query, and its data whenever there is any. */
@@ -45,24 +54,29 @@ export function QueryBoundary<Data>({
   children,
 }: QueryBoundaryProps<Data>) {
   const isOffline = useAppSelector(selectIsOffline);
+  const outerBanner = use(RefreshBannerContext);
+  const [ownRetryCount, setOwnRetryCount] = useState(0);
+  const retryCount = outerBanner.retryCount + ownRetryCount;
   useRetryOnReconnect(query);
+  useRetryOnTrigger(query, retryCount);
 
   if (query.isError && isAccessError(toApiError(query.error))) {
     return <UnavailableState text={missingText} />;
   }
   if (query.currentData !== undefined) {
+    const isStale = query.isError && !isOffline;
     return (
-      <>
-        {query.isError && !isOffline && (
+      <RefreshBannerContext value={{ isVisible: isStale || outerBanner.isVisible, retryCount }}>
+        {isStale && !outerBanner.isVisible && (
           <Banner
             tone="danger"
             icon={CircleAlert}
-            text="Couldn't refresh. May be out of date."
-            action={{ label: 'Retry', onPress: query.refetch }}
+            text="Couldn't refresh this."
+            action={{ label: 'Try again', onPress: () => setOwnRetryCount(ownRetryCount + 1) }}
           />
         )}
         {children(query.currentData)}
-      </>
+      </RefreshBannerContext>
     );
   }
   return query.isError ? <LoadFailure isOffline={isOffline} onRetry={query.refetch} /> : skeleton;
