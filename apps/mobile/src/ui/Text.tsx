@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useColors } from './theme';
@@ -21,18 +22,18 @@ const MAX_FONT_SCALES: Record<keyof typeof typography, number> = {
   caption: 2,
 };
 
+/** Lowers the maximum font scale of every Text below it. */
+export const MaxFontScaleContext = createContext(Infinity);
+
 export function Text({ variant = 'body', weight, color = 'text', align, style, ...props }: TextProps) {
   const colors = useColors();
+  const maxFontScale = Math.min(MAX_FONT_SCALES[variant], use(MaxFontScaleContext));
   const appearance = {
     color: colors[color],
     textAlign: align,
     fontFamily: weight ? fonts[weight] : typography[variant].fontFamily,
   };
   return (
-    <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      {...props}
-      style={[typography[variant], appearance, style]}
-    />
+    <NativeText maxFontSizeMultiplier={maxFontScale} {...props} style={[typography[variant], appearance, style]} />
   );
 }

@@ -6,19 +6,22 @@ import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Skeleton, SkeletonBlock } from '../../ui/Skeleton';
 import { spacing } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useServerNow } from '../common/account';
 import { useAppNavigation } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { buildQuery, type GalleryFilters } from './filters';
 import { galleryApi } from './galleryApi';
-import { buildGridRows, COLUMN_COUNT, type GridRow } from './gridRows';
+import { buildGridRows, type GridRow } from './gridRows';
 import { flattenItems, getItemId } from './items';
 import { PhotoTile } from './PhotoTile';
 import { usePageRetention } from './usePageRetention';
 import { useSeenMarker } from './useSeenMarker';
 
 const GAP = 2;
-const COLUMNS = [...Array(COLUMN_COUNT).keys()];
+const COLUMNS = [0, 1, 2];
+/** A wider tile has room for its location's name. */
+const LARGE_TEXT_COLUMNS = [0, 1];
 
 function GridSkeleton() {
   return (
@@ -47,7 +50,8 @@ export function PhotoGrid({ filters, emptyState }: { filters: GalleryFilters; em
   const query = galleryApi.useGalleryPagesInfiniteQuery(galleryQuery);
   const pages = query.currentData?.pages;
   const items = useMemo(() => flattenItems(pages ?? []), [pages]);
-  const rows = useMemo(() => buildGridRows(items), [items]);
+  const columns = useHasLargeText() ? LARGE_TEXT_COLUMNS : COLUMNS;
+  const rows = useMemo(() => buildGridRows(items, columns.length), [items, columns]);
   useSeenMarker(items[0]);
   usePageRetention(galleryQuery);
 
@@ -55,7 +59,7 @@ export function PhotoGrid({ filters, emptyState }: { filters: GalleryFilters; em
     if (row.type === 'day') return <SectionHeader title={formatDay(row.day, now)} />;
     return (
       <View style={styles.row}>
-        {COLUMNS.map((column) => {
+        {columns.map((column) => {
           const item = row.items[column];
           return (
             <View key={column} style={styles.cell}>

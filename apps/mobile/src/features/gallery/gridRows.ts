@@ -2,12 +2,10 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { GalleryItem } from '../../api/api.gen';
 
-export const COLUMN_COUNT = 3;
-
 export type GridRow = { type: 'day'; key: string; day: number } | { type: 'tiles'; key: string; items: GalleryItem[] };
 
-/** Groups items, newest first, under their day in the phone's time zone, in rows of COLUMN_COUNT. */
-export function buildGridRows(items: GalleryItem[]): GridRow[] {
+/** Groups items, newest first, under their day in the phone's time zone, in rows of `columnCount`. */
+export function buildGridRows(items: GalleryItem[], columnCount: number): GridRow[] {
   const itemsByDay = new Map<number, GalleryItem[]>();
   for (const item of items) {
     const day = startOfDay(item.createdAt).getTime();
@@ -18,8 +16,8 @@ export function buildGridRows(items: GalleryItem[]): GridRow[] {
   const rows: GridRow[] = [];
   for (const [day, dayItems] of itemsByDay) {
     rows.push({ type: 'day', key: `${day}`, day });
-    for (let index = 0; index < dayItems.length; index += COLUMN_COUNT) {
-      rows.push({ type: 'tiles', key: `${day}:${index}`, items: dayItems.slice(index, index + COLUMN_COUNT) });
+    for (let index = 0; index < dayItems.length; index += columnCount) {
+      rows.push({ type: 'tiles', key: `${day}:${index}`, items: dayItems.slice(index, index + columnCount) });
     }
   }
   return rows;

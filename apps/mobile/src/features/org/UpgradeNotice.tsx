@@ -15,9 +15,6 @@ import { useUpgradeSheet } from './useUpgradeSheet';
 
 const MAX_NAMED_ADMINS = 2;
 
-/** The notice does not scroll away, so it must leave room for the content. */
-const MAX_FONT_SCALE = 1.3;
-
 function formatAdminNames(admins: Member[]): string {
   const names = admins.slice(0, MAX_NAMED_ADMINS).map((admin) => admin.displayName);
   return names.join(' or ') || 'your admin';
@@ -34,10 +31,8 @@ export function UpgradeNotice() {
       <View style={styles.row}>
         <IconTile icon={Lock} tone="warning" />
         <View style={styles.text}>
-          <Text weight="semibold" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            Your free trial has ended
-          </Text>
-          <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text weight="semibold">Your free trial has ended</Text>
+          <Text variant="secondary" color="textMuted">
             Everything is still here to read. {isAdmin ? 'Upgrade to send again.' : `Ask ${adminNames} to upgrade.`}
           </Text>
         </View>

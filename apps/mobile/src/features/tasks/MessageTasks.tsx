@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import { radii, spacing, tones } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useAppNavigation } from '../common/feature';
 import { selectTasksByMessageId, type TaskView } from './selectors';
 import { getStatusLabel } from './statusAppearance';
@@ -33,6 +34,7 @@ function loadTopicTasks(topicId: string): AppThunk {
 function TaskChip({ task }: { task: TaskView }) {
   const navigation = useAppNavigation();
   const now = useDueClock([task]);
+  const hasLargeText = useHasLargeText();
   const { label, tone } = getStatusLabel(task, now);
   const { text: color, surface } = tones[tone];
   return (
@@ -41,14 +43,14 @@ function TaskChip({ task }: { task: TaskView }) {
       label={`Task ${task.title}, ${label}`}
       hitSlop={10}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
-      style={[styles.chip, { backgroundColor: useColors()[surface] }]}
+      style={[styles.chip, hasLargeText && styles.wrappingChip, { backgroundColor: useColors()[surface] }]}
     >
-      <Icon icon={CircleCheck} size={13} color={color} />
-      <Text variant="caption" weight="semibold" color={color} numberOfLines={1} style={styles.title}>
+      {!hasLargeText && <Icon icon={CircleCheck} size={13} color={color} />}
+      <Text variant="caption" weight="semibold" color={color} numberOfLines={hasLargeText ? 2 : 1} style={styles.title}>
         Task · {task.title}
       </Text>
       <Text variant="caption" weight="semibold" color={color} style={styles.status}>
-        · {label}
+        {hasLargeText ? label : `· ${label}`}
       </Text>
     </Touchable>
   );
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
   },
+  wrappingChip: { flexDirection: 'column', alignItems: 'flex-start', gap: 0, borderRadius: radii.control },
   // A long title is truncated, and the status never is.
   title: { flexShrink: 1 },
   status: { flexShrink: 0 },

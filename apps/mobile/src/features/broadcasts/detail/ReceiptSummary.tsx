@@ -5,11 +5,17 @@ import { Card } from '../../../ui/Card';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { Text } from '../../../ui/Text';
 import { spacing, type ColorName } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { getProgress } from '../progress';
 
 export function Total({ count, label, color }: { count: number; label: string; color?: ColorName }) {
   return (
-    <View accessible role="group" aria-label={`${count.toLocaleString()} ${label.toLowerCase()}`} style={styles.total}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${count.toLocaleString()} ${label.toLowerCase()}`}
+      style={useHasLargeText() ? styles.wideTotal : styles.total}
+    >
       <Text variant="display" color={color} maxFontSizeMultiplier={1.3}>
         {count.toLocaleString()}
       </Text>
@@ -37,4 +43,5 @@ export function ReceiptSummary({ broadcast, stats }: { broadcast: Broadcast; sta
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginBottom: spacing.xs },
   total: { flexGrow: 1 },
+  wideTotal: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -63,7 +63,12 @@ export const BroadcastCard = memo(function BroadcastCard({ broadcast, now }: { b
   const isUnread = status === 'unread';
   const time = (
     <>
-      <Text variant="caption" weight={isUnread ? 'semibold' : 'regular'} color={isUnread ? 'primary' : 'textMuted'}>
+      <Text
+        variant="caption"
+        weight={isUnread ? 'semibold' : 'regular'}
+        color={isUnread ? 'primary' : 'textMuted'}
+        maxFontSizeMultiplier={1.3}
+      >
         {formatRowTime(broadcast.createdAt, now)}
       </Text>
       {isUnread && <View role="img" aria-label="Unread" style={styles.unreadDot} />}

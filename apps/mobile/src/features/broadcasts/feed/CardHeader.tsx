@@ -9,6 +9,7 @@ import type { Broadcast } from '../../../api/api.gen';
 import { Pill } from '../../../ui/Pill';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useAudienceName, type Audience } from '../audience';
 import type { BroadcastStatus } from '../status';
 
@@ -26,13 +27,23 @@ function StatusPill({ broadcast, status }: CardHeaderProps) {
 }
 
 export function CardHeader({ broadcast, status, trailing }: CardHeaderProps) {
+  const hasLargeText = useHasLargeText();
+  const audience = (
+    <Text
+      variant="caption"
+      color="textMuted"
+      numberOfLines={1}
+      style={hasLargeText ? styles.wideAudience : styles.audience}
+    >
+      To {useAudienceName(broadcast)}
+    </Text>
+  );
   return (
     <View style={styles.header}>
       <StatusPill broadcast={broadcast} status={status} />
-      <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.audience}>
-        To {useAudienceName(broadcast)}
-      </Text>
+      {!hasLargeText && audience}
       <View style={styles.trailing}>{trailing}</View>
+      {hasLargeText && audience}
     </View>
   );
 }
@@ -40,5 +51,6 @@ export function CardHeader({ broadcast, status, trailing }: CardHeaderProps) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, rowGap: spacing.xs },
   audience: { flex: 1, minWidth: 64 },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wideAudience: { width: '100%' },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginLeft: 'auto' },
 });

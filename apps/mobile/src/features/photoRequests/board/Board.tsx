@@ -7,6 +7,7 @@ import { Chip, ChipRow } from '../../../ui/Chip';
 import { List } from '../../../ui/List';
 import { NoMatches } from '../../../ui/NoMatches';
 import { spacing } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useServerNow } from '../../common/account';
 import { QueryBoundary } from '../../common/QueryBoundary';
 import { useDirectory } from '../../org/directory';
@@ -39,6 +40,7 @@ export function Board({ request }: { request: PhotoRequest }) {
   const query = photoRequestApi.useGetPhotoBoardQuery({ id: request.id });
   useRefetchOnEvents(query, ['location.updated']);
   const [filter, setFilter] = useState(ALL_FILTER);
+  const columnCount = useHasLargeText() ? 1 : 2;
   const items = query.currentData?.items;
   const responses = useMemo(() => sortResponses(items ?? [], locations), [items, locations]);
 
@@ -74,13 +76,13 @@ export function Board({ request }: { request: PhotoRequest }) {
           <List<PhotoRequestResponse>
             query={query}
             data={responses.filter(filter.matches)}
-            numColumns={2}
+            numColumns={columnCount}
             extraData={now}
             keyExtractor={({ id }) => id}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
             renderItem={({ item, index }) => (
-              <View style={index % 2 === 0 ? styles.leftCell : styles.rightCell}>
+              <View style={[styles.cell, columnCount === 2 && (index % 2 === 0 ? styles.leftCell : styles.rightCell)]}>
                 <LocationTile response={item} dueAt={request.dueAt} now={now} />
               </View>
             )}
@@ -94,6 +96,7 @@ export function Board({ request }: { request: PhotoRequest }) {
 
 const styles = StyleSheet.create({
   filters: { paddingVertical: spacing.sm },
-  leftCell: { paddingLeft: spacing.lg, paddingRight: 6, paddingBottom: spacing.lg },
-  rightCell: { paddingLeft: 6, paddingRight: spacing.lg, paddingBottom: spacing.lg },
+  cell: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  leftCell: { paddingRight: 6 },
+  rightCell: { paddingLeft: 6 },
 });

@@ -56,7 +56,7 @@ export const LocationTile = memo(function LocationTile({ response, dueAt, now }:
           </View>
         )}
       </View>
-      <Text weight="semibold" numberOfLines={1}>
+      <Text weight="semibold" numberOfLines={2}>
         {locationName}
       </Text>
       <Text variant="secondary" color="textMuted" numberOfLines={1}>
