@@ -20,13 +20,15 @@ interface FormBodyProps {
 export function FormBody({ children, footer, scrollRef }: FormBodyProps) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // A footer clears the home indicator itself.
+  const paddingBottom = spacing.xl + (footerHeight === 0 ? bottom : 0);
   return (
     <>
       <KeyboardAwareScrollView
         ref={scrollRef}
         bottomOffset={footerHeight + 40}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -40,4 +42,4 @@ export function FormBody({ children, footer, scrollRef }: FormBodyProps) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl } });
+const styles = StyleSheet.create({ content: { gap: spacing.lg, padding: spacing.lg } });

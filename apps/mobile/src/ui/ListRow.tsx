@@ -10,6 +10,8 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  /** Gives a title that is a sentence a second line. */
+  hasLongTitle?: boolean;
   /** Bolds an unread row. */
   isEmphasized?: boolean;
   leading?: ReactNode;
@@ -21,6 +23,7 @@ export function ListRow({
   title,
   subtitle,
   titleColor,
+  hasLongTitle,
   isEmphasized,
   leading,
   trailing,
@@ -33,7 +36,11 @@ export function ListRow({
       {leading}
       <View style={[styles.body, hasLargeText && styles.wrappingBody]}>
         <View style={hasLargeText ? styles.wideText : styles.text}>
-          <Text weight={isEmphasized ? 'bold' : 'medium'} color={titleColor} numberOfLines={lineCount}>
+          <Text
+            weight={isEmphasized ? 'bold' : 'medium'}
+            color={titleColor}
+            numberOfLines={hasLongTitle ? lineCount + 1 : lineCount}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (

@@ -2,7 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, View } from 'react-native';
 
-import { Icon } from '../../ui/Icon';
+import { Icon, type LucideIcon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
@@ -17,7 +17,7 @@ interface AttachmentStripProps {
   attachments: AnyAttachment[];
   onRemove: (attachmentId: string) => void;
   /** Adds a dashed tile at the end, until the limit is reached. */
-  addAction?: { label: string; onPress: () => void };
+  addAction?: { label: string; icon?: LucideIcon; onPress: () => void };
 }
 
 /** The attachments of something that is being written. */
@@ -60,7 +60,7 @@ export function AttachmentStrip({ attachments, onRemove, addAction }: Attachment
       ))}
       {addAction && attachments.length < MAX_ATTACHMENT_COUNT && (
         <Touchable role="button" onPress={addAction.onPress} style={[styles.tile, styles.add]}>
-          <Icon icon={Camera} size={22} color="textMuted" />
+          <Icon icon={addAction.icon ?? Camera} size={22} color="textMuted" />
           <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.2}>
             {addAction.label}
           </Text>

@@ -33,7 +33,7 @@ export function EntryRow({ entry: { kind, memberId, note, attachments }, childre
       <View style={styles.content}>
         <Text variant="secondary" color="textMuted">
           <Text weight="semibold">{memberName}</Text>{' '}
-          {kind === 'photos' ? `sent ${pluralize(attachments.length, 'photo')}` : ACTION_TEXTS[kind]}
+          {kind === 'photos' ? `added ${pluralize(attachments.length, 'photo')}` : ACTION_TEXTS[kind]}
         </Text>
         {children}
         {note !== '' && <Text selectable>{note}</Text>}

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDraft } from '../../sync/drafts';
 import { validateText } from '../../ui/strings';
 import { TextField } from '../../ui/TextField';
+import { useHardwareBack } from '../../ui/useHardwareBack';
 import { useAction } from '../common/useAction';
 import { ButtonPair } from '../forms/ButtonPair';
 import { ERROR_TEXTS, MAX_NOTE_LENGTH } from './labels';
@@ -15,7 +17,7 @@ interface NoteBarProps {
   label: string;
   blankError: string;
   onSubmit: (note: string) => Promise<unknown>;
-  /** Called after a successful submit, and on cancel. */
+  /** Called after a successful submit, on cancel, and by the back button of Android. */
   onClose: () => void;
 }
 
@@ -24,6 +26,9 @@ export function NoteBar({ draftKey, label, blankError, onSubmit, onClose }: Note
   const { draft, updateDraft, clearDraft } = useDraft(draftKey, EMPTY_DRAFT);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const validationError = validateText(draft.note, MAX_NOTE_LENGTH, blankError);
+
+  // Unlike Cancel, the back button keeps the draft.
+  useHardwareBack(onClose, useIsFocused());
 
   function closeBar() {
     clearDraft();

@@ -1,3 +1,5 @@
+import Paperclip from 'lucide-react-native/icons/paperclip';
+
 import type { LocalAttachment } from '../../../sync/outboxSlice';
 import { Field } from '../../../ui/Field';
 import { MAX_ATTACHMENT_COUNT } from '../../media/attachment';
@@ -19,7 +21,7 @@ export function AttachmentsField({ attachments, onChange }: AttachmentsFieldProp
     <Field label="Attachments" isOptional>
       <AttachmentStrip
         attachments={attachments}
-        addAction={{ label: 'Attach', onPress: openMenu }}
+        addAction={{ label: 'Attach', icon: Paperclip, onPress: openMenu }}
         onRemove={(attachmentId) => onChange((current) => current.filter(({ id }) => id !== attachmentId))}
       />
     </Field>

@@ -91,7 +91,7 @@ test('a refused broadcast stays in the feed with the reason', async () => {
 test('a refused broadcast goes back to the composer', async () => {
   await sendRefusedBroadcast();
 
-  await fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Edit and send again' }));
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Winter window');
 });

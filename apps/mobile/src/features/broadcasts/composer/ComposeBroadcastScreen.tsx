@@ -31,7 +31,7 @@ export function ComposeBroadcastScreen({ navigation }: ScreenProps<'ComposeBroad
     <MemberScreen
       title="New broadcast"
       subtitle={isStarted ? 'Draft saved' : undefined}
-      actions={isStarted && <IconButton icon={Trash} label="Discard draft" onPress={discardDraft} />}
+      actions={isStarted && <IconButton icon={Trash} color="textMuted" label="Discard draft" onPress={discardDraft} />}
     >
       <QueryBoundary query={directoryQuery}>{() => <ComposerForm />}</QueryBoundary>
     </MemberScreen>

@@ -55,7 +55,7 @@ export function BroadcastDetailScreen({ route }: ScreenProps<'BroadcastDetail'>)
   return (
     <MemberScreen
       title={broadcast ? getKindLabel(broadcast) : 'Broadcast'}
-      subtitle={broadcast && `Sent to ${audienceName} · ${formatDayAndTime(broadcast.createdAt, now)}`}
+      subtitle={broadcast && `${formatDayAndTime(broadcast.createdAt, now)} · to ${audienceName}`}
       actions={broadcast?.stats && !broadcast.retractedAt && <SenderActions broadcastId={broadcast.id} />}
     >
       <QueryBoundary

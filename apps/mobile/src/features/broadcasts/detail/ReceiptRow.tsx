@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 
 import type { BroadcastReceipt, ReceiptStatus } from '../../../api/api.gen';
 import { Avatar } from '../../../ui/Avatar';
@@ -28,11 +29,13 @@ export const ReceiptRow = memo(function ReceiptRow(props: ReceiptRowProps) {
   const name = useMemberName(props.receipt.memberId);
   const location = useLocation(useMember(props.receipt.memberId)?.locationId);
   return (
-    <ListRow
-      title={name}
-      subtitle={location?.name ?? 'No location'}
-      leading={<Avatar name={name} />}
-      trailing={<ReceiptState {...props} />}
-    />
+    <View accessible>
+      <ListRow
+        title={name}
+        subtitle={location?.name ?? 'No location'}
+        leading={<Avatar name={name} />}
+        trailing={<ReceiptState {...props} />}
+      />
+    </View>
   );
 });

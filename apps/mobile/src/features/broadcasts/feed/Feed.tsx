@@ -5,8 +5,7 @@ import type { Broadcast, BroadcastFilter } from '../../../api/api.gen';
 import { flattenPages } from '../../../api/paging';
 import { useAppSelector } from '../../../sync/hooks';
 import { List } from '../../../ui/List';
-import { Skeleton, SkeletonBlock } from '../../../ui/Skeleton';
-import { radii, spacing } from '../../../ui/tokens';
+import { spacing } from '../../../ui/tokens';
 import { useServerNow } from '../../common/account';
 import { QueryBoundary } from '../../common/QueryBoundary';
 import { broadcastApi } from '../broadcastApi';
@@ -14,19 +13,8 @@ import { selectQueuedBroadcasts } from '../outboxOperations';
 import { isPending, selectStatus } from '../status';
 import { BroadcastCard } from './BroadcastCard';
 import { EmptyFeed } from './EmptyFeed';
+import { FeedSkeleton } from './FeedSkeleton';
 import { QueuedBroadcastCard } from './QueuedBroadcastCard';
-
-const SKELETON_HEIGHTS = [220, 130, 150];
-
-function FeedSkeleton() {
-  return (
-    <Skeleton>
-      {SKELETON_HEIGHTS.map((height) => (
-        <SkeletonBlock key={height} height={height} radius={radii.card} />
-      ))}
-    </Skeleton>
-  );
-}
 
 /** The member's queued broadcasts, then the stored ones. */
 export function Feed({ filter }: { filter: BroadcastFilter }) {
@@ -74,4 +62,6 @@ export function Feed({ filter }: { filter: BroadcastFilter }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,8 +1,11 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+
 import type { OutboxItem } from '../../../sync/outboxSlice';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { useHasRole } from '../../common/account';
 import { OutboxStatus } from '../../common/OutboxStatus';
+import { useIsReadOnly } from '../../org/trial';
 import { useEditRefusedBroadcast } from '../composer/useEditRefusedBroadcast';
 import type { SendBroadcastPayload } from '../outboxOperations';
 import { CardContent } from './CardContent';
@@ -10,6 +13,7 @@ import { CardHeader } from './CardHeader';
 
 export function QueuedBroadcastCard({ item }: { item: OutboxItem<SendBroadcastPayload> }) {
   const canSend = useHasRole('manager');
+  const isReadOnly = useIsReadOnly();
   const edit = useEditRefusedBroadcast(item);
   return (
     <Card>
@@ -17,7 +21,14 @@ export function QueuedBroadcastCard({ item }: { item: OutboxItem<SendBroadcastPa
       <CardContent title={item.payload.title} body={item.payload.body} attachments={item.attachments} />
       <OutboxStatus item={item} />
       {item.failureCode && canSend && (
-        <Button label="Edit" variant="secondary" isBusy={edit.isBusy} onPress={edit.run} />
+        <Button
+          label="Edit and send again"
+          icon={Pencil}
+          variant="secondary"
+          disabled={isReadOnly}
+          isBusy={edit.isBusy}
+          onPress={edit.run}
+        />
       )}
     </Card>
   );

@@ -41,7 +41,7 @@ function AnswerValue({ answer, form }: { answer: Answer | undefined; form: Fille
     <View style={styles.table}>
       <LineTable totalText={formatAnswer(answer, form.currency)}>
         {answer.value.map(({ description, amount }, index) => (
-          <View key={index} style={styles.line}>
+          <View key={index} accessible style={styles.line}>
             <Text style={styles.description}>{description}</Text>
             <Text>{formatMoney(amount, form.currency)}</Text>
           </View>

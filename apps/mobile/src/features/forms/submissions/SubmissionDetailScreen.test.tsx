@@ -99,3 +99,9 @@ test('opens a listed submission offline', async () => {
 
   expect(await screen.findByRole('button', { name: 'Approve' })).toBeVisible();
 });
+
+test('tells an approver that the decision is theirs', async () => {
+  await openSubmission(createManagerServer(), {});
+
+  expect(screen.getByText('Waiting for your decision')).toBeVisible();
+});

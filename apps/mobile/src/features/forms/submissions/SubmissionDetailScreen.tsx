@@ -31,10 +31,18 @@ function ExportButton({ submission }: { submission: Submission }) {
   return (
     <IconButton
       icon={Ellipsis}
-      label="More"
+      label="More options"
       onPress={() => showMenu({ title: templateName, items: [getExportItem(templateId, templateName)] })}
     />
   );
+}
+
+function describePendingDecision(
+  { status, submitterId, approverRole }: Submission,
+  memberId: string,
+): string | undefined {
+  if (status !== 'submitted') return undefined;
+  return `Waiting for ${submitterId === memberId ? APPROVER_NAMES[approverRole] : 'your decision'}`;
 }
 
 function StoredSubmissionScreen({ submissionId }: { submissionId: string }) {
@@ -47,9 +55,7 @@ function StoredSubmissionScreen({ submissionId }: { submissionId: string }) {
   return (
     <MemberScreen
       title={submission?.templateName ?? 'Form'}
-      subtitle={
-        submission?.status === 'submitted' ? `Waiting for ${APPROVER_NAMES[submission.approverRole]}` : undefined
-      }
+      subtitle={submission && describePendingDecision(submission, member.id)}
       actions={submission && <ExportButton submission={submission} />}
     >
       <QueryBoundary

@@ -51,18 +51,18 @@ export function OwnRow({ item, now }: { item: Submission | OutboxItem<SubmittedF
   );
 }
 
-/** A row of "To approve". */
+/** A row of "To approve". A pending one has no pill, because its section says so. */
 export function ReviewRow({ submission, now }: { submission: Submission; now: number }) {
   const navigation = useAppNavigation();
   const name = useMemberName(submission.submitterId);
   return (
     <ListRow
-      title={`${submission.templateName} · ${name}`}
-      subtitle={summarizeAnswers(submission) || undefined}
+      title={name}
+      subtitle={[submission.templateName, summarizeAnswers(submission)].filter(Boolean).join(' · ')}
       leading={<Avatar name={name} size={44} />}
       trailing={
         <Trailing time={formatRowTime(submission.createdAt, now)}>
-          <Pill {...STATUS_PILLS[submission.status]} />
+          {submission.status !== 'submitted' && <Pill {...STATUS_PILLS[submission.status]} />}
         </Trailing>
       }
       onPress={() => navigation.navigate('SubmissionDetail', { submissionId: submission.id })}

@@ -23,7 +23,7 @@ export function useAnswerSummary(
   const answeredText = `${authorName} answered for ${location?.name ?? 'your location'}.`;
 
   if (isOpen(response) && !isAnswerNeeded)
-    return { icon: Clock, tone: 'info', label: 'Answer saved', detail: "It's sent as soon as there is a signal." };
+    return { icon: Clock, tone: 'info', label: 'Answer saved', detail: 'It sends by itself when there is a signal.' };
   switch (response.status) {
     case 'unread':
     case 'read':

@@ -7,10 +7,10 @@ import { useRefetchOnEvents } from '../../../sync/useRefetchOnEvents';
 import { EmptyState } from '../../../ui/EmptyState';
 import { List } from '../../../ui/List';
 import { spacing } from '../../../ui/tokens';
+import { FeedSkeleton } from '../../broadcasts/feed/FeedSkeleton';
 import { useHasRole, useServerNow } from '../../common/account';
 import { QueryBoundary } from '../../common/QueryBoundary';
 import { photoRequestApi } from '../photoRequestApi';
-import { RequestSkeleton } from '../RequestSkeleton';
 import { RequestCard } from './RequestCard';
 
 /** Every request that the member answers or reviews. An admin finds here those whose directive they did not receive. */
@@ -22,7 +22,7 @@ export function RequestList() {
     ? 'Write a directive and turn on "Ask each location for a photo". You see here who is done.'
     : 'When head office asks your location for a photo, it appears here.';
   return (
-    <QueryBoundary query={query} skeleton={<RequestSkeleton />}>
+    <QueryBoundary query={query} skeleton={<FeedSkeleton />}>
       {({ pages }) => (
         <List<PhotoRequest>
           query={query}
@@ -41,4 +41,6 @@ export function RequestList() {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

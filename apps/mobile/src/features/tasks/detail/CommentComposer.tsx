@@ -2,9 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { StyleSheet, View } from 'react-native';
 
-import { useDraft } from '../../../sync/drafts';
 import { useAppDispatch } from '../../../sync/hooks';
-import type { LocalAttachment } from '../../../sync/outboxSlice';
 import { BottomBar } from '../../../ui/BottomBar';
 import { ComposerInput } from '../../../ui/ComposerInput';
 import { ErrorText } from '../../../ui/Field';
@@ -18,8 +16,7 @@ import { MAX_ATTACHMENT_COUNT } from '../../media/attachment';
 import { AttachmentStrip } from '../../media/AttachmentStrip';
 import { useAttachmentPicker } from '../../media/useAttachmentPicker';
 import { enqueueTaskWrite } from '../outboxOperations';
-
-const EMPTY_DRAFT: { body: string; photos: LocalAttachment[] } = { body: '', photos: [] };
+import { useCommentDraft } from './useCommentDraft';
 
 interface CommentComposerProps {
   task: { id: string; title: string };
@@ -30,13 +27,12 @@ interface CommentComposerProps {
 
 export function CommentComposer({ task, closedReason, onSent }: CommentComposerProps) {
   const dispatch = useAppDispatch();
-  const { draft, updateDraft, clearDraft } = useDraft(`task-comment:${task.id}`, EMPTY_DRAFT);
+  const { draft, hasContent, updateDraft, clearDraft } = useCommentDraft(task.id);
   const picker = useAttachmentPicker({
     accepts: 'photos',
     maxCount: MAX_ATTACHMENT_COUNT - draft.photos.length,
     onPicked: (picked) => updateDraft(({ photos }) => ({ photos: [...photos, ...picked] })),
   });
-  const hasContent = draft.body.trim() !== '' || draft.photos.length > 0;
   const blockingReason = closedReason ?? validateText(draft.body, MAX_BODY_LENGTH);
 
   // A comment holds one photo, so each further photo becomes a comment of its own.

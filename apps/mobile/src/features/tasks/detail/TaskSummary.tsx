@@ -34,7 +34,7 @@ interface FactProps {
 function Fact({ icon, label, value, color = 'text' }: FactProps) {
   const hasLargeText = useHasLargeText();
   return (
-    <View style={[styles.fact, hasLargeText && styles.wrappingFact]}>
+    <View accessible style={[styles.fact, hasLargeText && styles.wrappingFact]}>
       <Icon icon={icon} size={18} color="textMuted" />
       <Text variant="secondary" color="textMuted">
         {label}
@@ -43,7 +43,6 @@ function Fact({ icon, label, value, color = 'text' }: FactProps) {
         variant="secondary"
         weight="medium"
         color={color}
-        numberOfLines={2}
         align={hasLargeText ? undefined : 'right'}
         style={hasLargeText ? styles.wideValue : styles.value}
       >

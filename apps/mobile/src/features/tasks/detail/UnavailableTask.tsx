@@ -8,10 +8,12 @@ import { UnavailableState } from '../../common/UnavailableState';
 import { selectTaskItems } from '../selectors';
 import { CommentComposer } from './CommentComposer';
 import { UnsentEntries } from './UnsentEntries';
+import { useCommentDraft } from './useCommentDraft';
 
 /** A task that the member cannot read, with their unsent writes for it. */
 export function UnavailableTask({ taskId, isReassigned }: { taskId: string; isReassigned: boolean }) {
   const now = useServerNow();
+  const hasCommentDraft = useCommentDraft(taskId).hasContent;
   const title = useAppSelector(
     (state) => selectTaskItems(state).find(({ payload }) => payload.taskId === taskId)?.payload.taskTitle,
   );
@@ -27,7 +29,9 @@ export function UnavailableTask({ taskId, isReassigned }: { taskId: string; isRe
       >
         <UnsentEntries taskId={taskId} now={now} />
       </UnavailableState>
-      <CommentComposer task={{ id: taskId, title: title ?? '' }} closedReason="You can't comment on this task." />
+      {hasCommentDraft && (
+        <CommentComposer task={{ id: taskId, title: title ?? '' }} closedReason="You can't comment on this task." />
+      )}
     </KeyboardAvoidingBody>
   );
 }

@@ -10,6 +10,7 @@ import { Pill } from '../../../ui/Pill';
 import { getFirstName } from '../../../ui/strings';
 import { createStyles } from '../../../ui/theme';
 import { spacing, tones } from '../../../ui/tokens';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useAppNavigation } from '../../common/feature';
 import { Thumbnail } from '../../media/Thumbnail';
 import { useMemberName } from '../../org/directory';
@@ -52,6 +53,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
   const isUnseen = useAppSelector((state) => selectUnseenTaskIds(state).has(task.id));
   const subtitle = useSubtitle(props);
   const { label, tone } = useNeedsAssignee(task) ? NEEDS_ASSIGNEE_LABEL : getStatusLabel(task, now);
+  const hasLargeText = useHasLargeText();
   const { width, fontScale } = useWindowDimensions();
   const hasPill = !task.proof || (isActive(task) && width / fontScale >= MIN_WIDTH_FOR_PILL_AND_PHOTO);
   const notes = [task.proof && 'has a photo', isUnseen && 'new activity', task.hasQueuedWrites && 'waiting to send'];
@@ -59,6 +61,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
     <ListRow
       label={[task.title, subtitle, label, ...notes].filter(Boolean).join(', ')}
       title={task.title}
+      hasLongTitle
       titleColor={task.status === 'cancelled' ? 'textMuted' : 'text'}
       subtitle={subtitle}
       isEmphasized={isUnseen}
@@ -70,7 +73,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
         </View>
       }
       trailing={
-        <View style={styles.trailing}>
+        <View style={[styles.trailing, !hasLargeText && styles.narrowTrailing]}>
           {task.hasQueuedWrites && <Icon icon={Clock} size={14} color="textMuted" />}
           {hasPill && <Pill label={label} tone={tone} />}
           {task.proof && <Thumbnail attachment={task.proof} style={styles.proof} />}
@@ -81,7 +84,8 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps) {
 });
 
 const useStyles = createStyles((colors) => ({
-  trailing: { maxWidth: '60%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  trailing: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  narrowTrailing: { maxWidth: '60%' },
   proof: { width: 44, height: 44, marginVertical: -1, borderRadius: spacing.sm },
   unseenDot: {
     position: 'absolute',
