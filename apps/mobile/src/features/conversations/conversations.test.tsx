@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildTopic } from '../../../test/builders';
+import { buildMessage, buildPhoto, buildTopic } from '../../../test/builders';
 import { FakeChatServer, openChat } from '../../../test/chat';
 import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
@@ -64,4 +64,33 @@ test('"Assign task" on a profile preselects that member', async () => {
   await pressControl('Assign task');
 
   expect(await screen.findByRole('button', { name: /^Assign to: Maya Okafor/ })).toBeOnTheScreen();
+});
+
+const DIRECT_FIELDS = { topicId: 'conversation-1', workspaceId: 'conversation-1' };
+
+test('a direct photo that arrives live stays out of the gallery', async () => {
+  const server = new FakeChatServer().on('PUT /gallery/seen-marker', {});
+  const { emitEvent } = await renderApp({ server });
+  await pressControl(/^Gallery/, 'tab');
+  await screen.findByText('No photos yet');
+
+  await emitEvent('message.new', buildMessage({ kind: 'image', attachment: buildPhoto(), ...DIRECT_FIELDS }));
+  await emitEvent('message.new', buildMessage({ kind: 'image', attachment: buildPhoto() }));
+
+  expect(await screen.findAllByRole('button', { name: /^Photo by/ })).toHaveLength(1);
+});
+
+test('a direct message does not change the topic that "Post a photo" preselects', async () => {
+  const server = new FakeChatServer();
+  const quietTopic = buildTopic({ id: 'topic-2', title: 'Deliveries', lastMessageAt: '2027-01-01T09:00:00Z' });
+  server.on('GET /workspaces/:id/topics', { items: [server.topic, quietTopic] });
+  const { emitEvent, navigate } = await renderApp({ server });
+  await screen.findByText('Stores');
+  await emitEvent('message.new', buildMessage({ topicId: quietTopic.id, senderId: server.member.id }));
+  await emitEvent('message.new', buildMessage({ topicId: server.topic.id }));
+
+  await emitEvent('message.new', buildMessage({ senderId: server.member.id, ...DIRECT_FIELDS }));
+  await navigate('PostPhoto');
+
+  expect(await screen.findByRole('button', { name: 'Topic: Deliveries' })).toBeVisible();
 });

@@ -1,10 +1,15 @@
-import type { Member, Topic } from '../../api/api.gen';
+import type { Member, Message, Topic } from '../../api/api.gen';
 import { ROLE_LABELS } from '../common/account';
 import { useLocation } from '../org/directory';
 
 /** Returns the other member of a direct conversation, and undefined for any other topic. */
 export function getPeerId(topic: Topic | undefined, memberId: string): string | undefined {
   return topic?.participantIds?.find((id) => id !== memberId);
+}
+
+/** A direct conversation is its own workspace. */
+export function isDirectMessage({ topicId, workspaceId }: Message): boolean {
+  return topicId === workspaceId;
 }
 
 /** "Manager · Downtown". */

@@ -2,6 +2,7 @@ import Images from 'lucide-react-native/icons/images';
 
 import { createBadgeSelector } from '../common/account';
 import type { Feature } from '../common/feature';
+import { isDirectMessage } from '../conversations/people';
 import { VIEWER_SCREEN_OPTIONS } from '../media/viewer/screenOptions';
 import {
   addAnswers,
@@ -41,8 +42,9 @@ export const galleryFeature: Feature = {
   accountEvents: ['gallery.seen'],
   eventHandlers: {
     'message.new': (messages) => (dispatch) => {
-      dispatch(addMessages(messages));
-      dispatch(recordLastTopic(messages));
+      const topicMessages = messages.filter((message) => !isDirectMessage(message));
+      dispatch(addMessages(topicMessages));
+      dispatch(recordLastTopic(topicMessages));
     },
     'message.deleted': removeMessages,
     'broadcast.new': addBroadcasts,
