@@ -22,9 +22,10 @@ export function findMentionSearch(body: string, cursorIndex: number): string | u
   return OPEN_MENTION_PATTERN.exec(body.slice(0, cursorIndex))?.[1];
 }
 
-/** Returns the mentions whose text is in `body`, or undefined when there are none. */
+/** Returns the mentions that `body` highlights, or undefined when there are none. */
 export function listVisibleMentions(body: string, mentions: Mention[] = []): Mention[] | undefined {
-  const visibleMentions = mentions.filter(({ text }) => body.includes(text)).slice(0, MAX_MENTION_COUNT);
+  const visibleTexts = splitMentions(body, mentions).map(({ text }) => text);
+  const visibleMentions = mentions.filter(({ text }) => visibleTexts.includes(text)).slice(0, MAX_MENTION_COUNT);
   return visibleMentions.length > 0 ? visibleMentions : undefined;
 }
 

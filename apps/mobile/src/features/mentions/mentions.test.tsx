@@ -4,7 +4,7 @@ import { buildMember } from '../../../test/builders';
 import { FakeChatServer, openChat } from '../../../test/chat';
 import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
-import { findMentionSearch, splitMentions } from './mentionText';
+import { findMentionSearch, listVisibleMentions, splitMentions } from './mentionText';
 
 const typeBody = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text);
 
@@ -24,6 +24,15 @@ test('the longer of two overlapping names is highlighted', () => {
   ];
 
   expect(splitMentions('@Sam Adler and @Sam', [short, long])).toEqual([long, { text: ' and ' }, short]);
+});
+
+test('a deleted mention is not sent when its name starts a remaining one', () => {
+  const [deleted, remaining] = [
+    { memberId: '1', text: '@Ann' },
+    { memberId: '2', text: '@Anna' },
+  ];
+
+  expect(listVisibleMentions('Thanks @Anna', [deleted, remaining])).toEqual([remaining]);
 });
 
 test("@ suggests only the workspace's other members", async () => {
