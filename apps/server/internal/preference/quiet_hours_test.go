@@ -9,6 +9,7 @@ import (
 
 	"awning/internal/api"
 	"awning/internal/preference"
+	"awning/internal/task"
 	"awning/test/apitest"
 )
 
@@ -96,4 +97,34 @@ func TestInvalidQuietHoursAreRefused(t *testing.T) {
 	for _, hours := range []api.QuietHours{{EndMinute: 60, TimeZone: "Mars/Base"}, {EndMinute: 60, TimeZone: "Local"}, {TimeZone: "UTC"}} {
 		org.Member.Send(apitest.NewQuietHoursRequest(&hours)).RequireError(http.StatusBadRequest, "invalid_input")
 	}
+}
+
+func TestReportDuringQuietHoursIsPushedAfterThem(t *testing.T) {
+	org, topic := createQuietMember(t)
+	message := org.Manager.SendText(topic.ID, "Rude")
+	org.Admin.Patch("/members/"+org.Member.MemberID.String(), apitest.Object{"role": api.RoleAdmin}).RequireStatus(http.StatusOK)
+	org.Member.Put("/topics/"+topic.ID.String()+"/read-marker", apitest.Object{"sequence": 1}).RequireStatus(http.StatusOK)
+	org.Admin.ReportMessage(message.ID)
+	require.Empty(t, org.Member.ListPushes())
+
+	endQuietHours(org)
+
+	pushes := org.Member.ListPushes()
+	require.Len(t, pushes, 1)
+	require.Equal(t, "A message was reported", pushes[0].Title)
+}
+
+func TestTaskThatBecomesOverdueDuringQuietHoursIsPushedAfterThem(t *testing.T) {
+	org, _ := createQuietMember(t)
+	input := apitest.NewTaskInput("Restock", org.Member)
+	input.DueAt = new(org.Server.Clock.Now().Add(-time.Minute))
+	org.Member.CreateTask(input)
+	org.Server.RunJob(task.OverdueJobName)
+	require.Empty(t, org.Member.ListPushes())
+
+	endQuietHours(org)
+
+	pushes := org.Member.ListPushes()
+	require.Len(t, pushes, 1)
+	require.Equal(t, "This task is overdue", pushes[0].Body)
 }

@@ -48,31 +48,41 @@ func (s *Service) deliverDue(ctx context.Context) error {
 	}
 }
 
-// attemptDelivery deletes delivery once it is sent or too old, and schedules a retry otherwise.
+// attemptDelivery deletes delivery once it is sent or too old, and schedules another attempt otherwise.
 func (s *Service) attemptDelivery(ctx context.Context, delivery Delivery) error {
 	if s.Clock.Now().Sub(delivery.CreatedAt) < maxDeliveryAge {
-		if err := s.sendToRecipients(ctx, &delivery); err != nil {
+		isDeferred, err := s.composeAndSend(ctx, &delivery)
+		if err != nil {
 			s.Logger.Warn("send push", "eventType", delivery.Type, "attemptCount", delivery.AttemptCount, "error", err)
 			return s.saveProgress(ctx, delivery, getRetryDelay(delivery.AttemptCount))
+		}
+		if isDeferred {
+			return s.saveProgress(ctx, delivery, deferralDelay)
 		}
 	}
 	return s.DB.WithContext(context.WithoutCancel(ctx)).Delete(&delivery).Error
 }
 
-// sendToRecipients adds each success to delivery.SentMemberIDs. One failure does not stop the other sends.
-func (s *Service) sendToRecipients(ctx context.Context, delivery *Delivery) (firstSendErr error) {
+// composeAndSend reports isDeferred when a recipient that the filter excluded has to be notified later.
+func (s *Service) composeAndSend(ctx context.Context, delivery *Delivery) (isDeferred bool, err error) {
 	compose, ok := s.composers[delivery.Type]
 	if !ok {
-		return fmt.Errorf("event type %q has no composer in this release", delivery.Type)
+		return false, fmt.Errorf("event type %q has no composer in this release", delivery.Type)
 	}
 	notification, err := compose(ctx, delivery.Event)
 	if err != nil || len(notification.RecipientIDs) == 0 {
-		return err
+		return false, err
 	}
 	recipientIDs, err := s.FilterRecipients(ctx, notification.RecipientIDs)
 	if err != nil {
-		return err
+		return false, err
 	}
+	isDeferred = notification.IsOutsideBadge && len(recipientIDs) < len(notification.RecipientIDs)
+	return isDeferred, s.sendToRecipients(ctx, delivery, notification, recipientIDs)
+}
+
+// sendToRecipients adds each success to delivery.SentMemberIDs. One failure does not stop the other sends.
+func (s *Service) sendToRecipients(ctx context.Context, delivery *Delivery, notification Notification, recipientIDs []uuid.UUID) (firstSendErr error) {
 	recipients, err := s.listRecipients(ctx, *delivery, recipientIDs)
 	if err != nil {
 		return err

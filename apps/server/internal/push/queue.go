@@ -18,6 +18,8 @@ const (
 	leaseDuration     = time.Minute
 	initialRetryDelay = 5 * time.Second
 	maxRetryDelay     = 10 * time.Minute
+	// deferralDelay is the time between two attempts at a delivery that waits for the RecipientFilter.
+	deferralDelay = 10 * time.Minute
 )
 
 // enqueueSQL queues new events and moves the cursors in one statement, so a crash neither loses nor repeats one.

@@ -29,13 +29,16 @@ type Notification struct {
 	Body         string
 	// Data holds "screen", the name of the app screen that a tap opens, and that screen's parameters.
 	Data map[string]string
+	// IsOutsideBadge is true when no badge counts the subject, so the summary after quiet hours cannot replace it.
+	IsOutsideBadge bool
 }
 
 // Composer builds the notification of an event from current state, before each delivery attempt. It leaves out
 // the actor and whoever has already seen the change, and returns no recipients when the content is gone.
 type Composer func(ctx context.Context, e event.Event) (Notification, error)
 
-// RecipientFilter returns those of memberIDs who may be notified now. The others never get this notification.
+// RecipientFilter returns those of memberIDs who may be notified now. The others get the notification later
+// if it has IsOutsideBadge, and otherwise never.
 type RecipientFilter func(ctx context.Context, memberIDs []uuid.UUID) ([]uuid.UUID, error)
 
 // Service queues and delivers notifications.

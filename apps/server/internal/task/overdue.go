@@ -51,5 +51,7 @@ func (s *Service) composeOverdueNotification(ctx context.Context, e event.Event)
 	if !isOverdue || access.GetOrgStatus(organization.Status, organization.TrialEndsAt, now) == api.OrgStatusExpired {
 		return push.Notification{}, nil
 	}
-	return buildNotification(task, "This task is overdue", task.AssigneeID), nil
+	notification := buildNotification(task, "This task is overdue", task.AssigneeID)
+	notification.IsOutsideBadge = true
+	return notification, nil
 }
