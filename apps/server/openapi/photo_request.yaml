@@ -93,7 +93,7 @@ paths:
     post:
       operationId: reviewPhotoResponse
       summary: Approve a location's photos or request a retake, as the sender or an admin.
-      description: Errors include 409 `response_changed` and `response_not_reviewable`.
+      description: Errors include 409 `response_changed`, `response_not_reviewable` and, for a retake, `location_deleted`.
       x-access: member
       parameters:
         - $ref: '#/components/parameters/ID'

@@ -64,8 +64,14 @@ func (s *Service) UpdateLocation(ctx context.Context, principal access.Principal
 func (s *Service) DeleteLocation(ctx context.Context, principal access.Principal, locationID uuid.UUID) (api.Location, error) {
 	return s.changeLocation(ctx, principal.OrgID, locationID, func(tx *event.Tx, location *Location) error {
 		location.DeletedAt = new(s.Clock.Now())
-		return changeMembersBySQL(tx, location.OrgID,
-			"UPDATE members SET location_id = NULL WHERE org_id = ? AND location_id = ? RETURNING id", location.OrgID, location.ID)
+		var memberIDs []uuid.UUID
+		err := tx.Raw("UPDATE members SET location_id = NULL WHERE org_id = ? AND location_id = ? RETURNING id", location.OrgID, location.ID).Scan(&memberIDs).Error
+		if err != nil {
+			return err
+		}
+		// The location decides which answers to photo requests a member reads.
+		tx.EmitAccessChanged(location.OrgID, memberIDs...)
+		return markMembersUpdated(tx, location.OrgID, memberIDs)
 	})
 }
 

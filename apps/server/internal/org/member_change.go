@@ -80,8 +80,15 @@ func (s *Service) changeMember(ctx context.Context, orgID, memberID uuid.UUID, c
 // changeMembersBySQL runs a statement that returns member IDs, and publishes a new version of each of those members.
 func changeMembersBySQL(tx *event.Tx, orgID uuid.UUID, statement string, values ...any) error {
 	var memberIDs []uuid.UUID
-	if err := tx.Raw(statement, values...).Scan(&memberIDs).Error; err != nil || len(memberIDs) == 0 {
+	if err := tx.Raw(statement, values...).Scan(&memberIDs).Error; err != nil {
 		return err
+	}
+	return markMembersUpdated(tx, orgID, memberIDs)
+}
+
+func markMembersUpdated(tx *event.Tx, orgID uuid.UUID, memberIDs []uuid.UUID) error {
+	if len(memberIDs) == 0 {
+		return nil
 	}
 	for _, memberID := range memberIDs {
 		tx.Emit(eventMemberUpdated, memberID, audience.ForOrg(orgID))

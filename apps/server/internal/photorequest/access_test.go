@@ -56,6 +56,15 @@ func TestMovingToAnotherLocationEndsAccess(t *testing.T) {
 	requireNoAccess(t, f.colleague, response)
 }
 
+func TestDeletingALocationTellsItsMembersThatTheirAccessChanged(t *testing.T) {
+	f := setUpRequest(t)
+	previousCount := len(apitest.ListEventData[api.AccessChange](f.Member, "access.changed"))
+
+	f.Admin.Delete("/locations/" + f.downtown.ID.String()).RequireStatus(http.StatusOK)
+
+	require.Equal(t, []api.AccessChange{{ID: f.ID}}, apitest.ListEventData[api.AccessChange](f.Member, "access.changed")[previousCount:])
+}
+
 func TestRespondentCannotUseTheBoard(t *testing.T) {
 	f := setUpRequest(t)
 

@@ -24,6 +24,7 @@ var statusLabels = map[api.PhotoResponseStatus]string{
 }
 
 // exportRow is a location with the answer that its status refers to, if it has answered.
+// An answer that arrived after the approval of its attempt was not reviewed, so it is not that answer.
 type exportRow struct {
 	LocationName       string
 	Status             api.PhotoResponseStatus
@@ -43,7 +44,10 @@ func (s *Service) ExportBoard(ctx context.Context, principal access.Principal, r
 		FROM (?) responses
 		JOIN locations ON locations.id = responses.location_id
 		LEFT JOIN LATERAL (
-			SELECT * FROM photo_response_entries WHERE response_id = responses.id AND kind IN ('photos', 'decline')
+			SELECT * FROM photo_response_entries entries
+			WHERE response_id = responses.id AND kind IN ('photos', 'decline') AND NOT EXISTS (
+				SELECT 1 FROM photo_response_entries
+				WHERE response_id = responses.id AND kind = 'approval' AND attempt = entries.attempt AND response_version < entries.response_version)
 			ORDER BY attempt DESC, kind = 'photos' DESC, response_version DESC LIMIT 1
 		) answer ON true
 		LEFT JOIN members ON members.id = answer.member_id

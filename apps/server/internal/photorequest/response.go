@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm"
 
 	"awning/internal/access"
 	"awning/internal/api"
@@ -15,6 +16,7 @@ import (
 	"awning/internal/database"
 	"awning/internal/event"
 	"awning/internal/idempotency"
+	"awning/internal/org"
 )
 
 // AnswerRequest stores photos or a decline, once for each clientId. It returns 403 forbidden unless the caller is a
@@ -70,7 +72,7 @@ func getStatusAfterAnswer(response Response, answer Entry) api.PhotoResponseStat
 }
 
 // ReviewResponse approves submitted photos, or reopens any answered response. It returns 403 forbidden unless the
-// caller is a reviewer, and 409 response_changed or response_not_reviewable.
+// caller is a reviewer, and 409 response_changed, response_not_reviewable or location_deleted.
 func (s *Service) ReviewResponse(ctx context.Context, principal access.Principal, responseID uuid.UUID, input api.PhotoReviewInput) (api.PhotoRequestResponse, error) {
 	err := s.Events.Transact(ctx, principal.OrgID, func(tx *event.Tx) error {
 		response, err := lockResponse(tx, principal, responseID)
@@ -84,6 +86,9 @@ func (s *Service) ReviewResponse(ctx context.Context, principal access.Principal
 		if input.IsApproved {
 			response.Status = api.PhotoResponseStatusApproved
 		} else {
+			if err := checkLocationExists(tx.DB, response.LocationID); err != nil {
+				return err
+			}
 			entry.Kind, response.Status = api.PhotoEntryKindRetake, api.PhotoResponseStatusRetakeRequested
 			response.Attempt++
 			tx.Emit(eventRetakeRequested, entry.ID, getResponseAudience(responseID))
@@ -109,6 +114,16 @@ func checkReviewAllowed(response accessedResponse, input api.PhotoReviewInput) e
 	default:
 		return nil
 	}
+}
+
+// checkLocationExists precedes a retake request. Nobody can answer for a deleted location, so reopening its response
+// would only remove its photos from the board.
+func checkLocationExists(db *gorm.DB, locationID uuid.UUID) error {
+	var location org.Location
+	if err := db.Take(&location, "id = ?", locationID).Error; err != nil || location.DeletedAt == nil {
+		return err
+	}
+	return apperror.Conflict("location_deleted", "location %s is deleted", locationID)
 }
 
 func lockResponse(tx *event.Tx, principal access.Principal, responseID uuid.UUID) (accessedResponse, error) {

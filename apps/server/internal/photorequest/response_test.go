@@ -147,3 +147,21 @@ func TestExportHasOneRowForEachLocation(t *testing.T) {
 		`"Downtown","Can't do","Mia Member","`+arrivedAt+`",,"The delivery is late"`+"\r\n"+
 		`"Riverside","Not opened",,,,`+"\r\n", file)
 }
+
+func TestExportNamesTheApprovedAnswerAndNotALaterOne(t *testing.T) {
+	f := setUpRequest(t)
+	postApproval(f.Manager, f.sendPhoto(f.Member))
+	f.sendPhoto(f.colleague)
+
+	file := string(f.Manager.Get(f.getPath("/export")).RequireStatus(http.StatusOK).Body)
+
+	require.Contains(t, file, `"Downtown","Approved","Mia Member"`)
+}
+
+func TestDeletedLocationCannotBeAskedForARetake(t *testing.T) {
+	f := setUpRequest(t)
+	response := f.sendPhoto(f.Member)
+	f.Admin.Delete("/locations/" + f.downtown.ID.String()).RequireStatus(http.StatusOK)
+
+	f.postRetake(response, "Lights on, please").RequireError(http.StatusConflict, "location_deleted")
+}

@@ -32,10 +32,5 @@ export const photoRequestsFeature: Feature = {
     'photo_request.deleted': removeRequests,
     'photo_response.updated': storeResponses,
     'access.changed': applyAccessChanges,
-    'location.updated': (locations) => (dispatch) => {
-      // The members of a deleted location no longer answer for it.
-      if (locations.some(({ deletedAt }) => deletedAt))
-        dispatch(photoRequestApi.util.invalidateTags(['OpenPhotoRequests']));
-    },
   },
 };

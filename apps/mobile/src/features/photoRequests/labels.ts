@@ -18,6 +18,7 @@ export const MISSING_REQUEST_TEXT = "This photo request was withdrawn, or it isn
 export const ERROR_TEXTS: ErrorTexts = {
   no_location_reached: 'Nobody who receives this works at those locations.',
   no_location_missing: 'Every location has answered.',
+  location_deleted: 'This location was deleted, so nobody can send another photo.',
   response_changed: 'This answer has just changed. Look at it again before you decide.',
   response_not_reviewable: 'There is nothing to review here any more.',
 };

@@ -17,9 +17,16 @@ export function isPastDue({ dueAt }: Pick<PhotoRequest, 'dueAt'>, now: number): 
   return now > Date.parse(dueAt);
 }
 
-/** The answers of the latest attempt that has any, oldest first. Its photos outrank its declines. */
+/**
+ * The answers of the latest attempt that has any, oldest first. Its photos outrank its declines, and an answer that
+ * arrived after its approval is left out, because nobody has reviewed it.
+ */
 export function listLatestAnswers({ entries }: PhotoRequestResponse): PhotoResponseEntry[] {
-  const answers = entries.filter(({ kind }) => kind === 'photos' || kind === 'decline');
+  const followsApproval = ({ attempt }: PhotoResponseEntry, index: number) =>
+    entries.slice(0, index).some((earlier) => earlier.kind === 'approval' && earlier.attempt === attempt);
+  const answers = entries.filter(
+    (entry, index) => (entry.kind === 'photos' || entry.kind === 'decline') && !followsApproval(entry, index),
+  );
   const latestAttempt = Math.max(...answers.map(({ attempt }) => attempt));
   const latestAnswers = answers.filter(({ attempt }) => attempt === latestAttempt);
   const photoAnswers = latestAnswers.filter(({ kind }) => kind === 'photos');

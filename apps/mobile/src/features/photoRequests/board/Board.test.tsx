@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ErrorResponse } from '../../../../test/fakes/server';
 import { buildEntry, buildResponse, buildSubmittedResponse, renderBoard } from '../../../../test/photoRequests';
@@ -33,6 +33,32 @@ test('an approval moves on to the next location that waits for review', async ()
   await pressControl('Approve');
 
   expect(await screen.findByRole('heading', { name: 'Riverside' })).toBeVisible();
+});
+
+test('an approval that completes after Back leaves the board open', async () => {
+  const { server, getRoute } = await renderBoard([buildSubmittedResponse('airport')]);
+  let resolveReview;
+  server.on(REVIEW_ROUTE, () => new Promise((resolve) => (resolveReview = resolve)));
+  await pressControl('Review 1');
+  await pressControl('Approve');
+  await pressControl('Back');
+
+  await act(async () => resolveReview(buildSubmittedResponse('airport', { status: 'approved', version: 3 })));
+
+  await screen.findByText('Airport: approved');
+  expect(getRoute().name).toBe('PhotoRequest');
+});
+
+test('an approved tile shows the answer that was approved, and not a later one', async () => {
+  const entries = [
+    buildEntry(),
+    buildEntry({ kind: 'approval', attachments: [] }),
+    buildEntry({ memberId: 'manager-1' }),
+  ];
+
+  await renderBoard([buildSubmittedResponse('airport', { status: 'approved', entries })]);
+
+  expect(await screen.findByText('Priya Raman')).toBeVisible();
 });
 
 test('a review of an answer that has changed says so', async () => {

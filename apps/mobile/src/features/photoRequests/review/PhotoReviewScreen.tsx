@@ -35,6 +35,7 @@ export function PhotoReviewScreen({ navigation, route: { params } }: ScreenProps
 
   function showNextSubmitted(outcome: string) {
     showToast(`${locationName}: ${outcome}`);
+    if (!navigation.isFocused()) return;
     const others = [...responses.slice(index + 1), ...responses.slice(0, index)];
     const next = others.find(({ status }) => status === 'submitted');
     if (next) navigation.setParams({ responseId: next.id });
