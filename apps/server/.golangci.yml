@@ -28,7 +28,10 @@ linters:
             - { pkg: awning/internal/form, desc: *reason }
             - { pkg: awning/internal/gallery, desc: *reason }
             - { pkg: awning/internal/org, desc: *reason }
+            - { pkg: awning/internal/photorequest, desc: *reason }
+            - { pkg: awning/internal/preference, desc: *reason }
             - { pkg: awning/internal/push, desc: *reason }
+            - { pkg: awning/internal/report, desc: *reason }
             - { pkg: awning/internal/search, desc: *reason }
             - { pkg: awning/internal/task, desc: *reason }
 formatters:

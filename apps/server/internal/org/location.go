@@ -77,18 +77,7 @@ func (s *Service) DeleteLocation(ctx context.Context, principal access.Principal
 
 // changeLocation stores what change does to a location that is not deleted.
 func (s *Service) changeLocation(ctx context.Context, orgID, locationID uuid.UUID, change func(tx *event.Tx, location *Location) error) (api.Location, error) {
-	var location Location
-	err := s.transactWithOrgLock(ctx, orgID, func(tx *event.Tx) error {
-		if err := restrictToLive(tx.DB, orgID).Take(&location, "id = ?", locationID).Error; err != nil {
-			return err
-		}
-		if err := change(tx, &location); err != nil {
-			return err
-		}
-		location.Version++
-		tx.Emit(eventLocationUpdated, location.ID, audience.ForOrg(orgID))
-		return convertDuplicateName(tx.Select("*").Updates(&location).Error)
-	})
+	location, err := changeLiveRow(ctx, s, orgID, locationID, eventLocationUpdated, change)
 	return presentLocation(location), err
 }
 

@@ -70,18 +70,7 @@ func (s *Service) DeleteTeam(ctx context.Context, principal access.Principal, te
 
 // changeTeam stores what change does to a team that is not deleted.
 func (s *Service) changeTeam(ctx context.Context, orgID, teamID uuid.UUID, change func(tx *event.Tx, team *Team) error) (api.Team, error) {
-	var team Team
-	err := s.transactWithOrgLock(ctx, orgID, func(tx *event.Tx) error {
-		if err := restrictToLive(tx.DB, orgID).Take(&team, "id = ?", teamID).Error; err != nil {
-			return err
-		}
-		if err := change(tx, &team); err != nil {
-			return err
-		}
-		team.Version++
-		tx.Emit(eventTeamUpdated, team.ID, audience.ForOrg(orgID))
-		return convertDuplicateName(tx.Select("*").Updates(&team).Error)
-	})
+	team, err := changeLiveRow(ctx, s, orgID, teamID, eventTeamUpdated, change)
 	return presentTeam(team), err
 }
 

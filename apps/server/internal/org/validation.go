@@ -22,11 +22,6 @@ func CheckIDsExist(query *gorm.DB, field string, ids []uuid.UUID, reason string)
 	return nil
 }
 
-// restrictToLive limits a query to the teams or locations of orgID that are not deleted.
-func restrictToLive(db *gorm.DB, orgID uuid.UUID) *gorm.DB {
-	return db.Where("org_id = ? AND deleted_at IS NULL", orgID)
-}
-
 // applyName sets name to the cleaned typedName, unless that is nil.
 func applyName(name, typedName *string) (err error) {
 	if typedName != nil {

@@ -8,6 +8,7 @@ import (
 
 	"awning/internal/access"
 	"awning/internal/api"
+	"awning/internal/database"
 	"awning/internal/pagination"
 	"awning/internal/platform"
 )
@@ -38,11 +39,7 @@ func (s *Service) GetRequest(ctx context.Context, principal access.Principal, re
 	if err != nil {
 		return api.PhotoRequest{}, err
 	}
-	items, err := presentForCaller(db, principal, []PhotoRequest{request})
-	if err != nil {
-		return api.PhotoRequest{}, err
-	}
-	return items[0], nil
+	return database.UnwrapSingle(presentForCaller(db, principal, []PhotoRequest{request}))
 }
 
 // GetBoard returns every location's response, in the same number of queries for any number of locations.

@@ -35,6 +35,6 @@ type Platform struct {
 	// BadgeCounters is keyed by tab name.
 	BadgeCounters map[string]BadgeCounter
 
-	joinHooks    []JoinHook
-	removalHooks []RemovalHook
+	joinHooks    []MembershipHook
+	removalHooks []MembershipHook
 }

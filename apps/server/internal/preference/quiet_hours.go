@@ -44,8 +44,8 @@ func (s *Service) SetQuietHours(ctx context.Context, principal access.Principal,
 	return s.GetPreferences(ctx, principal)
 }
 
-// holdQuietMembers is the push.RecipientFilter. It schedules a summary for each member that it leaves out.
-func (s *Service) holdQuietMembers(ctx context.Context, memberIDs []uuid.UUID) ([]uuid.UUID, error) {
+// excludeQuietMembers is the push.RecipientFilter. It schedules a summary for each member that it leaves out.
+func (s *Service) excludeQuietMembers(ctx context.Context, memberIDs []uuid.UUID) ([]uuid.UUID, error) {
 	db := s.DB.WithContext(ctx)
 	var rows []Preferences
 	err := db.Select("id", "quiet_hours", "summary_due_at").Find(&rows, "id = ANY(?) AND quiet_hours IS NOT NULL", database.UUIDArray(memberIDs)).Error

@@ -15,7 +15,6 @@ import (
 	"awning/internal/chat"
 	"awning/internal/database"
 	"awning/internal/event"
-	"awning/internal/idempotency"
 	"awning/internal/job"
 	"awning/internal/platform"
 	"awning/internal/push"
@@ -34,7 +33,7 @@ type Service struct {
 func Setup(platform *platform.Platform, chatService *chat.Service, notifications *push.Service) *Service {
 	s := &Service{Platform: platform, chat: chatService, notifications: notifications}
 	event.RegisterResolver(s.Events, eventPreferencesUpdated, event.ResolveRows(presentRows, func(item api.Preferences) uuid.UUID { return item.ID }))
-	notifications.FilterRecipients = s.holdQuietMembers
+	notifications.FilterRecipients = s.excludeQuietMembers
 	notifications.RegisterComposer(eventQuietHoursEnded, s.composeSummary)
 	s.Jobs.Register(job.Job{Name: SummaryJobName, Interval: time.Minute, Run: s.queueDueSummaries})
 	return s
@@ -45,41 +44,6 @@ func (s *Service) GetPreferences(ctx context.Context, principal access.Principal
 	preferences := newDefaults(principal)
 	err := s.DB.WithContext(ctx).Find(&preferences).Error
 	return presentPreferences(preferences), err
-}
-
-// SetMute mutes or unmutes a workspace or a topic that the caller can read.
-func (s *Service) SetMute(ctx context.Context, principal access.Principal, recordID uuid.UUID, input api.MuteInput) (api.Preferences, error) {
-	_, err := idempotency.Transact(ctx, s.Events, principal, "setMute", input.ClientID, func(tx *event.Tx) error {
-		records := tx.Table("(SELECT id, workspace_id FROM topics UNION ALL SELECT id, id FROM workspaces) records")
-		if err := chat.RestrictToReadable(records, principal, "workspace_id").Select("id").Where("id = ?", recordID).Row().Scan(&recordID); err != nil {
-			return err
-		}
-		return updatePreferences(tx, principal, func(preferences *Preferences) {
-			preferences.MutedIDs = setIncluded(preferences.MutedIDs, recordID, input.IsMuted)
-		})
-	})
-	if err != nil {
-		return api.Preferences{}, err
-	}
-	return s.GetPreferences(ctx, principal)
-}
-
-// SetBlock closes the caller's conversation with memberID, or reopens it unless that member blocks the caller.
-func (s *Service) SetBlock(ctx context.Context, principal access.Principal, memberID uuid.UUID, input api.BlockInput) (api.Preferences, error) {
-	_, err := idempotency.TransactWithoutTrialCheck(ctx, s.Events, principal, "setBlock", input.ClientID, func(tx *event.Tx) error {
-		err := updatePreferences(tx, principal, func(preferences *Preferences) {
-			preferences.BlockedMemberIDs = setIncluded(preferences.BlockedMemberIDs, memberID, input.IsBlocked)
-		})
-		if err != nil {
-			return err
-		}
-		_, err = s.chat.UpsertConversation(tx, principal, memberID)
-		return err
-	})
-	if err != nil {
-		return api.Preferences{}, err
-	}
-	return s.GetPreferences(ctx, principal)
 }
 
 // updatePreferences applies change under the lock of the caller's row, which it creates when missing.

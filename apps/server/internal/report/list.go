@@ -9,9 +9,8 @@ import (
 	"awning/internal/access"
 	"awning/internal/api"
 	"awning/internal/attachment"
-	"awning/internal/event"
+	"awning/internal/database"
 	"awning/internal/pagination"
-	"awning/internal/push"
 )
 
 // reportRow is a report with the only columns of its message that admins may read.
@@ -36,12 +35,7 @@ func (s *Service) ListReports(ctx context.Context, principal access.Principal, p
 	if err != nil {
 		return api.ReportPage{}, err
 	}
-	var attachmentIDs []uuid.UUID
-	for _, row := range rows {
-		if row.AttachmentID != nil {
-			attachmentIDs = append(attachmentIDs, *row.AttachmentID)
-		}
-	}
+	attachmentIDs := database.CollectIDs(rows, func(row reportRow) *uuid.UUID { return row.AttachmentID })
 	attachments, err := attachment.LoadByID(db, attachmentIDs)
 	items := make([]api.Report, len(rows))
 	for index, row := range rows {
@@ -54,18 +48,4 @@ func (s *Service) ListReports(ctx context.Context, principal access.Principal, p
 		}
 	}
 	return api.ReportPage{Items: items, NextCursor: nextCursor}, err
-}
-
-// composeNotification keeps the reported content off the lock screen.
-func (s *Service) composeNotification(ctx context.Context, e event.Event) (push.Notification, error) {
-	notification := push.Notification{
-		Title:          "A message was reported",
-		Body:           "Review it, then remove it or dismiss the report.",
-		Data:           map[string]string{"screen": "Reports", "reportId": e.EntityID.String()},
-		IsOutsideBadge: true,
-	}
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT members.id FROM reports JOIN members USING (org_id)
-		WHERE reports.id = ? AND resolution IS NULL AND active AND role = 'admin' AND members.id <> reporter_id`, e.EntityID).Scan(&notification.RecipientIDs).Error
-	return notification, err
 }

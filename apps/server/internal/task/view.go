@@ -13,17 +13,14 @@ const firstVersion = 1
 
 func presentTasks(db *gorm.DB, tasks []Task) ([]api.Task, error) {
 	records := make([]attachment.Record, len(tasks))
-	var proofIDs []uuid.UUID
 	for index, task := range tasks {
 		records[index] = getAttachmentRecord(task)
-		if task.ProofID != nil {
-			proofIDs = append(proofIDs, *task.ProofID)
-		}
 	}
 	attachments, err := attachment.LoadByRecord(db, records)
 	if err != nil {
 		return nil, err
 	}
+	proofIDs := database.CollectIDs(tasks, func(task Task) *uuid.UUID { return task.ProofID })
 	proofs, err := attachment.LoadByID(db, proofIDs)
 	if err != nil {
 		return nil, err
