@@ -46,6 +46,8 @@ export const stubFileStore: FileStore = {
     await set(fileId, file, outboxStore);
     return file.size;
   },
+  // The browser frees picked files with the page.
+  deleteTemporaryFile: () => Promise.resolve(),
   readChunk: async (fileId, offset, length) =>
     new Uint8Array(await (await getOutboxFile(fileId)).slice(offset, offset + length).arrayBuffer()),
   listFileIds: () => keys<string>(outboxStore),

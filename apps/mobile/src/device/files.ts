@@ -15,6 +15,8 @@ export interface FileStore {
 
   /** Copies a captured or picked file to where the operating system does not purge it, and returns its size in bytes. */
   importFile(sourceUri: string, fileId: string): Promise<number>;
+  /** Deletes a captured or picked file that was not imported, if it is the app's own copy. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Returns up to `length` bytes from `offset`, without loading the rest. Rejects when the file is missing. */
   readChunk(fileId: string, offset: number, length: number): Promise<Uint8Array>;
   listFileIds(): Promise<string[]>;

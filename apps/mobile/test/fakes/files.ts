@@ -8,6 +8,7 @@ export class InMemoryFileStore {
   writeCache = async (content) => void (this.cache = content);
   deleteCaches = async () => void (this.cache = undefined);
   deleteCachedMedia = jest.fn(async () => undefined);
+  deleteTemporaryFile = jest.fn(async () => undefined);
   listFileIds = async () => [...this.files.keys()];
   deleteFile = async (fileId) => void this.files.delete(fileId);
   getLocalSource = async (fileId) => ({ uri: `file:///outbox/${fileId}` });

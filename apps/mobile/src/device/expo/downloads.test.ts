@@ -133,6 +133,18 @@ test.each([
 });
 
 test.each([
+  ["deletes the app's own copy", Paths.cache, false],
+  ['keeps any other file', Paths.document, true],
+])('deleting a temporary file %s', async (_name, directory, expectedToExist) => {
+  const file = new File(directory, randomUUID());
+  file.write('video');
+
+  await expoFileStore.deleteTemporaryFile(file.uri);
+
+  expect(file.exists).toBe(expectedToExist);
+});
+
+test.each([
   ['../plans/a.pdf', '..-plans-a.pdf'],
   ['..', '-'],
   [`${'春'.repeat(200)}.pdf`, `${'春'.repeat(59)}.pdf`],

@@ -19,7 +19,7 @@ const getOutboxFile = (fileId: string) => new File(getOutboxDirectory(), fileId)
 export const getDownloadDirectory = () => getDirectory(Paths.cache, 'downloads');
 
 /** Whether a picker, the camera or the recorder made this file for the app. Left behind, it would fill an old phone. */
-export const isTemporaryFile = (uri: string) => uri.startsWith(Paths.cache.uri);
+const isTemporaryFile = (uri: string) => uri.startsWith(Paths.cache.uri);
 
 /** A file system allows 255 bytes, and a character takes up to four. */
 const MAX_FILE_NAME_LENGTH = 63;
@@ -74,6 +74,11 @@ export const expoFileStore: FileStore = {
     const source = new File(sourceUri);
     await (isTemporaryFile(sourceUri) ? source.move(file) : source.copy(file));
     return file.size;
+  },
+
+  async deleteTemporaryFile(uri) {
+    const file = new File(uri);
+    if (isTemporaryFile(uri) && file.exists) file.delete();
   },
 
   async readChunk(fileId, offset, length) {

@@ -1,9 +1,8 @@
-import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 
 import type { EncodedPhoto, MediaProcessor } from '../mediaProcessor';
-import { isTemporaryFile } from './files';
+import { expoFileStore } from './files';
 
 const MAX_PHOTO_EDGE = 2560;
 const MAX_POSTER_EDGE = 720;
@@ -50,7 +49,7 @@ async function createPoster(player: VideoPlayer): Promise<EncodedPhoto | undefin
 export const expoMediaProcessor: MediaProcessor = {
   async encodePhoto(uri) {
     const photo = await encodeJpeg(uri, MAX_PHOTO_EDGE);
-    if (isTemporaryFile(uri)) new File(uri).delete();
+    await expoFileStore.deleteTemporaryFile(uri);
     return photo;
   },
 

@@ -85,6 +85,15 @@ describe('library and files', () => {
     expect(onPicked).not.toHaveBeenCalled();
   });
 
+  test("the picker's copy of a refused file is deleted", async () => {
+    const { device } = await openMenu();
+    device.picker.pickDocuments.mockResolvedValue([{ ...PDF, bytes: 0 }]);
+
+    await press('File');
+
+    await waitFor(() => expect(device.files.deleteTemporaryFile).toHaveBeenCalledWith(PDF.uri));
+  });
+
   test('an empty file is refused when the picker reports no size', async () => {
     const { device } = await openMenu();
     device.picker.pickDocuments.mockResolvedValue([PDF]);

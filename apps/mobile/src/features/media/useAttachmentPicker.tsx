@@ -60,6 +60,8 @@ export function useAttachmentPicker({
       }
     }
     clearTimeout(slowTimer);
+    // The picker's copy of a refused file remains, and it can be a long video.
+    void Promise.allSettled(files.map(({ uri }) => device.files.deleteTemporaryFile(uri)));
     if (attachments.length > 0) onPicked(attachments);
     if (refusals.length === 0) return;
     const title = `${pluralize(refusals.length, "item wasn't", "items weren't")} added`;

@@ -51,6 +51,15 @@ test('sliding left cancels the recording', async () => {
   expect(onRecorded).not.toHaveBeenCalled();
 });
 
+test('a canceled recording is deleted', async () => {
+  const { device, holdForThreeSeconds } = await renderRecorder();
+  await holdForThreeSeconds();
+
+  await touchMicrophone('responderMove', 200);
+
+  await waitFor(() => expect(device.files.deleteTemporaryFile).toHaveBeenCalledWith('file:///recorder/note.m4a'));
+});
+
 test('a tap records hands-free until Send', async () => {
   const { recordThreeSeconds, waitForNote } = await renderRecorder();
   await touchMicrophone('responderGrant');

@@ -47,8 +47,10 @@ export class VoiceSession {
   }
 
   async cancel(): Promise<undefined> {
-    // Android fails to stop a recording that has no audio yet, and its file is not needed.
-    await this.stopRecording().catch(() => undefined);
+    // A failure loses nothing, because the recording is not needed.
+    await this.stopRecording()
+      .then((uri) => this.device.files.deleteTemporaryFile(uri))
+      .catch(() => undefined);
   }
 
   private stopRecording(): Promise<string> {
