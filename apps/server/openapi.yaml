@@ -3381,6 +3381,10 @@ components:
         deletedAt:
           type: string
           format: date-time
+        deletedAttachmentId:
+          type: string
+          format: uuid
+          description: What a deleted message had attached. Erase any cached copy of it.
         createdAt:
           type: string
           format: date-time

@@ -358,6 +358,12 @@ components:
         reactions:
           { type: array, items: { $ref: '#/components/schemas/Reaction' }, x-go-type-skip-optional-pointer: true }
         deletedAt: { type: string, format: date-time }
+        deletedAttachmentId:
+          {
+            type: string,
+            format: uuid,
+            description: 'What a deleted message had attached. Erase any cached copy of it.',
+          }
         createdAt: { type: string, format: date-time }
         version: { type: integer, format: int64 }
     Mention:

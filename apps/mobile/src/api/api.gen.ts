@@ -1195,6 +1195,8 @@ export type Message = {
   mentions?: Mention[];
   reactions?: Reaction[];
   deletedAt?: string;
+  /** What a deleted message had attached. Erase any cached copy of it. */
+  deletedAttachmentId?: string;
   createdAt: string;
   version: number;
 };

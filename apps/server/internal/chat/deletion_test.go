@@ -41,6 +41,15 @@ func TestPhotoDeletedWhileTheRecipientIsOfflineReplaysWithoutContent(t *testing.
 	require.Nil(t, replayed.LocationID)
 }
 
+func TestDeletionNamesTheAttachmentThatPhonesMustErase(t *testing.T) {
+	org, topic := setUpTopic(t)
+	photo := org.Member.SendPhoto(topic.ID, nil)
+
+	deleteMessage(org.Member, photo.ID).RequireStatus(http.StatusOK)
+
+	require.Equal(t, photo.AttachmentID, apitest.ListEventData[api.Message](org.Manager, "message.deleted")[0].DeletedAttachmentID)
+}
+
 func TestDeletedPhotoCannotBeDownloaded(t *testing.T) {
 	org, topic := setUpTopic(t)
 	photo := org.Member.SendPhoto(topic.ID, nil)

@@ -110,6 +110,7 @@ func (s *Service) RemoveMessage(tx *event.Tx, orgID, messageID uuid.UUID) error 
 }
 
 func (s *Service) eraseMessage(tx *event.Tx, message *Message) error {
+	message.DeletedAttachmentID = message.AttachmentID
 	message.Body, message.AttachmentID, message.LocationID, message.ReplyTo, message.SearchText = nil, nil, nil, nil, ""
 	message.Mentions, message.Reactions = nil, nil
 	message.DeletedAt = new(s.Clock.Now())

@@ -63,8 +63,10 @@ type Message struct {
 	// SearchText is the body and the file name after text.NormalizeForSearch.
 	SearchText string `gorm:"not null"`
 	DeletedAt  *time.Time
-	CreatedAt  time.Time `gorm:"not null"`
-	Version    int64     `gorm:"not null"`
+	// DeletedAttachmentID tells phones which cached file to erase. It has no foreign key and grants no access.
+	DeletedAttachmentID *uuid.UUID `gorm:"type:uuid"`
+	CreatedAt           time.Time  `gorm:"not null"`
+	Version             int64      `gorm:"not null"`
 }
 
 // ReadMarker is how far a member has read a topic. A missing row means zero.

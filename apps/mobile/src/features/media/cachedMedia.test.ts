@@ -1,4 +1,5 @@
-import { buildWorkspace } from '../../../test/builders';
+import { buildMessage, buildWorkspace } from '../../../test/builders';
+import { API_URL } from '../../../test/fakes/server';
 import { FakeChatServer, settleTimers, startSync } from '../../../test/startSync';
 import { workspaceApi } from '../workspaces/workspaceApi';
 
@@ -6,6 +7,17 @@ const DELETED_AT = '2027-01-10T10:00:00Z';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
+
+test("a deleted message's attachment leaves the phone, also when the message is not cached", async () => {
+  const { server, device } = await startSync();
+
+  server.emitEvent('message.deleted', buildMessage({ deletedAt: DELETED_AT, deletedAttachmentId: 'photo-1' }));
+  await settleTimers();
+
+  expect(device.files.deleteCachedMedia.mock.calls).toEqual([
+    ['photo-1', [`${API_URL}/attachments/photo-1/thumbnail`, `${API_URL}/attachments/photo-1`]],
+  ]);
+});
 
 test.each([
   ['access.changed', { id: buildWorkspace().id }],

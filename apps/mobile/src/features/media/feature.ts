@@ -1,6 +1,6 @@
 import type { Feature } from '../common/feature';
 import type { AnyAttachment } from './attachment';
-import { deleteAllMedia } from './cachedMedia';
+import { deleteAllMedia, deleteMessageMedia } from './cachedMedia';
 import { VIEWER_SCREEN_OPTIONS } from './viewer/screenOptions';
 import { ViewerScreen } from './ViewerScreen';
 
@@ -13,6 +13,7 @@ declare module '../common/feature' {
 export const mediaFeature: Feature = {
   screens: [{ name: 'Viewer', component: ViewerScreen, options: VIEWER_SCREEN_OPTIONS }],
   eventHandlers: {
+    'message.deleted': deleteMessageMedia,
     'broadcast.retracted': deleteAllMedia,
     'photo_request.deleted': deleteAllMedia,
   },
