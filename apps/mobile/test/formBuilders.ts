@@ -15,6 +15,7 @@ export function buildTemplate(overrides = {}) {
     approverRole: 'manager',
     status: 'published',
     version: 1,
+    revision: 1,
     ...overrides,
   };
 }

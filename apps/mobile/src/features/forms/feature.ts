@@ -10,12 +10,14 @@ import { formApi } from './formApi';
 import { FormsTab } from './FormsTab';
 import { FORM_ERROR_TEXTS } from './labels';
 import { submitOperation, withdrawOperation } from './outboxOperations';
+import type { FieldErrors } from './rules/errorCodes';
 import { SubmissionDetailScreen } from './submissions/SubmissionDetailScreen';
 import { TemplateLoader } from './TemplateLoader';
 
 declare module '../common/feature' {
   interface Routes {
-    FillForm: { templateId: string };
+    /** `serverErrors` are those of the refused submission that the draft was copied from. */
+    FillForm: { templateId: string; serverErrors?: FieldErrors };
     SubmissionDetail: { submissionId: string };
     /** A new template has an ID that the server does not know yet, and may start from the template `sourceId`. */
     FormBuilder: { templateId: string; sourceId?: string };

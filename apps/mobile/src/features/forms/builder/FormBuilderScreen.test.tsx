@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { ErrorResponse } from '../../../../test/fakes/server';
 import { buildField, buildTemplate, FakeFormServer } from '../../../../test/formBuilders';
 import { renderApp } from '../../../../test/renderApp';
 import { getDropIndex } from './reorder';
@@ -64,6 +65,73 @@ test('lists a new form that was left without saving', async () => {
   expect(await screen.findByRole('button', { name: /^Window audit/ })).toHaveTextContent(
     /Unsaved changes on this phone/,
   );
+});
+
+describe('when another admin saved the form first', () => {
+  const SAVE_ROUTE = 'PUT /form-templates/:id/draft';
+  const THEIR_DRAFT = { name: 'Their audit', fields: [buildField({ label: 'Their field' })], approverRole: 'admin' };
+
+  async function saveOutdatedEdit() {
+    const { server } = await openBuilder();
+    await fireEvent.changeText(screen.getByLabelText('Form name'), 'My audit');
+    server.templates = [buildTemplate({ revision: 2, draft: THEIR_DRAFT })];
+    server.on(SAVE_ROUTE, ({ query, body }) =>
+      query.revision === '2' ? buildTemplate({ revision: 3, draft: body }) : new ErrorResponse(409, 'template_changed'),
+    );
+    await pressButton('Save draft');
+    await screen.findByText(/^Someone changed this form/);
+    return server;
+  }
+
+  test('keeps the edits', async () => {
+    await saveOutdatedEdit();
+
+    expect(screen.getByLabelText('Form name')).toHaveDisplayValue('My audit');
+  });
+
+  test('previews their version', async () => {
+    await saveOutdatedEdit();
+
+    await fireEvent.press(screen.getByText('Theirs'));
+
+    expect(await screen.findByLabelText('Their field')).toBeVisible();
+  });
+
+  test('saves the edits after "Keep mine"', async () => {
+    const server = await saveOutdatedEdit();
+
+    await pressButton(/Choose$/);
+    await pressButton(/^Keep mine/);
+    await pressButton('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(server.listRequests(SAVE_ROUTE).at(-1).body.name).toBe('My audit');
+  });
+
+  test('continues from their version after "Use theirs"', async () => {
+    await saveOutdatedEdit();
+
+    await pressButton(/Choose$/);
+    await pressButton(/^Use theirs/);
+    await pressButton('Discard');
+
+    expect(await screen.findByDisplayValue('Their audit')).toBeVisible();
+  });
+});
+
+test('a save whose publication failed is not reported as a conflict', async () => {
+  const { server, emitEvent } = await openBuilder();
+  server.on('PUT /form-templates/:id/draft', ({ body }) => buildTemplate({ revision: 2, draft: body }));
+  server.on('POST /form-templates/:id/publish', new ErrorResponse(500, 'internal_error'));
+  await fireEvent.changeText(screen.getByLabelText('Form name'), 'My audit');
+  await pressButton('Publish');
+  await screen.findByText(/^Something went wrong/);
+
+  server.templates = [buildTemplate({ revision: 2, version: 2 })];
+  await emitEvent('template.updated', { id: 'template-1' });
+
+  await screen.findByText('Your team keeps version 2 until you publish');
+  expect(screen.queryByText(/^Someone changed this form/)).toBeNull();
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import type { FormTemplate } from '../../../api/api.gen';
+import type { FormDefinition, FormTemplate } from '../../../api/api.gen';
 import { useAppDispatch } from '../../../sync/hooks';
 import { Field } from '../../../ui/Field';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
@@ -14,6 +14,7 @@ import { MemberScreen } from '../../common/MemberScreen';
 import { useAction } from '../../common/useAction';
 import { WriteFormBody } from '../../org/WriteFormBody';
 import { ButtonPair } from '../ButtonPair';
+import { APPROVER_NAMES } from '../labels';
 import { hasErrors, selectErrorsAt } from '../rules/errorCodes';
 import { MAX_NAME_LENGTH, validateFields } from '../rules/validation';
 import { useScrollToField } from '../useScrollToField';
@@ -21,11 +22,16 @@ import { useBuilderDraft } from './builderDraft';
 import { FIELD_LIST_KEY, FieldList } from './FieldList';
 import { FormPreview } from './FormPreview';
 import { saveTemplate } from './saveTemplate';
+import { TemplateConflictBanner } from './TemplateConflictBanner';
 
 const MODES = [
   { value: 'build', label: 'Build' },
   { value: 'preview', label: 'Preview' },
 ] as const;
+
+const CONFLICT_MODES = [...MODES, { value: 'theirs', label: 'Theirs' }] as const;
+
+const ERROR_TEXTS = { template_changed: 'Not saved, because it would replace the other changes.' };
 
 const APPROVER_ROLES = [
   { value: 'manager', label: 'Managers' },
@@ -45,12 +51,17 @@ function describeState(template: FormTemplate | undefined, hasUnsavedEdits: bool
   return hasUnsavedEdits ? 'Draft, kept on this phone' : 'Draft';
 }
 
+function describeOtherVersion({ name, approverRole }: FormDefinition): string {
+  return `Their version is called “${name}” and goes to ${APPROVER_NAMES[approverRole]} for approval.`;
+}
+
 export function FormBuilderScreen({ route: { params }, navigation }: ScreenProps<'FormBuilder'>) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const { template, definition, hasUnsavedEdits, updateDefinition } = useBuilderDraft(params);
+  const { template, definition, storedDefinition, hasUnsavedEdits, hasConflict, updateDefinition } =
+    useBuilderDraft(params);
   const { scrollRef, recordOffset, scrollToField } = useScrollToField();
-  const [mode, setMode] = useState<(typeof MODES)[number]['value']>('build');
+  const [chosenMode, setMode] = useState<(typeof CONFLICT_MODES)[number]['value']>('build');
   const [lastIntent, setLastIntent] = useState<Intent>();
   const nameError = validateText(definition.name, MAX_NAME_LENGTH, 'Give the form a name.');
   const fieldErrors = validateFields(definition.fields);
@@ -64,18 +75,23 @@ export function FormBuilderScreen({ route: { params }, navigation }: ScreenProps
     else scrollToField(FIELD_LIST_KEY, invalidField.key);
   }
 
-  const save = useAction(async (intent: Intent) => {
-    Keyboard.dismiss();
-    setLastIntent(intent);
-    const shouldPublish = intent === 'publish';
-    if (nameError || (shouldPublish && hasErrors(fieldErrors))) return showFirstError();
-    const trimmedDefinition = { ...definition, name: definition.name.trim() };
-    await dispatch(
-      saveTemplate({ id: params.templateId, definition: trimmedDefinition, isNew: !template, shouldPublish }),
-    );
-    showToast(shouldPublish ? 'Form published' : 'Draft saved');
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const save = useAction(
+    async (intent: Intent) => {
+      Keyboard.dismiss();
+      setLastIntent(intent);
+      const shouldPublish = intent === 'publish';
+      if (nameError || (shouldPublish && hasErrors(fieldErrors))) return showFirstError();
+      const draft = { ...definition, name: definition.name.trim() };
+      await dispatch(saveTemplate({ id: params.templateId, draft, isNew: !template, shouldPublish }));
+      showToast(shouldPublish ? 'Form published' : 'Draft saved');
+      if (navigation.isFocused()) navigation.goBack();
+    },
+    { errorTexts: ERROR_TEXTS },
+  );
+
+  // The event of the admin's own save can arrive before its response.
+  const isConflictShown = hasConflict && !save.isBusy;
+  const mode = chosenMode === 'theirs' && !isConflictShown ? 'build' : chosenMode;
 
   const getButton = (intent: Intent) => ({
     isBusy: save.isBusy && lastIntent === intent,
@@ -92,13 +108,16 @@ export function FormBuilderScreen({ route: { params }, navigation }: ScreenProps
   );
   return (
     <MemberScreen title={definition.name.trim() || 'New form'} subtitle={describeState(template, hasUnsavedEdits)}>
+      {isConflictShown && <TemplateConflictBanner params={params} onResolved={save.clearError} />}
       <View style={styles.modes}>
-        <SegmentedControl options={MODES} value={mode} onChange={setMode} />
+        <SegmentedControl options={isConflictShown ? CONFLICT_MODES : MODES} value={mode} onChange={setMode} />
       </View>
       <WriteFormBody scrollRef={scrollRef} footer={footer}>
-        {mode === 'preview' ? (
-          <FormPreview fields={definition.fields} />
-        ) : (
+        {mode === 'preview' && <FormPreview fields={definition.fields} />}
+        {mode === 'theirs' && (
+          <FormPreview fields={storedDefinition.fields} caption={describeOtherVersion(storedDefinition)} />
+        )}
+        {mode === 'build' && (
           <>
             <TextField
               label="Form name"

@@ -8,13 +8,13 @@ import { FormFields } from '../fill/FormFields';
 import type { Entries } from '../rules/entries';
 
 /** The real controls of a form, as children of a FormBody. What is entered here is not kept. */
-export function FormPreview({ fields }: { fields: FormField[] }) {
+export function FormPreview({ fields, caption }: { fields: FormField[]; caption?: string }) {
   const [entries, setEntries] = useState<Entries>({});
   const text =
     fields.length > 0 ? 'This is what your team sees. Nothing you enter here is sent.' : 'Add a field to see it here.';
   return (
     <>
-      <Banner isRounded tone="info" icon={Eye} text={text} />
+      <Banner isRounded tone="info" icon={Eye} text={caption ?? text} />
       <FormFields fields={fields} entries={entries} errors={{}} currency={useOrg().currency} onChange={setEntries} />
     </>
   );

@@ -10,23 +10,35 @@ const KEY_PREFIX = 'form-builder:';
 
 const BLANK_DEFINITION: FormDefinition = { name: '', fields: [], approverRole: 'manager' };
 
+/** This is a stored format. */
+export interface BuilderDraft extends FormDefinition {
+  /** The template's revision when the edits began. A draft of release 0.1.0 has none, which equals zero. */
+  baseRevision?: number;
+}
+
 /** The definition in the builder. Edits stay on the phone until they are saved on the server. */
 export function useBuilderDraft({ templateId, sourceId }: Routes['FormBuilder']) {
   const template = useTemplate(templateId);
   const source = useTemplate(sourceId);
-  const initialDefinition = useMemo(() => {
+  const storedDefinition = useMemo((): BuilderDraft => {
     const { name, fields, approverRole } = template?.draft ?? template ?? { ...(source ?? BLANK_DEFINITION), name: '' };
-    return { name, fields, approverRole };
+    return { name, fields, approverRole, baseRevision: template?.revision };
   }, [template, source]);
-  const { draft: definition, updateDraft } = useDraft(KEY_PREFIX + templateId, initialDefinition);
+  const { draft: definition, updateDraft } = useDraft(KEY_PREFIX + templateId, storedDefinition);
   return {
     template,
     definition,
-    hasUnsavedEdits: definition !== initialDefinition,
+    storedDefinition,
+    hasUnsavedEdits: definition !== storedDefinition,
+    hasConflict: (storedDefinition.baseRevision ?? 0) > (definition.baseRevision ?? 0),
     updateDefinition: updateDraft,
     updateFields: (update: (fields: FormField[]) => FormField[]) =>
       updateDraft(({ fields }) => ({ fields: update(fields) })),
   };
+}
+
+export function saveBuilderDraft(templateId: string, draft: BuilderDraft) {
+  return saveDraft(KEY_PREFIX + templateId, draft);
 }
 
 export function clearBuilderDraft(templateId: string) {

@@ -77,6 +77,29 @@ test('returns the answers of a refused submission to the form', async () => {
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('All tidy');
 });
 
+async function submitRefusedNote() {
+  const { server } = await openForm();
+  server.on('POST /form-submissions', new ErrorResponse(400, 'invalid_input', { note: 'invalid' }));
+  await fireEvent.changeText(screen.getByLabelText('Note'), 'All tidy');
+  await pressButton('Submit');
+}
+
+test("names the field of the server's error on a refused submission", async () => {
+  await submitRefusedNote();
+
+  expect(await screen.findByText('Note: Check this answer.')).toBeVisible();
+});
+
+test("shows the server's error beside its field until the answer is edited", async () => {
+  await submitRefusedNote();
+  await pressButton('Edit and send again');
+  expect(await screen.findByText('Check this answer.')).toBeVisible();
+
+  await fireEvent.changeText(screen.getByLabelText('Note'), 'Mostly tidy');
+
+  await waitFor(() => expect(screen.queryByText('Check this answer.')).toBeNull());
+});
+
 test('warns while no other member can approve', async () => {
   const { emitEvent } = await openForm();
   expect(await screen.findByText(/^Nobody can approve this yet/)).toBeVisible();

@@ -24,12 +24,12 @@ import { APPROVER_NAMES } from '../labels';
 import { NoApproverNotice } from '../NoApproverNotice';
 import { submitOperation } from '../outboxOperations';
 import { listPhotos, parseEntries } from '../rules/entries';
-import { collectErrors, hasErrors, selectErrorsAt } from '../rules/errorCodes';
+import { collectErrors, hasErrors, selectErrorsAt, type FieldErrors } from '../rules/errorCodes';
 import { useScrollToField } from '../useScrollToField';
 import { selectHasFillDraft, useFillDraft } from './fillDraft';
 import { FormFields } from './FormFields';
 
-function FillForm({ template }: { template: FormTemplate }) {
+function FillForm({ template, serverErrors = {} }: { template: FormTemplate; serverErrors?: FieldErrors }) {
   const { id: templateId, version: templateVersion, name: templateName, fields, approverRole, builtIn } = template;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -40,6 +40,13 @@ function FillForm({ template }: { template: FormTemplate }) {
   const { values, errors } = parseEntries(fields, entries, currency);
   // Other errors wait for the first attempt, because they also apply to a field that the user has not finished.
   const reversedRanges = collectErrors(Object.entries(errors).filter(([, code]) => code === 'end_before_start'));
+  const [initialEntries] = useState(entries);
+  const uneditedServerErrors = collectErrors(
+    Object.entries(serverErrors).filter(([path]) => {
+      const [key = ''] = path.split('.');
+      return entries[key] === initialEntries[key];
+    }),
+  );
 
   const submit = useAction(async () => {
     Keyboard.dismiss();
@@ -76,7 +83,7 @@ function FillForm({ template }: { template: FormTemplate }) {
       <FormFields
         fields={fields}
         entries={entries}
-        errors={wasRefused ? errors : reversedRanges}
+        errors={{ ...uneditedServerErrors, ...(wasRefused ? errors : reversedRanges) }}
         currency={currency}
         onChange={updateDraft}
         onFieldLayout={recordOffset}
@@ -109,7 +116,7 @@ export function FillFormScreen({ route }: ScreenProps<'FillForm'>) {
       <QueryBoundary query={query} skeleton={<FormSkeleton />}>
         {() =>
           template ? (
-            <FillForm template={template} />
+            <FillForm template={template} serverErrors={route.params.serverErrors} />
           ) : (
             <UnavailableState icon={Archive} text="This form has been retired." />
           )

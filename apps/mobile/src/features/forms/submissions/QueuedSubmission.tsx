@@ -11,7 +11,9 @@ import { OutboxStatus } from '../../common/OutboxStatus';
 import { SubmitBar } from '../../org/SubmitBar';
 import { getQueuePill } from '../labels';
 import type { SubmittedForm } from '../outboxOperations';
+import type { FieldErrors } from '../rules/errorCodes';
 import { AnswerList } from './AnswerList';
+import { describeFieldErrors } from './describeFieldErrors';
 import { SubmitterRow } from './SubmissionHeader';
 import { useCopyToDraft } from './useCopyToDraft';
 
@@ -19,7 +21,11 @@ import { useCopyToDraft } from './useCopyToDraft';
 export function QueuedSubmission({ item }: { item: OutboxItem<SubmittedForm> }) {
   const dispatch = useAppDispatch();
   const member = useCurrentMember();
-  const edit = useCopyToDraft(item.payload, () => dispatch(discardOutboxItem(item.clientId)));
+  const serverErrors = (item.failureFields ?? {}) as FieldErrors;
+  const edit = useCopyToDraft(item.payload, {
+    serverErrors,
+    onCopied: () => dispatch(discardOutboxItem(item.clientId)),
+  });
   const footer = item.failureCode && edit && <SubmitBar label="Edit and send again" icon={Pencil} onPress={edit.run} />;
   return (
     <FormBody footer={footer}>
@@ -31,6 +37,11 @@ export function QueuedSubmission({ item }: { item: OutboxItem<SubmittedForm> }) 
             : 'Saved on this phone. It sends by itself when there is a signal.'}
         </Text>
         <OutboxStatus item={item} />
+        {describeFieldErrors(item.payload, serverErrors).map((errorText, index) => (
+          <Text key={index} variant="secondary" color="danger">
+            {errorText}
+          </Text>
+        ))}
       </Card>
       <AnswerList form={item.payload} />
     </FormBody>

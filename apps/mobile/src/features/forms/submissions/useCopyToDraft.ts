@@ -6,12 +6,20 @@ import { saveFillDraft, selectHasFillDraft } from '../fill/fillDraft';
 import { useTemplate } from '../formApi';
 import type { SubmittedForm } from '../outboxOperations';
 import { toEntries } from '../rules/entries';
+import type { FieldErrors } from '../rules/errorCodes';
+
+interface CopyOptions {
+  /** Shown beside the fields of the draft. */
+  serverErrors?: FieldErrors;
+  /** Runs once the draft is on disk. */
+  onCopied?: () => unknown;
+}
 
 /**
  * Returns the action that opens the answers of `form` as a draft of the current version, or undefined when the
- * template is retired. `onCopied` runs once the draft is on disk.
+ * template is retired.
  */
-export function useCopyToDraft(form: SubmittedForm, onCopied?: () => unknown) {
+export function useCopyToDraft(form: SubmittedForm, { serverErrors, onCopied }: CopyOptions = {}) {
   const { templateId } = form;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -28,7 +36,7 @@ export function useCopyToDraft(form: SubmittedForm, onCopied?: () => unknown) {
       )
         return;
       await dispatch(saveFillDraft(templateId, toEntries(form)));
-      navigation.replace('FillForm', { templateId });
+      navigation.replace('FillForm', { templateId, serverErrors });
       await onCopied?.();
     },
     { hasErrorToast: true },

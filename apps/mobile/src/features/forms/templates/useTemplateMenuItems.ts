@@ -30,7 +30,7 @@ const DISCARD_CONFIRMATION = {
 
 /** Returns what the member may do with a template besides filling it. */
 export function useTemplateMenuItems(template: ListedTemplate): MenuItem[] {
-  const { id, name, status, isStored, hasUnsavedEdits } = template;
+  const { id, name, status, revision, isStored, hasUnsavedEdits } = template;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -51,11 +51,15 @@ export function useTemplateMenuItems(template: ListedTemplate): MenuItem[] {
       showToast('Form retired');
     },
   );
-  const discard = useConfirmedAction(isUnpublished ? DELETE_CONFIRMATION : DISCARD_CONFIRMATION, async () => {
-    if (isStored) await dispatch(callEndpoint(api.endpoints.discardFormDraft, { id }));
-    dispatch(storeTemplate(id, isUnpublished ? undefined : { ...template, draft: undefined }));
-    await dispatch(clearBuilderDraft(id));
-  });
+  const discard = useConfirmedAction(
+    isUnpublished ? DELETE_CONFIRMATION : DISCARD_CONFIRMATION,
+    async () => {
+      if (isStored) await dispatch(callEndpoint(api.endpoints.discardFormDraft, { id, revision }));
+      dispatch(storeTemplate(id, isUnpublished ? undefined : { ...template, draft: undefined }));
+      await dispatch(clearBuilderDraft(id));
+    },
+    { template_changed: 'Someone has just changed this form. Check their changes first.' },
+  );
 
   const exportItems = isApprover && !isUnpublished ? [getExportItem(id, name)] : [];
   if (!isAdmin || isReadOnly) return exportItems;
