@@ -32,6 +32,7 @@ export function LocationRow({ row, now }: { row: OverviewRow; now: number }) {
   const subtitle = [CHANNEL_LABELS[location.channel], sender?.displayName].filter(Boolean).join(' · ');
   // The location may have photos that this member cannot read.
   const status = image ? formatAge(image.createdAt, now) : 'None shared with you';
+  const pictureStyle = [styles.picture, hasLargeText && styles.widePicture];
   return (
     <Touchable
       label={`${location.name}, ${subtitle}, ${status}`}
@@ -40,9 +41,9 @@ export function LocationRow({ row, now }: { row: OverviewRow; now: number }) {
       style={[styles.row, hasLargeText && styles.wrappingRow]}
     >
       {image ? (
-        <Thumbnail attachment={image.attachment} style={styles.picture} />
+        <Thumbnail attachment={image.attachment} style={pictureStyle} />
       ) : (
-        <View style={[styles.picture, styles.noPicture]}>
+        <View style={[pictureStyle, styles.noPicture]}>
           <Icon icon={ImageOff} size={24} color="textMuted" />
         </View>
       )}
@@ -88,6 +89,7 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 7,
   },
   picture: { width: '35%', aspectRatio: 1.38, borderRadius: radii.control },
+  widePicture: { width: '100%', aspectRatio: 2 },
   noPicture: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceVariant },
   text: { flex: 1 },
   wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs, paddingVertical: spacing.md },

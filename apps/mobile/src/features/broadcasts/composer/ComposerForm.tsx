@@ -1,11 +1,11 @@
 import Send from 'lucide-react-native/icons/send';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { TextField } from '../../../ui/TextField';
 import { useServerNow } from '../../common/account';
+import { useScrollToField } from '../../forms/useScrollToField';
 import { SubmitBar } from '../../org/SubmitBar';
 import { WriteFormBody } from '../../org/WriteFormBody';
 import { PhotoRequestField } from '../../photoRequests/composer/PhotoRequestField';
@@ -21,7 +21,7 @@ export function ComposerForm() {
   const now = useServerNow();
   const send = useSendDraft();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { scrollRef, recordOffset, scrollToField } = useScrollToField();
   const titleRef = useRef<TextInput>(null);
   const bodyRef = useRef<TextInput>(null);
   const errors = validateDraft(draft, recipientCount);
@@ -29,10 +29,11 @@ export function ComposerForm() {
 
   function submitDraft() {
     setHasSubmitted(true);
-    if (errors.audience) scrollRef.current?.scrollTo({ y: 0 });
+    if (errors.audience) scrollToField();
     else if (errors.title) titleRef.current?.focus();
     else if (errors.body) bodyRef.current?.focus();
-    else if (requestErrors?.locations ?? requestErrors?.dueAt) scrollRef.current?.scrollToEnd();
+    else if (requestErrors?.locations) scrollToField('locations');
+    else if (requestErrors?.dueAt) scrollToField('dueAt');
     else send.run();
   }
 
@@ -86,6 +87,8 @@ export function ComposerForm() {
         <PhotoRequestField
           value={draft.photoRequest}
           reach={reach}
+          hasSubmitted={hasSubmitted}
+          onFieldLayout={recordOffset}
           onChange={(photoRequest) => updateDraft({ photoRequest })}
         />
       )}

@@ -22,6 +22,15 @@ test('the composer names the locations where no recipient works', async () => {
   expect(screen.getByText("No recipient works at Airport, Riverside, so they won't be asked.")).toBeVisible();
 });
 
+test('a location field that is still empty shows no error before sending', async () => {
+  await composePhotoRequest();
+
+  await pressControl('Choose', 'tab');
+
+  expect(screen.getByText('Chosen locations', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.queryByText('Choose at least one location.', { includeHiddenElements: true })).toBeNull();
+});
+
 test('a request that reaches no location is not sent', async () => {
   await composePhotoRequest();
 

@@ -19,7 +19,7 @@ const SCOPE_OPTIONS = [
 
 interface ScopeFieldProps {
   value: PhotoRequestInput;
-  hint: string;
+  hint?: string;
   error?: string;
   onChange: (changes: Partial<PhotoRequestInput>) => void;
 }

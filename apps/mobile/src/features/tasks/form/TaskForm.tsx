@@ -1,4 +1,5 @@
 import History from 'lucide-react-native/icons/history';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import User from 'lucide-react-native/icons/user';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -134,7 +135,7 @@ export function TaskForm({ draftKey, initialValues, submitLabel, onSubmit }: Tas
       <Field label="Attachments" isOptional>
         <AttachmentStrip
           attachments={values.attachments}
-          addAction={{ label: 'Attach', onPress: picker.openMenu }}
+          addAction={{ label: 'Attach', icon: Paperclip, onPress: picker.openMenu }}
           onRemove={(removedId) =>
             updateDraft({ attachments: values.attachments.filter(({ id }) => id !== removedId) })
           }
