@@ -31,6 +31,10 @@ test('broadcasts of a sender', async ({ openPhone }) => {
   await phone.getField('Name or location').fill('river');
   await expect(phone.getText('Omar Diallo')).toBeHidden();
   await phone.captureScreen('broadcast-recipient-search');
+
+  await phone.getField('Name or location').fill('warehouse');
+  await expect(phone.getText('No matches')).toBeVisible();
+  await phone.captureScreen('broadcast-recipient-no-matches');
 });
 
 test('broadcast composer', async ({ org, openPhone }) => {
@@ -111,6 +115,9 @@ test('a directive with long names, from sending to withdrawal', async ({ org, op
   await recipient.setOnline(true);
   await expect(recipient.getText(/There is nothing you need to do/)).toBeVisible();
   await recipient.captureScreen('broadcast-withdrawn');
+
+  await recipient.getButton('Go back').click();
+  await recipient.captureScreen('broadcasts-withdrawn');
 });
 
 test('a directive after the trial', async ({ openPhone, org }) => {

@@ -51,6 +51,11 @@ test('approving', async ({ openPhone }) => {
   await phone.getButton(/Expense/).click();
   await phone.getButton('Reject').click();
   await phone.captureScreen('form-review-without-note');
+
+  await phone.setOnline(false);
+  await phone.getButton(/^Approve$/).click();
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await phone.captureScreen('form-review-failed');
 });
 
 test('building', async ({ openPhone }) => {
@@ -97,6 +102,43 @@ test('empty lists, long names and nobody to approve', async ({ org, openPhone })
   await phone.getField(fields[0].label).fill('1,250');
   await phone.getButton('Submit').click();
   await phone.captureScreen('form-without-approver');
+
+  await phone.navigate('FormBuilder', { templateId: id });
+  await phone.setOnline(false);
+  await phone.getButton(/^Publish$/).click();
+  await expect(phone.getText(/connection|offline/i).last()).toBeVisible();
+  await phone.captureScreen('form-builder-failed');
+});
+
+test('a request from sending to its decision', async ({ org, openPhone }) => {
+  const { id: submissionId } = await submitLeave(org.member);
+  const phone = await openPhone(org.member);
+  await phone.navigate('SubmissionDetail', { submissionId });
+  await expect(phone.getButton('Withdraw request')).toBeVisible();
+  await phone.captureScreen('form-pending');
+
+  await org.manager.post(`/form-submissions/${submissionId}/status`, { status: 'approved' });
+  await expect(phone.getText(/^Approved by/)).toBeVisible();
+  await phone.captureScreen('form-approved');
+});
+
+test('a request that was not sent', async ({ org, openPhone }) => {
+  const phone = await openPhone(org.member);
+  await openForms(phone);
+  await phone.getButton(/^Expense/).click();
+  await phone.getField('Purpose').fill('Props for the winter window');
+  await pickDay(phone, /^Date of purchase/, 1);
+  await phone.getField('Item 1 description').fill('Pine garlands');
+  await phone.getButton('Submit').click();
+  await phone.captureScreen('form-item-invalid');
+
+  await phone.getField('Item 1 amount').fill('48');
+  await phone.setOnline(false);
+  await phone.getButton('Submit').click();
+  await org.setTrialEnd(new Date(0));
+  await phone.setOnline(true);
+  await expect(phone.getText('Your answers are safe on this phone.')).toBeVisible();
+  await phone.captureScreen('form-not-sent');
 });
 
 test('expired trial', async ({ openPhone }) => {

@@ -30,6 +30,8 @@ test('channel overview', async ({ openPhone }) => {
   await phone.page.getByRole('radio', { name: 'Longest without a photo' }).click();
   await phone.captureScreen('gallery-longest-without-photo');
 
+  await phone.getButton('Sort').click();
+  await phone.page.getByRole('radio', { name: 'Newest photo' }).click();
   await phone.getButton(/^Downtown/).click();
   await expect(phone.getButton(/^Photo by/).first()).toBeVisible();
   await phone.captureScreen('gallery-location');

@@ -73,6 +73,17 @@ test('photo request composer', async ({ org, openPhone }) => {
   await phone.page.getByRole('tab', { name: 'By channel' }).click();
   await phone.getButton('Event').click();
   await phone.captureScreen('photo-request-composer-invalid');
+
+  await phone.page.getByRole('tab', { name: 'Choose' }).click();
+  await phone.captureScreen('photo-request-location-picker');
+
+  await phone.getButton(/^Done/).click();
+  await phone.getButton(/^Chosen locations/).scrollIntoViewIfNeeded();
+  await phone.captureScreen('photo-request-no-location-chosen');
+
+  await phone.getButton('Send directive').click();
+  await expect(phone.getText('Choose at least one location.')).toBeInViewport();
+  await phone.captureScreen('photo-request-no-location-invalid');
 });
 
 test('an answer that was not sent', async ({ org, openPhone }) => {
@@ -86,6 +97,16 @@ test('an answer that was not sent', async ({ org, openPhone }) => {
   await phone.setOnline(true);
   await expect(phone.getText(/Not sent/)).toBeVisible();
   await phone.captureScreen('photo-answer-failed');
+});
+
+test('answering without camera access', async ({ org, openPhone }) => {
+  const { photoRequestId } = await sendPhotoRequest(org.manager);
+  const phone = await openPhone(org.member);
+  await phone.page.evaluate(() => localStorage.setItem('refusedPermissions', 'camera'));
+  await phone.navigate('PhotoRequest', { photoRequestId });
+  await phone.getButton('Open camera').click();
+  await expect(phone.getButton('Open settings')).toBeVisible();
+  await phone.captureScreen('photo-answer-camera-refused');
 });
 
 test('answering a photo request', async ({ org, openPhone }) => {
@@ -123,6 +144,17 @@ test('photo board that is overdue, read-only and withdrawn', async ({ org, openP
   await phone.navigate('PhotoRequest', { photoRequestId });
   await expect(phone.getButton('Downtown, Not opened, overdue')).toBeVisible();
   await phone.captureScreen('photo-board-overdue');
+
+  await phone.getButton(/^Approved$/).click();
+  await phone.getButton('Show all').scrollIntoViewIfNeeded();
+  await phone.captureScreen('photo-board-no-matches');
+
+  await phone.getButton('Review 1').click();
+  await phone.setOnline(false);
+  await phone.getButton(/^Approve$/).click();
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await phone.captureScreen('photo-review-failed');
+  await phone.setOnline(true);
 
   await org.setTrialEnd(new Date(Date.now() - 1000));
   await phone.restart();

@@ -20,8 +20,10 @@ type ScreenRow = [name: string, route: string, params?: object, segment?: string
 const LIST_SCREENS: ScreenRow[] = [
   ['workspaces', 'Home', { screen: 'Workspaces' }],
   ['broadcasts', 'Home', { screen: 'Broadcasts' }],
+  ['photo-requests', 'Home', { screen: 'Broadcasts', params: { filter: 'photo_requests' } }],
   ['tasks', 'Home', { screen: 'Tasks' }],
   ['forms', 'Home', { screen: 'Forms' }],
+  ['my-submissions', 'Home', { screen: 'Forms' }, 'My submissions'],
   ['approvals', 'Home', { screen: 'Forms' }, 'To approve'],
   ['gallery', 'Home', { screen: 'Gallery' }],
   ['by-location', 'Home', { screen: 'Gallery' }, 'By location'],
@@ -31,6 +33,12 @@ const LIST_SCREENS: ScreenRow[] = [
   ['reports', 'Reports'],
   ['notification-settings', 'NotificationSettings'],
   ['blocked-people', 'BlockedPeople'],
+];
+
+const EDITOR_SCREENS: ScreenRow[] = [
+  ['broadcast-composer', 'ComposeBroadcast'],
+  ['task-form', 'CreateTask'],
+  ['form-builder', 'FormBuilder', { templateId: randomUUID() }],
 ];
 
 function listDetailScreens(ids): ScreenRow[] {
@@ -59,10 +67,12 @@ async function createRecords(org) {
     admin.patch(`/topics/${topic.id}`, { title: LONG_TITLE }),
   ]);
   const directive = { clientId: randomUUID(), title: LONG_TITLE, audience: 'all', isDirective: true };
-  const [broadcast, task, submission] = await Promise.all([
+  const [broadcast, sentBroadcast, task, submission] = await Promise.all([
     manager.post('/broadcasts', directive),
+    admin.post('/broadcasts', { ...directive, clientId: randomUUID() }),
     assignTask(manager, admin, LONG_TITLE, { dueAt: new Date().toISOString() }),
     submitLeave(member),
+    submitLeave(admin),
     sendPhoto(org, member, 'Ours is in.'),
   ]);
   await addComment(manager, task, 'Start with the entrance.');
@@ -80,7 +90,12 @@ async function createRecords(org) {
     photoRequestId,
     responseId: response.id,
   });
-  return [...LIST_SCREENS, ...detailScreens];
+  const otherScreens: ScreenRow[] = [
+    ['location-photos', 'LocationPhotos', { locationId: location.id }],
+    ['sent-broadcast', 'BroadcastDetail', { broadcastId: sentBroadcast.id }],
+    ['recipients', 'RecipientSearch', { broadcastId: sentBroadcast.id }],
+  ];
+  return [...LIST_SCREENS, ...otherScreens, ...detailScreens];
 }
 
 async function openScreen(phone: Phone, [, route, params, segment]: ScreenRow) {
@@ -136,7 +151,8 @@ test('read failed with a cache', async ({ org, openPhone }) => {
   const screens = await createRecords(org);
   const phone = await openPhone(org.admin);
   await loadScreens(phone, screens);
-  await phone.waitForCache('Start with the entrance.');
+  // The board is the last query that the screens load.
+  await phone.waitForCache('getPhotoBoard');
   await phone.page.route(({ pathname }) => CONTENT_PATH.test(pathname), failRequest);
   await phone.restart();
   // Events alone keep a cached chat current, so it makes no request that could fail. Reports are never cached.
@@ -152,10 +168,17 @@ test('offline', async ({ org, openPhone }) => {
   await captureScreens(phone, 'offline', screens, "You're offline");
 });
 
+test('offline without a cache', async ({ org, openPhone }) => {
+  const phone = await openPhone(org.member);
+  await phone.getButton('Settings').waitFor();
+  await phone.setOnline(false);
+  await captureScreens(phone, 'uncached', [['task', 'TaskDetail', { taskId: randomUUID() }]], 'No connection');
+});
+
 test('trial ended', async ({ org, openPhone }) => {
   const screens = await createRecords(org);
   await org.setTrialEnd(new Date(0));
-  await captureScreens(await openPhone(org.admin), 'expired', screens);
+  await captureScreens(await openPhone(org.admin), 'expired', [...screens, ...EDITOR_SCREENS]);
 });
 
 test('deleted or no access', async ({ org, openPhone }) => {

@@ -60,6 +60,9 @@ test('new task', async ({ openPhone }) => {
 test('task list states', async ({ org, openPhone }) => {
   const phone = await openPhone(org.manager);
   await phone.openTab('Tasks');
+  await expect(phone.getText('Nothing to do')).toBeVisible();
+  await phone.captureScreen('tasks-assigned-empty');
+
   await phone.page.getByRole('tab', { name: /^Created by me/ }).click();
   await expect(phone.getText('No tasks created yet')).toBeVisible();
   await phone.captureScreen('tasks-empty');
@@ -80,6 +83,24 @@ test('task list states', async ({ org, openPhone }) => {
   await openTask(phone, 'Restock');
   await expect(phone.getText('Your free trial has ended').last()).toBeVisible();
   await phone.captureScreen('task-trial-ended');
+});
+
+test('a task for someone who leaves before it is sent', async ({ org, openPhone }) => {
+  const leaver = await org.addMember('Maximiliane-Alexandrina Wolfeschlegelsteinhausen-Bergerdorff');
+  const phone = await openPhone(org.manager);
+  await phone.navigate('CreateTask', { assigneeId: leaver.memberId });
+  await phone.getField('Title').fill('Windows, entrances and front tables for the spring campaigns');
+  await phone.getButton('Back').click();
+  await phone.navigate('CreateTask', { assigneeId: leaver.memberId });
+  await expect(phone.getButton(/^Assign to: Maximiliane/)).toBeVisible();
+  await phone.captureScreen('task-create-draft');
+
+  await phone.setOnline(false);
+  await phone.getButton('Create task').click();
+  await org.admin.delete(`/members/${leaver.memberId}`);
+  await phone.setOnline(true);
+  await expect(phone.getButton('Edit and send again')).toBeVisible();
+  await phone.captureScreen('task-not-sent');
 });
 
 test('writes that come too late', async ({ org, openPhone }) => {
