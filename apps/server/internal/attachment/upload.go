@@ -84,9 +84,9 @@ func (s *Service) AppendChunk(ctx context.Context, principal access.Principal, a
 	if err != nil {
 		return 0, err
 	}
-	var first, last, total int64
-	if _, err := fmt.Sscanf(contentRange, "bytes %d-%d/%d", &first, &last, &total); err != nil || first > last || last >= total || total != attachment.Bytes {
-		return 0, apperror.InvalidField("Content-Range", fmt.Sprintf("must have the form bytes first-last/%d", attachment.Bytes))
+	first, last, err := parseContentRange(contentRange, attachment.Bytes)
+	if err != nil {
+		return 0, err
 	}
 	if first != attachment.UploadedBytes {
 		return 0, &OffsetMismatchError{RequestedOffset: first, StoredOffset: attachment.UploadedBytes}

@@ -75,3 +75,32 @@ func TestSharedAmountCases(t *testing.T) {
 		require.Equal(t, testCase.Decimal, formatAmount(testCase.Amount, testCase.Currency), testCase.Currency)
 	}
 }
+
+func FuzzValidateValues(f *testing.F) {
+	for _, value := range []string{
+		`" Hello "`, `"2027-03-01"`, `1e3`, `-0`, `null`, `{"start":"2027-03-01","end":"2027-03-05"}`,
+		`["6f0e5c1a-0000-4000-8000-000000000003"]`, `[{"description":"Tape","amount":9223372036854775807},null]`,
+	} {
+		f.Add([]byte(value))
+	}
+	fieldTypes := []api.FormFieldType{
+		api.FormFieldTypeText, api.FormFieldTypeNumber, api.FormFieldTypeMoney, api.FormFieldTypeDate,
+		api.FormFieldTypeDateRange, api.FormFieldTypeChoice, api.FormFieldTypePhoto, api.FormFieldTypeLineItems,
+	}
+	f.Fuzz(func(t *testing.T, value []byte) {
+		for _, fieldType := range fieldTypes {
+			fields := []api.FormField{{Key: "answer", Type: fieldType, Options: []string{"Hello"}}}
+			accepted, errs := validateValues(fields, api.FormValues{"answer": value})
+			if len(errs) > 0 {
+				continue
+			}
+
+			storedValues, err := accepted.encode()
+			require.NoError(t, err)
+			reread, errs := validateValues(fields, storedValues)
+
+			require.Empty(t, errs, fieldType)
+			require.Equal(t, accepted, reread, fieldType)
+		}
+	})
+}

@@ -76,6 +76,7 @@ func listBadBodies(t *testing.T, schema *openapi3.Schema, validBody any) []varia
 	require.NoError(t, err)
 	var valid map[string]any
 	require.NoError(t, json.Unmarshal(encoded, &valid))
+	require.Empty(t, listOmittedObjects(schema, valid, "body"), "add these objects to the valid request")
 	bodies := listVariants(schema, valid)
 	for index, body := range bodies {
 		if object, ok := body.value.(map[string]any); ok && valid["clientId"] != nil && object["clientId"] == valid["clientId"] {
@@ -121,7 +122,8 @@ func TestBadInputToAPublicOperationIsNeverAServerError(t *testing.T) {
 
 func TestBadFrameIsNeverAServerError(t *testing.T) {
 	org := apitest.NewServer(t).CreateOrg()
-	valid := apitest.Object{"clientId": uuid.New(), "topicId": org.CreateSharedTopic().ID, "kind": "text", "body": "Hello"}
+	mentions := []api.Mention{{MemberID: org.Admin.MemberID, Text: "@Admin"}}
+	valid := apitest.Object{"clientId": uuid.New(), "topicId": org.CreateSharedTopic().ID, "kind": "text", "body": "@Admin", "mentions": mentions}
 	schema := org.Server.Platform.Contract.Operations[0].Route.Spec.Components.Schemas["MessageSendFrame"].Value
 	socket := org.Member.OpenSocket()
 

@@ -98,6 +98,26 @@ func listVariants(schema *openapi3.Schema, valid any) (variants []variant) {
 	return variants
 }
 
+// listOmittedObjects returns the path of each object in schema that valid leaves out, so that listVariants skips its properties.
+func listOmittedObjects(schema *openapi3.Schema, valid any, path string) (paths []string) {
+	if schema.Type.Is("array") {
+		var element any
+		if elements, _ := valid.([]any); len(elements) > 0 {
+			element = elements[0]
+		}
+		return listOmittedObjects(schema.Items.Value, element, path+"[0]")
+	}
+	properties := listProperties(schema, nil)
+	object, isPresent := valid.(map[string]any)
+	if len(properties) > 0 && !isPresent {
+		return []string{path}
+	}
+	for name, property := range properties {
+		paths = append(paths, listOmittedObjects(property, object[name], path+"."+name)...)
+	}
+	return paths
+}
+
 // listProperties includes those of allOf, and the undeclared ones that object has.
 func listProperties(schema *openapi3.Schema, object map[string]any) map[string]*openapi3.Schema {
 	properties := map[string]*openapi3.Schema{}

@@ -13,8 +13,10 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
+	"awning/internal/api"
 	"awning/internal/blob"
 	"awning/internal/mail"
+	"awning/internal/push"
 	"awning/internal/server"
 	"awning/test/apitest"
 )
@@ -112,6 +114,34 @@ func TestHangingSMTPServerFailsOnlyCodeRequests(t *testing.T) {
 		require.NoError(t, connection.Close())
 		(<-responses).RequireError(http.StatusServiceUnavailable, "mail_unavailable")
 	}
+}
+
+func TestUnreachableSMTPServerIsNamedInTheRefusal(t *testing.T) {
+	listener := listenOnLoopback(t)
+	require.NoError(t, listener.Close())
+	mailer, err := mail.NewSMTPMailer("smtp://"+listener.Addr().String(), "no-reply@awning.example")
+	require.NoError(t, err)
+	instance := apitest.NewServer(t, func(dependencies *server.Dependencies) { dependencies.Mailer = mailer })
+
+	response := instance.NewClient().Post("/auth/code", apitest.Object{"email": "shop@example.com"})
+
+	response.RequireError(http.StatusServiceUnavailable, "mail_unavailable")
+}
+
+func TestHangingPushGatewayIsLoggedAsATimeout(t *testing.T) {
+	t.Parallel()
+	// The kernel accepts the connection, and nothing reads the request.
+	listener := listenOnLoopback(t)
+	defer func() { _ = listener.Close() }()
+	org, readLog := createOrgWithLog(t, func(dependencies *server.Dependencies) {
+		dependencies.PushSender = push.GatewaySender{DB: dependencies.DB, URL: "http://" + listener.Addr().String()}
+	})
+	org.Member.RegisterPushToken("phone", api.PushPlatformAndroid)
+	org.Manager.SendText(org.CreateSharedTopic().ID, "Hello")
+
+	org.Server.RunJob(push.DeliveryJobName)
+
+	require.Contains(t, readLog(), context.DeadlineExceeded.Error())
 }
 
 func TestHealthCheckFailsWithoutTheDatabase(t *testing.T) {

@@ -66,6 +66,16 @@ func TestTrialExpiryReachesTheSocketOnAnotherInstance(t *testing.T) {
 	require.Equal(t, api.OrgStatusExpired, apitest.WaitForFrame[api.Org](socket, "org.updated").Status)
 }
 
+func TestSocketOnAnotherInstanceRefusesAMessageAfterTheTrialExpired(t *testing.T) {
+	org, remoteMember := setUpTwoInstances(t)
+	topic, socket := org.CreateSharedTopic(), remoteMember.OpenSocket()
+	endTrial(org)
+
+	socket.SendFrame("message.send", apitest.WithClientID(apitest.Object{"topicId": topic.ID, "kind": "text", "body": "Hello"}))
+
+	require.Equal(t, "trial_expired", apitest.WaitForFrame[api.FrameError](socket, "error").Code)
+}
+
 func useInMemoryS3(t *testing.T) apitest.Option {
 	endpoint := httptest.NewServer(gofakes3.New(s3mem.New(), gofakes3.WithAutoBucket(true)).Server())
 	t.Cleanup(endpoint.Close)
@@ -86,9 +96,20 @@ func TestUploadToS3ResumesOnAnotherInstance(t *testing.T) {
 	require.Equal(t, "first last", string(org.Member.Get(apitest.GetAttachmentPath(upload.ID)).Body))
 }
 
+// runEveryJobOnTwoInstances starts a second instance, and runs each job on both at the same time.
+func runEveryJobOnTwoInstances(t *testing.T, org *apitest.Org) {
+	instances := []*apitest.Server{org.Server, org.Server.StartInstance()}
+	for _, jobName := range org.Server.Platform.Jobs.ListJobNames() {
+		var group sync.WaitGroup
+		for _, instance := range instances {
+			group.Go(func() { assert.NoError(t, instance.Platform.Jobs.RunJob(t.Context(), jobName), jobName) })
+		}
+		group.Wait()
+	}
+}
+
 func TestEveryJobTakesEffectOnceWhenTwoInstancesRunIt(t *testing.T) {
 	org := apitest.NewServer(t).CreateOrg()
-	instances := []*apitest.Server{org.Server, org.Server.StartInstance()}
 	org.Member.RegisterPushToken("phone", api.PushPlatformAndroid)
 	org.Member.UploadPhoto()
 	topic := org.CreateSharedTopic()
@@ -97,17 +118,36 @@ func TestEveryJobTakesEffectOnceWhenTwoInstancesRunIt(t *testing.T) {
 	org.Server.Clock.Advance(2 * time.Hour)
 	sequenceBefore := org.Member.GetMe().EventSequence
 
-	for _, jobName := range org.Server.Platform.Jobs.ListJobNames() {
-		var group sync.WaitGroup
-		for _, instance := range instances {
-			group.Go(func() { assert.NoError(t, instance.Platform.Jobs.RunJob(t.Context(), jobName), jobName) })
-		}
-		group.Wait()
-	}
+	runEveryJobOnTwoInstances(t, org)
 
 	require.Equal(t, sequenceBefore+1, org.Member.GetMe().EventSequence, "the expiry event")
 	require.Len(t, org.Server.Mailer.ListMessages(org.Admin.Email), 1)
 	require.Len(t, org.Server.PushSender.ListPushes(org.Member.MemberID), 1)
+}
+
+func TestOverdueTaskIsReportedOnceByTwoInstances(t *testing.T) {
+	org := apitest.NewServer(t).CreateOrg()
+	input := apitest.NewTaskInput("Restock", org.Member)
+	input.DueAt = new(org.Server.Clock.Now().Add(time.Hour))
+	org.Member.CreateTask(input)
+	org.Server.Clock.Advance(2 * time.Hour)
+
+	runEveryJobOnTwoInstances(t, org)
+
+	require.Len(t, org.Member.ListPushes(), 1)
+}
+
+func TestQuietHoursSummaryIsSentOnceByTwoInstances(t *testing.T) {
+	org := apitest.NewServer(t).CreateOrg()
+	org.Server.Clock.Set(org.Server.Clock.Now().Truncate(24 * time.Hour).Add(24 * time.Hour))
+	requireSuccess(t, org.Member.Send(apitest.NewQuietHoursRequest(&api.QuietHours{StartMinute: 0, EndMinute: 60, TimeZone: "UTC"})))
+	org.Manager.SendText(org.CreateSharedTopic().ID, "Hello")
+	require.Empty(t, org.Member.ListPushes())
+	org.Server.Clock.Advance(time.Hour)
+
+	runEveryJobOnTwoInstances(t, org)
+
+	require.Len(t, org.Member.ListPushes(), 1)
 }
 
 func TestInstancesThatStartTogetherMigrateOnce(t *testing.T) {

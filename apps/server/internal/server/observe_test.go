@@ -14,13 +14,13 @@ import (
 )
 
 // createOrgWithLog returns a function that reads everything that the server has logged.
-func createOrgWithLog(t *testing.T) (org *apitest.Org, readLog func() string) {
+func createOrgWithLog(t *testing.T, options ...apitest.Option) (org *apitest.Org, readLog func() string) {
 	logFile, err := os.Create(filepath.Join(t.TempDir(), "server.log"))
 	require.NoError(t, err)
 	t.Cleanup(func() { _ = logFile.Close() })
-	org = apitest.NewServer(t, func(dependencies *server.Dependencies) {
+	org = apitest.NewServer(t, append(options, func(dependencies *server.Dependencies) {
 		dependencies.Logger = slog.New(slog.NewJSONHandler(logFile, &slog.HandlerOptions{Level: slog.LevelDebug}))
-	}).CreateOrg()
+	})...).CreateOrg()
 	return org, func() string {
 		content, err := os.ReadFile(logFile.Name())
 		require.NoError(t, err)

@@ -30,8 +30,9 @@ func withSentDirective(method, pathSuffix string) buildRequest {
 
 func init() {
 	registerRequestBuilders(map[string]buildRequest{
-		"sendBroadcast": func(*apitest.Org, *apitest.Client) apitest.Request {
-			return newRequest("POST", "/broadcasts", apitest.NewDirectiveInput("Winter window"))
+		"sendBroadcast": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			org.AssignLocation(org.CreateLocation("Downtown"), org.Member)
+			return newRequest("POST", "/broadcasts", apitest.NewPhotoRequestInput("Winter window"))
 		},
 		"listBroadcasts": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
 			org.Admin.SendBroadcast(apitest.NewDirectiveInput("Winter window"))

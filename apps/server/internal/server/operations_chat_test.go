@@ -48,9 +48,11 @@ func init() {
 		"listMessages": withSharedTopic(func(topic api.Topic) apitest.Request {
 			return newRequest("GET", apitest.GetMessagesPath(topic.ID), nil)
 		}),
-		"sendMessage": withSharedTopic(func(topic api.Topic) apitest.Request {
-			return newRequest("POST", apitest.GetMessagesPath(topic.ID), apitest.NewTextInput("Hello"))
-		}),
+		"sendMessage": func(org *apitest.Org, _ *apitest.Client) apitest.Request {
+			input := apitest.NewTextInput("@Admin")
+			input.Mentions = []api.Mention{{MemberID: org.Admin.MemberID, Text: "@Admin"}}
+			return newRequest("POST", apitest.GetMessagesPath(org.CreateSharedTopic().ID), input)
+		},
 		"markTopicRead": withSharedTopic(func(topic api.Topic) apitest.Request {
 			return newRequest("PUT", "/topics/"+topic.ID.String()+"/read-marker", apitest.Object{"sequence": 1})
 		}),
