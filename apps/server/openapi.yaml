@@ -1964,6 +1964,8 @@ paths:
     get:
       operationId: listReports
       summary: List the open reports.
+      description: A report of the caller's own message is left out, and cannot be
+        resolved, unless they are the only admin.
       x-access: admin
       parameters:
         - $ref: "#/components/parameters/Cursor"

@@ -23,12 +23,12 @@ type reportRow struct {
 	AttachmentID     *uuid.UUID
 }
 
-// ListReports returns one page of the organization's open reports, with the newest first.
+// ListReports returns one page of the open reports that the caller reviews, with the newest first.
 func (s *Service) ListReports(ctx context.Context, principal access.Principal, params pagination.Params) (api.ReportPage, error) {
 	db := s.DB.WithContext(ctx)
-	query := db.Table("reports").Joins("JOIN messages ON messages.id = reports.message_id").
+	query := restrictToReviewable(db.Table("reports"), principal).Joins("JOIN messages ON messages.id = reports.message_id").
 		Select("reports.*, sender_id, messages.created_at AS sent_at, deleted_at IS NOT NULL AS is_message_deleted, body, attachment_id").
-		Where("reports.org_id = ? AND resolution IS NULL", principal.OrgID)
+		Where("resolution IS NULL")
 	rows, nextCursor, err := pagination.FindNewestFirst(query, params, "reports.created_at", "reports.id", func(row reportRow) pagination.Key {
 		return pagination.Key{Time: row.CreatedAt, ID: row.ID}
 	})

@@ -16,7 +16,7 @@ func (s *Service) composeNotification(ctx context.Context, e event.Event) (push.
 		IsOutsideBadge: true,
 	}
 	err := s.DB.WithContext(ctx).Raw(`
-		SELECT members.id FROM reports JOIN members USING (org_id)
-		WHERE reports.id = ? AND resolution IS NULL AND active AND role = 'admin' AND members.id <> reporter_id`, e.EntityID).Scan(&notification.RecipientIDs).Error
+		SELECT member_id FROM reports JOIN (`+reviewersSQL+`) reviewers ON audience_id = reports.id
+		WHERE reports.id = ? AND resolution IS NULL AND member_id <> reporter_id`, e.EntityID).Scan(&notification.RecipientIDs).Error
 	return notification, err
 }

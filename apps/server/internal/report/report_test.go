@@ -114,3 +114,24 @@ func TestReportNotifiesTheAdminsOnly(t *testing.T) {
 	require.Empty(t, org.Manager.ListPushes())
 	require.Empty(t, apitest.ListEventData[api.ReportReference](org.Manager, "report.created"))
 }
+
+func TestAdminDoesNotReviewTheirOwnMessageWhileAnotherAdminCan(t *testing.T) {
+	org := apitest.NewServer(t).CreateOrg()
+	otherAdmin := org.AddMember(api.RoleAdmin, "Ines Admin")
+
+	reportID := org.Member.ReportMessage(org.Admin.SendText(org.Admin.OpenConversation(org.Member).ID, "Rude").ID)
+
+	require.Empty(t, listReports(org))
+	require.Empty(t, org.Admin.ListPushes())
+	require.Empty(t, apitest.ListEventData[api.ReportReference](org.Admin, "report.created"))
+	org.Admin.Send(apitest.NewResolutionRequest(reportID, api.ReportResolutionDismissed)).RequireStatus(http.StatusNotFound)
+	otherAdmin.Send(apitest.NewResolutionRequest(reportID, api.ReportResolutionRemoved)).RequireStatus(http.StatusNoContent)
+}
+
+func TestOnlyAdminReviewsTheirOwnMessage(t *testing.T) {
+	org := apitest.NewServer(t).CreateOrg()
+
+	org.Member.ReportMessage(org.Admin.SendText(org.CreateSharedTopic().ID, "Rude").ID)
+
+	require.Len(t, listReports(org), 1)
+}

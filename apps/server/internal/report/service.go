@@ -10,20 +10,12 @@ import (
 	"awning/internal/api"
 	"awning/internal/apperror"
 	"awning/internal/attachment"
-	"awning/internal/audience"
 	"awning/internal/chat"
 	"awning/internal/database"
 	"awning/internal/event"
 	"awning/internal/idempotency"
 	"awning/internal/platform"
 	"awning/internal/push"
-)
-
-const (
-	// audienceAdmins takes the ID of the organization.
-	audienceAdmins audience.Kind = "admins"
-	// audienceReport is the admins, for as long as the reported message is not deleted.
-	audienceReport audience.Kind = "report"
 )
 
 const (
@@ -41,11 +33,8 @@ type Service struct {
 // Setup registers the feature on platform and returns its service.
 func Setup(platform *platform.Platform, chatService *chat.Service, attachments *attachment.Service, notifications *push.Service) *Service {
 	s := &Service{Platform: platform, chat: chatService, attachments: attachments}
-	s.Audiences.Register(audienceAdmins, "SELECT org_id AS audience_id, id AS member_id FROM members WHERE active AND role = 'admin'")
-	s.Audiences.Register(audienceReport, `
-		SELECT reports.id AS audience_id, members.id AS member_id FROM reports
-		JOIN messages ON messages.id = reports.message_id AND messages.deleted_at IS NULL
-		JOIN members ON members.org_id = reports.org_id AND members.active AND members.role = 'admin'`)
+	s.Audiences.Register(audienceReviewers, reviewersSQL)
+	s.Audiences.Register(audienceContent, reviewersSQL+" AND messages.deleted_at IS NULL")
 	event.RegisterResolver(s.Events, eventReportCreated, event.ResolveToID)
 	event.RegisterResolver(s.Events, eventReportResolved, event.ResolveToID)
 	notifications.RegisterComposer(eventReportCreated, s.composeNotification)
@@ -67,7 +56,7 @@ func (s *Service) ReportMessage(ctx context.Context, principal access.Principal,
 		if result.Error != nil || result.RowsAffected == 0 {
 			return result.Error
 		}
-		tx.Emit(eventReportCreated, report.ID, getAdminAudience(report.OrgID))
+		tx.Emit(eventReportCreated, report.ID, getReviewerAudience(report.ID))
 		if message.AttachmentID != nil {
 			_, err = s.attachments.Link(tx.DB, principal, getAttachmentRecord(report.ID), []uuid.UUID{*message.AttachmentID})
 		}
@@ -87,7 +76,7 @@ func (s *Service) ResolveReport(ctx context.Context, principal access.Principal,
 			return err
 		}
 		var report Report
-		if err := tx.Take(&report, "id = ?", reportID).Error; err != nil {
+		if err := restrictToReviewable(tx.DB, principal).Take(&report, "id = ?", reportID).Error; err != nil {
 			return err
 		}
 		if report.Resolution == nil {
@@ -108,7 +97,7 @@ func (s *Service) closeReports(tx *event.Tx, principal access.Principal, message
 		return err
 	}
 	for _, reportID := range reportIDs {
-		tx.Emit(eventReportResolved, reportID, getAdminAudience(principal.OrgID))
+		tx.Emit(eventReportResolved, reportID, getReviewerAudience(reportID))
 		if err := attachment.Unlink(tx.DB, getAttachmentRecord(reportID)); err != nil {
 			return err
 		}
@@ -117,12 +106,4 @@ func (s *Service) closeReports(tx *event.Tx, principal access.Principal, message
 		return s.chat.RemoveMessage(tx, principal.OrgID, messageID)
 	}
 	return nil
-}
-
-func getAdminAudience(orgID uuid.UUID) audience.Audience {
-	return audience.Audience{Kind: audienceAdmins, ID: orgID}
-}
-
-func getAttachmentRecord(reportID uuid.UUID) attachment.Record {
-	return attachment.Record{ID: reportID, Audience: audience.Audience{Kind: audienceReport, ID: reportID}}
 }
