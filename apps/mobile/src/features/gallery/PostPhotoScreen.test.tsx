@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMessage, buildTopic, buildWorkspace } from '../../../test/builders';
 import { FakeServer } from '../../../test/fakes/server';
+import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 
 test("preselects the topic of the member's last message over a more active one", async () => {
@@ -17,4 +18,19 @@ test("preselects the topic of the member's last message over a more active one",
   await navigate('PostPhoto');
 
   expect(await screen.findByRole('button', { name: 'Topic: Deliveries' })).toBeVisible();
+});
+
+test('a topic created for a workspace that has none becomes the destination', async () => {
+  const server = new FakeServer();
+  server.on('GET /workspaces', { items: [buildWorkspace()] });
+  server.on('GET /workspaces/:id/topics', { items: [] });
+  server.on('POST /workspaces/:id/topics', ({ body }) => buildTopic({ title: body.title }));
+  const { navigate } = await renderApp({ server });
+  await navigate('PostPhoto');
+
+  await pressControl('Topic: Create topic');
+  await fireEvent.changeText(await screen.findByLabelText('Title'), 'Windows');
+  await pressControl('Create topic');
+
+  expect(await screen.findByRole('button', { name: 'Topic: Windows' })).toBeVisible();
 });

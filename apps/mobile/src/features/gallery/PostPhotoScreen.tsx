@@ -1,4 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,11 +44,10 @@ export function PostPhotoScreen({ navigation }: ScreenProps<'PostPhoto'>) {
   useEffect(() => clearDraft, [clearDraft]);
 
   const captionError = validateText(caption, MAX_BODY_LENGTH);
-  const topicError = topicsQuery.currentData
-    ? 'This workspace has no open topic. Choose another workspace.'
-    : topicsQuery.isError
-      ? "This workspace's topics aren't saved on your phone yet. Connect, or choose another workspace."
-      : undefined;
+  const topicError = topicsQuery.isError
+    ? "This workspace's topics aren't saved on your phone yet. Connect, or choose another workspace."
+    : undefined;
+  const hasNoOpenTopic = topicsQuery.currentData !== undefined && !topic;
 
   const post = useAction(async () => {
     if (!photo || !topic) return;
@@ -122,13 +122,23 @@ export function PostPhotoScreen({ navigation }: ScreenProps<'PostPhoto'>) {
             onPress={pickWorkspace}
           />
         )}
-        <SelectField
-          label="Topic"
-          placeholder="Choose a topic"
-          value={topic?.title}
-          error={topic ? undefined : topicError}
-          onPress={topic ? pickTopic : pickWorkspace}
-        />
+        {workspace && hasNoOpenTopic ? (
+          <SelectField
+            label="Topic"
+            icon={Plus}
+            placeholder="Create topic"
+            hint={`${workspace.name} has no open topic yet.`}
+            onPress={() => navigation.navigate('CreateTopic', { workspaceId: workspace.id, shouldGoBack: true })}
+          />
+        ) : (
+          <SelectField
+            label="Topic"
+            placeholder="Choose a topic"
+            value={topic?.title}
+            error={topic ? undefined : topicError}
+            onPress={topic ? pickTopic : pickWorkspace}
+          />
+        )}
         <TextField
           label="Caption"
           isOptional

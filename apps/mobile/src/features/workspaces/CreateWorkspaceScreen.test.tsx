@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMember, buildWorkspace } from '../../../test/builders';
 import { ErrorResponse, FakeServer } from '../../../test/fakes/server';
+import { renderAdminApp } from '../../../test/orgBuilders';
 import { renderApp } from '../../../test/renderApp';
 
 async function openCreateWorkspace() {
@@ -40,4 +41,13 @@ test('keeps the name when the server fails', async () => {
 
   expect(await screen.findByText(/Something went wrong on our side/)).toBeVisible();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stores');
+});
+
+test('offers no member picker to the only member of the organization', async () => {
+  const app = await renderAdminApp();
+
+  await app.navigate('CreateWorkspace');
+
+  expect(await screen.findByLabelText('Name')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Members/ })).toBeNull();
 });

@@ -3,7 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { api } from '../../api/api.gen';
 import { callEndpoint } from '../../sync/callEndpoint';
-import { useAppDispatch } from '../../sync/hooks';
+import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import { FormTextField } from '../../ui/FormTextField';
 import { SelectField } from '../../ui/SelectField';
 import { pluralize } from '../../ui/strings';
@@ -13,6 +13,7 @@ import type { ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { useAction } from '../common/useAction';
 import { useMemberPicker } from '../org/pickers';
+import { selectMemberCount } from '../org/sortedDirectory';
 import { SubmitBar } from '../org/SubmitBar';
 import { WriteFormBody } from '../org/WriteFormBody';
 import { storeWorkspaces } from './cacheUpdates';
@@ -21,6 +22,7 @@ import { WORKSPACE_NAME_FIELD } from './nameFields';
 export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspace'>) {
   const dispatch = useAppDispatch();
   const currentMember = useCurrentMember();
+  const hasColleagues = useAppSelector(selectMemberCount) > 1;
   const pickMembers = useMemberPicker();
   const { control, handleSubmit, formState } = useForm({ defaultValues: { name: '', memberIds: [] as string[] } });
   const { value: memberIds, onChange: setMemberIds } = useController({ control, name: 'memberIds' }).field;
@@ -50,21 +52,23 @@ export function CreateWorkspaceScreen({ navigation }: ScreenProps<'CreateWorkspa
         }
       >
         <FormTextField control={control} name="name" {...WORKSPACE_NAME_FIELD} autoFocus />
-        <SelectField
-          label="Members"
-          icon={Users}
-          placeholder="Choose people"
-          value={memberIds.length > 0 ? `You and ${pluralize(memberIds.length, 'other')}` : undefined}
-          onPress={() =>
-            pickMembers({
-              title: 'Members',
-              isMultiple: true,
-              selectedIds: memberIds,
-              isEligible: ({ id }) => id !== currentMember.id,
-              onPick: setMemberIds,
-            })
-          }
-        />
+        {hasColleagues && (
+          <SelectField
+            label="Members"
+            icon={Users}
+            placeholder="Choose people"
+            value={memberIds.length > 0 ? `You and ${pluralize(memberIds.length, 'other')}` : undefined}
+            onPress={() =>
+              pickMembers({
+                title: 'Members',
+                isMultiple: true,
+                selectedIds: memberIds,
+                isEligible: ({ id }) => id !== currentMember.id,
+                onPick: setMemberIds,
+              })
+            }
+          />
+        )}
       </WriteFormBody>
     </MemberScreen>
   );

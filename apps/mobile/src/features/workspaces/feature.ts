@@ -21,7 +21,8 @@ declare module '../common/feature' {
     WorkspaceDetails: { workspaceId: string };
     RenameWorkspace: { workspaceId: string; name: string };
     Topics: { workspaceId: string };
-    CreateTopic: { workspaceId: string };
+    /** With `shouldGoBack`, the previous screen follows instead of the new topic's chat. */
+    CreateTopic: { workspaceId: string; shouldGoBack?: boolean };
     RenameTopic: { topicId: string; title: string };
   }
 }

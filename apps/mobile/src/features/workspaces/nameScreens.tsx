@@ -11,7 +11,7 @@ import { updateTopic } from './useTopicActions';
 
 export function CreateTopicScreen({ route, navigation }: ScreenProps<'CreateTopic'>) {
   const dispatch = useAppDispatch();
-  const { workspaceId } = route.params;
+  const { workspaceId, shouldGoBack } = route.params;
   return (
     <MemberScreen title="New topic" subtitle={useWorkspace(workspaceId)?.name}>
       <NameForm
@@ -22,7 +22,8 @@ export function CreateTopicScreen({ route, navigation }: ScreenProps<'CreateTopi
         }
         onSaved={(topic) => {
           dispatch(storeTopics([topic]));
-          navigation.replace('Chat', { topicId: topic.id });
+          if (shouldGoBack) navigation.goBack();
+          else navigation.replace('Chat', { topicId: topic.id });
         }}
       />
     </MemberScreen>
