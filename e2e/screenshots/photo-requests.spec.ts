@@ -63,10 +63,8 @@ test('photo request composer', async ({ org, openPhone }) => {
   await expect(phone.getText('No photo requests yet')).toBeVisible();
   await phone.captureScreen('photo-requests-empty');
 
-  await phone.getButton('New broadcast').click();
+  await phone.getButton('New photo request').click();
   await phone.getField('Title').fill(REQUEST_TITLE);
-  await phone.page.getByRole('switch', { name: 'Directive' }).click();
-  await phone.page.getByRole('switch', { name: 'Ask each location for a photo' }).click();
   await phone.getButton(/^Attach/).scrollIntoViewIfNeeded();
   await phone.captureScreen('photo-request-composer');
 

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
-import { useDraft } from '../../../sync/drafts';
+import type { PhotoRequestInput } from '../../../api/api.gen';
+import { saveDraft, useDraft } from '../../../sync/drafts';
 import type { LocalAttachment } from '../../../sync/outboxSlice';
+import type { AppThunk } from '../../../sync/types';
 import { MAX_BODY_LENGTH, validateText } from '../../../ui/strings';
 import { useCurrentMember } from '../../common/account';
 import { useDirectory } from '../../org/directory';
@@ -50,6 +52,15 @@ export function useBroadcastDraft() {
 
 export function hasContent({ title, body, attachments }: BroadcastDraft): boolean {
   return title !== '' || body !== '' || attachments.length > 0;
+}
+
+/** Starts an empty draft, as a directive when `photoRequest` is given. A draft that has content is kept unchanged. */
+export function startDraft(photoRequest?: PhotoRequestInput): AppThunk {
+  return (dispatch, getState) => {
+    const draft = getState().drafts[DRAFT_KEY] as BroadcastDraft | undefined;
+    if (draft && hasContent(draft)) return;
+    void dispatch(saveDraft(DRAFT_KEY, photoRequest && { ...EMPTY_DRAFT, isDirective: true, photoRequest }));
+  };
 }
 
 function validateAudience({ audience, teamIds }: BroadcastDraft, recipientCount: number): string | undefined {

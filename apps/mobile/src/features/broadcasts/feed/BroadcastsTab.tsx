@@ -3,13 +3,16 @@ import { useNavigation, useRoute, type RouteProp } from '@react-navigation/nativ
 import { StyleSheet, View } from 'react-native';
 
 import type { BroadcastFilter } from '../../../api/api.gen';
+import { useAppDispatch } from '../../../sync/hooks';
 import { Chip, ChipRow } from '../../../ui/Chip';
 import { spacing } from '../../../ui/tokens';
-import { useHasRole } from '../../common/account';
+import { useHasRole, useServerNow } from '../../common/account';
 import { CreateActionHost } from '../../common/CreateAction';
 import { useAppNavigation } from '../../common/feature';
 import { TabScreen } from '../../home/TabScreen';
+import { buildDefaultRequest } from '../../photoRequests/composer/defaultRequest';
 import { RequestList } from '../../photoRequests/list/RequestList';
+import { startDraft } from '../composer/draft';
 import { Feed } from './Feed';
 
 type TabFilter = BroadcastFilter | 'photo_requests';
@@ -18,10 +21,18 @@ type TabFilter = BroadcastFilter | 'photo_requests';
 type TabParams = Record<'Broadcasts', { filter: TabFilter } | undefined>;
 
 export function BroadcastsTab() {
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const tabNavigation = useNavigation<BottomTabNavigationProp<TabParams, 'Broadcasts'>>();
   const filter = useRoute<RouteProp<TabParams, 'Broadcasts'>>().params?.filter ?? 'all';
+  const showsRequests = filter === 'photo_requests';
   const canSend = useHasRole('manager');
+  const now = useServerNow();
+
+  function openComposer() {
+    dispatch(startDraft(showsRequests ? buildDefaultRequest(now) : undefined));
+    navigation.navigate('ComposeBroadcast');
+  }
 
   const renderChip = (value: TabFilter, label: string) => (
     <Chip label={label} isSelected={filter === value} onPress={() => tabNavigation.setParams({ filter: value })} />
@@ -38,11 +49,11 @@ export function BroadcastsTab() {
         </ChipRow>
       </View>
       <CreateActionHost
-        label="New broadcast"
+        label={showsRequests ? 'New photo request' : 'New broadcast'}
         isAvailable={canSend}
-        onPress={() => navigation.navigate('ComposeBroadcast')}
+        onPress={openComposer}
       >
-        {filter === 'photo_requests' ? <RequestList /> : <Feed key={filter} filter={filter} />}
+        {showsRequests ? <RequestList /> : <Feed key={filter} filter={filter} />}
       </CreateActionHost>
     </TabScreen>
   );

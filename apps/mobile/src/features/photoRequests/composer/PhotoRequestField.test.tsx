@@ -51,3 +51,42 @@ test('turning the directive into an announcement drops its photo request', async
   await waitFor(() => expect(server.listRequests('POST /broadcasts')).toHaveLength(1));
   expect(server.listRequests('POST /broadcasts')[0].body).not.toHaveProperty('photoRequest');
 });
+
+async function openRequestList() {
+  const server = createChainServer({ id: 'manager-1', role: 'manager' });
+  server.on('GET /photo-requests', { items: [] });
+  await renderApp({ server });
+  await pressControl(/^Broadcasts/, 'tab');
+  await pressControl('Photo requests');
+  await screen.findByText('No photo requests yet');
+}
+
+test('the list of photo requests opens the composer with the request turned on', async () => {
+  await openRequestList();
+
+  await pressControl('New photo request');
+
+  expect(await screen.findByRole('switch', { name: 'Ask each location for a photo' })).toBeChecked();
+});
+
+test('a new photo request keeps a draft that has content', async () => {
+  await openRequestList();
+  await pressControl('New photo request');
+  await fireEvent.changeText(await screen.findByLabelText('Title'), 'Winter window');
+  await pressControl('Back');
+
+  await pressControl('New photo request');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Winter window');
+});
+
+test('a photo request left empty does not carry over into the next broadcast', async () => {
+  await openRequestList();
+  await pressControl('New photo request');
+  await pressControl('Back');
+  await pressControl('All');
+
+  await pressControl('New broadcast');
+
+  expect(await screen.findByRole('switch', { name: 'Directive' })).not.toBeChecked();
+});

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
@@ -8,8 +7,8 @@ import { formatPeopleCount, pluralize } from '../../../ui/strings';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { spacing } from '../../../ui/tokens';
 import { useServerNow } from '../../common/account';
-import { buildDueAt } from '../../tasks/dueTime';
 import { DueField } from '../../tasks/form/DueField';
+import { buildDefaultRequest } from './defaultRequest';
 import { validatePhotoRequest, type Reach } from './reach';
 import { ScopeField } from './ScopeField';
 
@@ -44,18 +43,13 @@ export function PhotoRequestField({ value, reach, hasSubmitted, onChange, onFiel
   const now = useServerNow();
   const errors = value && reach && validatePhotoRequest(value, reach, now);
 
-  function toggleRequest(isEnabled: boolean) {
-    const dueAt = buildDueAt(addDays(now, 1), undefined);
-    onChange(isEnabled ? { scope: 'all', channels: [], locationIds: [], dueAt } : undefined);
-  }
-
   return (
     <>
       <SwitchRow
         label="Ask each location for a photo"
         description="Your attachments are the reference, and a board shows who is done."
         value={value !== undefined}
-        onChange={toggleRequest}
+        onChange={(isEnabled) => onChange(isEnabled ? buildDefaultRequest(now) : undefined)}
       />
       {errors && (
         <>
