@@ -112,7 +112,7 @@ export function TeamsRow({ member }: { member: Member }) {
       {...rowProps}
       icon={Users}
       title="Teams"
-      subtitle={teams.length > 0 ? (formatNames(teams, member.teamIds) ?? 'No team') : 'Create your first team'}
+      subtitle={teams.length > 0 ? (formatNames(teams, member.teamIds) ?? 'No team') : 'Create team'}
       onPress={teams.length > 0 ? pickTeams : () => navigation.navigate('EditTeam')}
     />
   );

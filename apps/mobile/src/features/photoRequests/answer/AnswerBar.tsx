@@ -65,7 +65,7 @@ export function AnswerBar({ request, response, onTakePhoto }: AnswerBarProps) {
     );
   }
   if (response.status === 'approved') return null;
-  if (!isAnswerNeeded) return <SubmitBar icon={Camera} label="Add a photo" variant="secondary" onPress={onTakePhoto} />;
+  if (!isAnswerNeeded) return <SubmitBar icon={Camera} label="Add photo" variant="secondary" onPress={onTakePhoto} />;
   return (
     <BottomBar>
       <Button icon={Camera} label="Open camera" onPress={onTakePhoto} />

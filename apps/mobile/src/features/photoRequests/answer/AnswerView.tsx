@@ -67,7 +67,7 @@ export function AnswerView({ request, response }: { request: PhotoRequest; respo
           <Field label="Your photos">
             <AttachmentStrip
               attachments={draft.attachments}
-              addAction={{ label: 'Add', onPress: openCamera }}
+              addAction={{ label: 'Add photo', onPress: openCamera }}
               onRemove={removePhoto}
             />
           </Field>
