@@ -1,8 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildLocation, buildMessage, buildPhoto } from '../../../test/builders';
+import { buildLocation, buildMessage, buildPhoto, buildWorkspace } from '../../../test/builders';
 import { ErrorResponse, FakeServer } from '../../../test/fakes/server';
 import { buildGalleryItem } from '../../../test/galleryBuilders';
+import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 import type { GalleryItem } from '../../api/api.gen';
 
@@ -12,6 +13,7 @@ const fair = buildLocation({ name: 'Spring fair', channel: 'event' });
 async function openGallery(items: GalleryItem[]) {
   const server = new FakeServer();
   server.locations = [downtown, fair];
+  server.on('GET /workspaces', { items: [buildWorkspace()] });
   server.on('GET /gallery', { items }).on('GET /gallery/latest', { items }).on('PUT /gallery/seen-marker', {});
   const app = await renderApp({ server });
   await fireEvent.press(await screen.findByRole('tab', { name: /^Gallery/ }));
@@ -106,4 +108,18 @@ test("a broadcast's photo opens its broadcast", async () => {
   await fireEvent.press(await screen.findByRole('button', { name: 'Open broadcast' }));
 
   expect(getRoute()).toMatchObject({ name: 'BroadcastDetail', params: { broadcastId: item.sourceId } });
+});
+
+test.each([
+  ['Location', 'Spring fair', { locationId: fair.id }],
+  ['Date', 'Yesterday', { from: expect.any(String), to: expect.any(String) }],
+  ['Workspace', 'Stores', { workspaceId: 'workspace-1' }],
+])('the %s filter is sent to the server', async (filterName, optionName, expectedQuery) => {
+  const { server } = await openGallery([]);
+
+  await pressControl(`${filterName}: any`);
+  await pressControl(optionName, 'radio');
+
+  await screen.findByText('No matches');
+  expect(server.listRequests('GET /gallery').at(-1).query).toMatchObject(expectedQuery);
 });

@@ -68,3 +68,28 @@ test("a topic's row shows its draft", async () => {
 
   expect(await screen.findByText('Draft: Half a thought')).toBeVisible();
 });
+
+test('lists the topic with the newest activity first', async () => {
+  const server = new FakeChatServer();
+  const olderTopic = buildTopic({ id: 'topic-2', title: 'Older', lastMessageAt: '2026-01-01T00:00:00Z' });
+  server.on('GET /workspaces/:id/topics', { items: [olderTopic, server.topic] });
+
+  await openTopics(server);
+
+  const rows = screen.getAllByRole('button', { name: /^(Older|Window displays)/ });
+  expect(rows[0]).toHaveAccessibleName(/^Window displays/);
+});
+
+test('the Archived filter lists only archived topics', async () => {
+  const server = new FakeChatServer();
+  const archivedTopic = buildTopic({ id: 'topic-2', title: 'Summer sale', archived: true });
+  server.on('GET /workspaces/:id/topics', ({ query }) => ({
+    items: [query.archived === 'true' ? archivedTopic : server.topic],
+  }));
+  await openTopics(server);
+
+  await pressControl('Archived', 'tab');
+
+  expect(await screen.findByRole('button', { name: /^Summer sale/ })).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Window displays/ })).toBeNull();
+});
