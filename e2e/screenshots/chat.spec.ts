@@ -1,4 +1,5 @@
 import { getSendButton, pressAndHold, typeAndSend } from '../support/chat';
+import { LONG_NAME, LONG_TITLE } from '../support/longNames';
 import { expect, test } from '../support/test';
 
 // Opening a topic moves a read marker, so these sign in as members whose counts no other picture shows.
@@ -51,10 +52,9 @@ test('expired trial', async ({ openPhone }) => {
 });
 
 test('failures and the outbox', async ({ org, openPhone }) => {
-  const title = 'Windows, entrances and front tables for the spring campaign';
-  const topic = await org.manager.post(`/workspaces/${org.workspace.id}/topics`, { title });
+  const topic = await org.manager.post(`/workspaces/${org.workspace.id}/topics`, { title: LONG_TITLE });
   const phone = await openPhone(org.member);
-  await openTopic(phone, 'Stores', title);
+  await openTopic(phone, 'Stores', LONG_TITLE);
   await expect(phone.getText('No messages yet')).toBeVisible();
   await phone.captureScreen('chat-empty');
 
@@ -82,4 +82,40 @@ test('failures and the outbox', async ({ org, openPhone }) => {
   await org.manager.delete(`/workspaces/${org.workspace.id}/members/${org.member.memberId}`);
   await expect(phone.getText('No longer available')).toBeVisible();
   await phone.captureScreen('chat-no-access');
+});
+
+test('long names', async ({ org, openPhone }) => {
+  await org.manager.patch('/me/membership', { displayName: LONG_NAME });
+  await org.admin.patch(`/locations/${org.location.id}`, { name: LONG_TITLE });
+  const question = await org.manager.sendText(org.topic.id, 'Is the window ready?', { locationId: org.location.id });
+  await org.admin.sendText(org.topic.id, 'Almost.', { replyTo: question.id });
+  const phone = await openPhone(org.member);
+  await phone.navigate('Chat', { topicId: org.topic.id });
+  await phone.getButton('Attach').click();
+  await phone.pickFiles('Photo library');
+  await expect(phone.getButton('Remove location')).toBeVisible();
+  await phone.captureScreen('chat-long-names');
+
+  await phone.getButton(LONG_TITLE).click();
+  await phone.captureScreen('chat-location-picker');
+
+  await phone.page.getByRole('radio', { name: 'No location' }).click();
+  await phone.getButton(`Profile: ${LONG_NAME}`).click();
+  await phone.captureScreen('profile-long-name');
+});
+
+test('empty and offline outbox', async ({ org, openPhone }) => {
+  const phone = await openPhone(org.member);
+  await phone.navigate('Outbox');
+  await phone.captureScreen('outbox-empty');
+
+  await phone.navigate('Chat', { topicId: org.topic.id });
+  await phone.setOnline(false);
+  await typeAndSend(phone, 'The spring window is ready.');
+  await phone.navigate('Outbox');
+  await expect(phone.getText('Waiting to send')).toBeVisible();
+  await phone.captureScreen('outbox-offline');
+
+  await phone.getButton('Options: Message').click();
+  await phone.captureScreen('outbox-menu');
 });

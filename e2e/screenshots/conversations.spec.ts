@@ -1,9 +1,8 @@
 import { pressAndHold } from '../support/chat';
 import { blockMember, muteChat, reportMessage, sendDirectMessage, setReaction } from '../support/conversations';
 import { sendPhoto } from '../support/gallery';
+import { LONG_NAME } from '../support/longNames';
 import { expect, test } from '../support/test';
-
-const LONG_NAME = 'Maximiliana Alexandrina Featherstonehaugh-Cholmondeley Smith';
 
 test('direct messages', async ({ org, openPhone }) => {
   const colleague = await org.addMember(LONG_NAME);
@@ -116,4 +115,11 @@ test('reports', async ({ org, openPhone }) => {
 
   await elin.getButton('Back').click();
   await elin.captureScreen('reports-home');
+});
+
+test('no conversations', async ({ org, openPhone }) => {
+  const phone = await openPhone(org.member);
+  await phone.navigate('Conversations');
+  await expect(phone.getText('No conversations yet')).toBeVisible();
+  await phone.captureScreen('conversations-empty');
 });

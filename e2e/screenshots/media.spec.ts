@@ -89,3 +89,15 @@ test('photo viewer', async ({ openPhone }) => {
     .click();
   await phone.captureScreen('media-viewer-photo');
 });
+
+test('media that fails to load', async ({ openPhone }) => {
+  const phone = await openPlanogramTopic(openPhone);
+  await phone.page.route('**/attachments/**', (route) => route.abort());
+  await phone.getButton('Play voice note').click();
+  await expect(phone.getText(/Couldn't load/)).toBeVisible();
+  await phone.captureScreen('media-voice-failed');
+
+  await phone.getButton(/^Video/).click();
+  await expect(phone.getText(/Couldn't play/)).toBeVisible();
+  await phone.captureScreen('media-viewer-failed');
+});

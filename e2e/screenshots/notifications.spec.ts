@@ -9,3 +9,11 @@ for (const permission of ['askable', 'blocked']) {
     await phone.captureScreen(`notifications-${permission}`);
   });
 }
+
+test('notification settings while notifications are blocked', async ({ org, openPhone }) => {
+  const phone = await openPhone(org.member);
+  await phone.page.evaluate(() => localStorage.setItem('notificationPermission', 'blocked'));
+  await phone.navigate('NotificationSettings');
+  await expect(phone.getText('Open settings')).toBeVisible();
+  await phone.captureScreen('notification-settings-blocked');
+});

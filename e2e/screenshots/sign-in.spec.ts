@@ -46,3 +46,15 @@ test('sign-in after the session ended', async ({ openPhone }) => {
   await phone.restart();
   await phone.captureScreen('sign-in-session-ended');
 });
+
+test('sign-in on a slow or absent connection', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.setOnline(false);
+  await requestCode(phone, 'maya@northshop.example');
+  await expect(phone.getText(/couldn't reach/)).toBeVisible();
+  await phone.captureScreen('sign-in-offline');
+
+  await phone.page.route('**/auth/code', () => undefined);
+  await phone.getButton('Send me a code').click();
+  await phone.captureScreen('sign-in-sending');
+});

@@ -1,5 +1,6 @@
 import { ApiUser } from '../support/api';
 import { pressAndHold } from '../support/chat';
+import { LONG_NAME } from '../support/longNames';
 import { expect, test } from '../support/test';
 
 test('workspaces', async ({ openPhone }) => {
@@ -64,4 +65,33 @@ test('no workspaces', async ({ baseURL, org, openPhone }) => {
   const memberPhone = await openPhone(await org.addMember('Priya Raman'));
   await expect(memberPhone.getText('No workspaces yet')).toBeVisible();
   await memberPhone.captureScreen('workspaces-empty-member');
+});
+
+test('no topics', async ({ org, openPhone }) => {
+  const phone = await openPhone(org.manager);
+  await phone.getButton(/^Stores/).click();
+  await phone.openTab('Archived');
+  await expect(phone.getText('No archived topics')).toBeVisible();
+  await phone.captureScreen('topics-archived-empty');
+
+  await org.manager.patch(`/topics/${org.topic.id}`, { archived: true });
+  await phone.openTab('Open');
+  await expect(phone.getText('No open topics')).toBeVisible();
+  await phone.captureScreen('topics-empty');
+});
+
+test('member search in a large workspace', async ({ org, openPhone }) => {
+  const names = [LONG_NAME, ...Array.from({ length: 8 }, (_, index) => `Seasonal helper ${index + 1}`)];
+  const members = await Promise.all(names.map((name) => org.addMember(name)));
+  await org.manager.post(`/workspaces/${org.workspace.id}/members`, {
+    memberIds: members.map(({ memberId }) => memberId),
+  });
+  const phone = await openPhone(org.manager);
+  await phone.navigate('WorkspaceDetails', { workspaceId: org.workspace.id });
+  await phone.getField('Search members').fill('ma');
+  await phone.getButton(`Remove ${LONG_NAME}`).scrollIntoViewIfNeeded();
+  await phone.captureScreen('workspace-details-search');
+
+  await phone.getButton(`Remove ${LONG_NAME}`).click();
+  await phone.captureScreen('workspace-remove-member');
 });

@@ -104,11 +104,18 @@ export class Phone {
   /** Saves <name>-light.png and <name>-dark.png. */
   async captureScreen(name: string) {
     await this.page.mouse.move(0, 0);
-    for (const colorScheme of ['dark', 'light']) {
-      await this.page.emulateMedia({ colorScheme });
-      await this.waitForStablePicture();
-      await this.page.screenshot({ path: this.getScreenshotPath(`${name}-${colorScheme}`) });
-    }
+    const darkPicture = await this.captureScheme(name, 'dark');
+    const lightPicture = await this.captureScheme(name, 'light');
+    if (!darkPicture.equals(lightPicture)) return;
+    // A screen that is still mounting can miss the change of the color scheme.
+    await this.captureScheme(name, 'dark');
+    await this.captureScheme(name, 'light');
+  }
+
+  private async captureScheme(name: string, colorScheme: 'dark' | 'light') {
+    await this.page.emulateMedia({ colorScheme });
+    await this.waitForStablePicture();
+    return this.page.screenshot({ path: this.getScreenshotPath(`${name}-${colorScheme}`) });
   }
 
   private async waitForStablePicture() {
