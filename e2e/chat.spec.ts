@@ -138,3 +138,16 @@ test('messages missed while offline are shown from the first', async ({ org, ope
   await expect(phone.getButton(/^Jump to latest, \d+ unread/)).toBeVisible();
   await expect(phone.getText('Update 1', { exact: true })).toBeInViewport();
 });
+
+test('the latest message stays in view when the keyboard takes half of the screen', async ({ org, openPhone }) => {
+  await sendUpdates(org.member, org.topic.id, 40);
+  const phone = await openPhone(org.member);
+  await openTopic(phone);
+  await typeAndSend(phone, 'The window is ready.');
+  await expect(phone.getText('The window is ready.', { exact: true })).toBeInViewport();
+  await expect(phone.getText('Sending…')).toBeHidden();
+
+  await phone.page.setViewportSize({ width: 390, height: 400 });
+
+  await expect(phone.getText('The window is ready.', { exact: true })).toBeInViewport();
+});

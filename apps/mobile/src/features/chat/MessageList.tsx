@@ -73,7 +73,7 @@ export function MessageList({
   const newerLoader = useLoader(() => dispatch(loadPage(topicId, { after: messages.at(-1)?.sequence })));
 
   const { isSettled, markScrolling } = useScrollSettling();
-  const { listProps, isAtEnd, lastVisibleSequence } = useViewport(listRef, messages);
+  const { listProps, keepEndVisible, isAtEnd, lastVisibleSequence } = useViewport(listRef, messages);
   const isAtLatest = isAtEnd && !hasNewer;
   useReadMarker(topicId, pendingLoader ? undefined : lastVisibleSequence);
   useBacklogEffect(topicMessages, (sequence) => isAtLatest && onBacklog(sequence));
@@ -121,7 +121,7 @@ export function MessageList({
     );
   }
   return (
-    <View style={styles.list}>
+    <View onLayout={keepEndVisible} style={styles.list}>
       <FlashList
         ref={listRef}
         data={rows}

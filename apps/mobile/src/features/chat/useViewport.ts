@@ -1,5 +1,6 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import type { Message } from '../../api/api.gen';
 import type { Row } from './rows';
@@ -7,11 +8,12 @@ import type { Row } from './rows';
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 2, minimumViewTime: 150 };
 const SETTLE_DELAY_MS = 500;
 
-/** Tracks which of `messages` are on screen. Spread `listProps` on the list. */
+/** Tracks which of `messages` are on screen. Spread `listProps` on the list, and pass `keepEndVisible` its container's layout. */
 export function useViewport(listRef: RefObject<FlashListRef<Row> | null>, messages: Message[]) {
   const [viewable, setViewable] = useState({ rowIds: [] as string[], hasLastRow: true });
   // A list that fits on screen gets no scroll event, and without one FlashList can report the wrong rows as viewable.
   const [fittedSequence, setFittedSequence] = useState<number>();
+  const heightRef = useRef(0);
 
   const listProps: Partial<FlashListProps<Row>> = {
     viewabilityConfig: VIEWABILITY,
@@ -30,8 +32,17 @@ export function useViewport(listRef: RefObject<FlashListRef<Row> | null>, messag
     },
   };
 
+  // FlashList stays at the end only through a small change of its height, and the keyboard takes half of it.
+  function keepEndVisible({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const hasShrunk = layout.height < heightRef.current;
+    heightRef.current = layout.height;
+    const wasAtEnd = fittedSequence !== undefined || (viewable.hasLastRow && viewable.rowIds.length > 0);
+    if (hasShrunk && wasAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }
+
   return {
     listProps,
+    keepEndVisible,
     isAtEnd: fittedSequence !== undefined || viewable.hasLastRow,
     lastVisibleSequence: fittedSequence ?? messages.findLast(({ id }) => viewable.rowIds.includes(id))?.sequence,
   };
