@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
@@ -28,5 +29,13 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       },
     [preference, storage, systemScheme],
   );
-  return theme && <ThemeContext value={theme}>{children}</ThemeContext>;
+  return (
+    theme && (
+      <ThemeContext value={theme}>
+        {/* The default, for screens outside the navigator. A StatusBar that mounts later overrides it. */}
+        <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+        {children}
+      </ThemeContext>
+    )
+  );
 }

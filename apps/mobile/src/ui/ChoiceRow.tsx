@@ -1,21 +1,36 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
-
-const MARKS = { radio: [Circle, CircleCheck], checkbox: [Square, SquareCheck] } as const;
+import { createStyles } from './theme';
+import { radii } from './tokens';
 
 interface ChoiceRowProps extends Omit<ListRowProps, 'role' | 'trailing'> {
-  role: keyof typeof MARKS;
+  role: 'radio' | 'checkbox';
   isChecked: boolean;
 }
 
 export function ChoiceRow({ isChecked, ...props }: ChoiceRowProps) {
+  const styles = useStyles();
   const mark = (
-    <Icon icon={MARKS[props.role][isChecked ? 1 : 0]} size={22} color={isChecked ? 'primary' : 'inputBorder'} />
+    <View style={[styles.mark, styles[props.role], isChecked && styles.checked]}>
+      {isChecked && <Icon icon={Check} size={16} color="onPrimary" />}
+    </View>
   );
   return <ListRow {...props} aria-checked={isChecked} trailing={mark} />;
 }
+
+const useStyles = createStyles((colors) => ({
+  mark: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.inputBorder,
+  },
+  radio: { borderRadius: radii.pill },
+  checkbox: { borderRadius: 6 },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

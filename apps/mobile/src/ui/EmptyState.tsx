@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LucideIcon } from './Icon';
 import { IconTile } from './IconTile';
@@ -16,8 +17,9 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, tone, title, text, children }: EmptyStateProps) {
+  const paddingBottom = spacing.xl + useSafeAreaInsets().bottom;
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { paddingBottom }]}>
       <IconTile icon={icon} tone={tone} size={72} />
       <Text role="heading" variant="header" align="center" style={styles.title}>
         {title}
@@ -31,7 +33,7 @@ export function EmptyState({ icon, tone, title, text, children }: EmptyStateProp
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: 32, paddingTop: 64, paddingBottom: spacing.xl },
+  content: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: 32, paddingTop: 64 },
   title: { alignSelf: 'stretch', marginTop: spacing.md },
   text: { alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch', gap: 10, marginTop: spacing.lg },

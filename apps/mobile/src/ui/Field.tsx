@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
-import { radii, sizes, spacing } from './tokens';
+import { radii, sizes, spacing, typography } from './tokens';
 
 export interface FieldProps {
   label: string;
@@ -37,8 +37,12 @@ export function Field({ label, isOptional, hint, error, children }: FieldProps &
   );
 }
 
+/** An error can share the room above the keyboard with a field and a button. */
+const MAX_ERROR_FONT_SCALE = 1.5;
+
 /** Renders nothing without `text`. */
 export function ErrorText({ text }: { text?: string }) {
+  const lineHeight = typography.secondary.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_ERROR_FONT_SCALE);
   useEffect(() => {
     // Only Android has live regions.
     if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
@@ -47,10 +51,10 @@ export function ErrorText({ text }: { text?: string }) {
   if (!text) return null;
   return (
     <View role="alert" aria-live="polite" style={styles.error}>
-      <View style={styles.errorIcon}>
+      <View style={[styles.errorIcon, { height: lineHeight }]}>
         <Icon icon={CircleAlert} size={16} color="danger" />
       </View>
-      <Text variant="secondary" color="danger" style={styles.errorText}>
+      <Text variant="secondary" color="danger" maxFontSizeMultiplier={MAX_ERROR_FONT_SCALE} style={styles.errorText}>
         {text}
       </Text>
     </View>
@@ -62,6 +66,7 @@ export const useInputBoxStyles = createStyles((colors) => ({
   box: {
     minHeight: sizes.input,
     paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     borderRadius: radii.control,
@@ -73,6 +78,6 @@ export const useInputBoxStyles = createStyles((colors) => ({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   error: { flexDirection: 'row', gap: 6 },
-  errorIcon: { paddingTop: spacing.xs / 2 },
+  errorIcon: { justifyContent: 'center' },
   errorText: { flex: 1 },
 });

@@ -34,6 +34,6 @@ export function SelectField({ value, placeholder, icon = ChevronDown, onPress, .
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   value: { flex: 1 },
 });

@@ -55,7 +55,7 @@ export function EditLocationScreen({ route }: ScreenProps<'EditLocation'>) {
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Downtown"
+        placeholder="For example, Downtown"
         blankError="Give the location a name."
         autoFocus={!location}
       />

@@ -71,7 +71,7 @@ export function EditTeamScreen({ route }: ScreenProps<'EditTeam'>) {
         control={form.control}
         name="name"
         label="Name"
-        placeholder="East"
+        placeholder="For example, East"
         blankError="Give the team a name."
         autoFocus={!team}
       />

@@ -12,6 +12,7 @@ import { IconTile } from '../../ui/IconTile';
 import { pluralize } from '../../ui/strings';
 import { Text } from '../../ui/Text';
 import { spacing, type Tone } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { useOrg } from '../common/account';
 import { useTrialDaysLeft } from '../org/trial';
 import { getTrialTone } from '../org/TrialNotice';
@@ -46,7 +47,7 @@ export function TrialCard() {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <IconTile icon={icon} tone={tone} />
+        {!useHasLargeText() && <IconTile icon={icon} tone={tone} />}
         <View style={styles.text}>
           <Text weight="semibold">{title}</Text>
           <Text variant="secondary" color="textMuted">

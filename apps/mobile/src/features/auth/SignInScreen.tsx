@@ -52,6 +52,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <FormBody
         footer={
           <BottomBar>
+            <ErrorText text={submit.errorText} />
             <Button label="Send me a code" isBusy={submit.isBusy} onPress={submit.run} />
           </BottomBar>
         }
@@ -80,7 +81,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           validate={(email) => (EMAIL_PATTERN.test(normalizeEmail(email)) ? undefined : INVALID_EMAIL_TEXT)}
           onSubmitEditing={() => submit.run()}
         />
-        <ErrorText text={submit.errorText} />
         {submit.errorText !== undefined && (
           <Button label="I already have a code" variant="text" onPress={enterEarlierCode} />
         )}

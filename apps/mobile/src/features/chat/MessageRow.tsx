@@ -16,7 +16,7 @@ import { useMemberName } from '../org/directory';
 import { MessageContent } from './MessageContent';
 import { useRowActions } from './RowActions';
 import type { Row } from './rows';
-import { DaySeparator, UnreadSeparator } from './Separators';
+import { Separator } from './Separator';
 
 const AVATAR_SIZE = 36;
 const LONG_PRESS_MS = 350;
@@ -40,8 +40,7 @@ function MessageRowView({ row, isHighlighted }: { row: Row; isHighlighted: boole
 
   return (
     <View>
-      {row.isFirstOfDay && <DaySeparator instant={row.createdAt} />}
-      {row.isFirstUnread && <UnreadSeparator />}
+      {(row.isFirstOfDay || row.isFirstUnread) && <Separator row={row} />}
       <GestureDetector gesture={longPress} touchAction="pan-y">
         <View
           collapsable={false}
@@ -65,11 +64,11 @@ function MessageRowView({ row, isHighlighted }: { row: Row; isHighlighted: boole
                   onPress={() => showProfile(row.senderId)}
                   style={styles.name}
                 >
-                  <Text weight="bold" numberOfLines={1}>
+                  <Text weight="bold" numberOfLines={1} maxFontSizeMultiplier={1.5}>
                     {senderName}
                   </Text>
                 </Touchable>
-                <Text variant="caption" color="textMuted">
+                <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
                   {time}
                 </Text>
               </View>

@@ -11,6 +11,7 @@ import { useServerNow } from '../common/account';
 import { useAppNavigation } from '../common/feature';
 import { useRetryOnReconnect } from '../common/QueryBoundary';
 import { selectMemberCount } from '../org/sortedDirectory';
+import { useIsReadOnly } from '../org/trial';
 import { workspaceApi } from '../workspaces/workspaceApi';
 import { ConversationRow } from './ConversationRow';
 import { selectHomeConversations, selectStartedConversations } from './selectors';
@@ -24,7 +25,8 @@ export function ConversationSection() {
   const conversations = useAppSelector(selectHomeConversations, shallowEqual);
   const totalCount = useAppSelector((state) => selectStartedConversations(state).length);
   const hasColleagues = useAppSelector(selectMemberCount) > 1;
-  if (!hasColleagues && totalCount === 0) return null;
+  const isReadOnly = useIsReadOnly();
+  if ((!hasColleagues || isReadOnly) && totalCount === 0) return null;
 
   const openPeople = () => navigation.navigate('People');
   const hasNoConversations = query.currentData !== undefined && totalCount === 0;
@@ -33,7 +35,7 @@ export function ConversationSection() {
     <View>
       <SectionHeader
         title="Direct messages"
-        action={hasNoConversations ? undefined : { label: 'New message', onPress: openPeople }}
+        action={hasNoConversations || isReadOnly ? undefined : { label: 'New message', onPress: openPeople }}
       />
       {conversations.map((conversation) => (
         <ConversationRow key={conversation.id} conversation={conversation} now={now} />

@@ -1,15 +1,16 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import { shallowEqual } from 'react-redux';
 
 import { useAppSelector } from '../../sync/hooks';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconButton } from '../../ui/IconButton';
 import { List } from '../../ui/List';
 import { useServerNow } from '../common/account';
+import { CreateActionHost, CreateButton } from '../common/CreateAction';
 import type { ScreenProps } from '../common/feature';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
+import { useIsReadOnly } from '../org/trial';
+import { UpgradeNotice } from '../org/UpgradeNotice';
 import { workspaceApi } from '../workspaces/workspaceApi';
 import { ConversationRow } from './ConversationRow';
 import { selectStartedConversations } from './selectors';
@@ -19,27 +20,29 @@ export function ConversationsScreen({ navigation }: ScreenProps<'Conversations'>
   const query = workspaceApi.useGetAllConversationsQuery();
   const conversations = useAppSelector(selectStartedConversations, shallowEqual);
   return (
-    <MemberScreen
-      title="Direct messages"
-      actions={<IconButton icon={SquarePen} label="New message" onPress={() => navigation.navigate('People')} />}
-    >
-      <QueryBoundary query={query}>
-        {() => (
-          <List
-            query={query}
-            data={conversations}
-            keyExtractor={(conversation) => conversation.id}
-            renderItem={({ item }) => <ConversationRow conversation={item} now={now} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon={MessageCircle}
-                title="No conversations yet"
-                text="Start one to talk privately with a colleague."
-              />
-            }
-          />
-        )}
-      </QueryBoundary>
+    <MemberScreen title="Direct messages">
+      <CreateActionHost label="New message" onPress={() => navigation.navigate('People')}>
+        <QueryBoundary query={query}>
+          {() => (
+            <List
+              query={query}
+              data={conversations}
+              keyExtractor={(conversation) => conversation.id}
+              renderItem={({ item }) => <ConversationRow conversation={item} now={now} />}
+              ListEmptyComponent={
+                <EmptyState
+                  icon={MessageCircle}
+                  title="No conversations yet"
+                  text="Start one to talk privately with a colleague."
+                >
+                  <CreateButton />
+                </EmptyState>
+              }
+            />
+          )}
+        </QueryBoundary>
+      </CreateActionHost>
+      {useIsReadOnly() && <UpgradeNotice />}
     </MemberScreen>
   );
 }

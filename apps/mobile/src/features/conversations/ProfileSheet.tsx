@@ -104,7 +104,13 @@ export function useProfileSheet(): (memberId: string) => void {
 }
 
 const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  fact: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   factText: { flex: 1 },
   buttons: { gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -27,7 +27,7 @@ export function QuickActionCard({ icon, title, subtitle, disabled, onPress }: Qu
       <Text variant="secondary" weight="semibold" maxFontSizeMultiplier={1.3} style={styles.title}>
         {title}
       </Text>
-      <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" color="textMuted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {subtitle}
       </Text>
     </Touchable>
@@ -43,5 +43,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   wideCard: { minWidth: '40%' },
-  title: { marginTop: 6, fontSize: 13 },
+  title: { marginTop: spacing.sm, marginBottom: 2, fontSize: 13, lineHeight: 16 },
 }));

@@ -60,5 +60,6 @@ const useStyles = createStyles((colors) => ({
   // Tabs are equally wide, except on a narrow phone, where the longest label takes room from the others.
   tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 1, paddingTop: 9, paddingBottom: 6 },
   label: { fontSize: 11 },
-  badge: { position: 'absolute', top: 3, left: '50%', marginLeft: 5 },
+  // A longer count grows to the left, so that the last tab's stays on screen.
+  badge: { position: 'absolute', top: 3, right: '50%', marginRight: -26 },
 }));

@@ -31,10 +31,10 @@ export function FileCard({ attachment, onLongPress }: { attachment: AnyAttachmen
       >
         <IconTile icon={icon} tone={tone} size={40} />
         <View style={styles.text}>
-          <Text variant="secondary" weight="medium" numberOfLines={2}>
+          <Text variant="secondary" weight="medium" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {fileName}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
             {isDownloading ? `Downloading… ${Math.round(downloadedFraction * 100)}%` : details}
           </Text>
         </View>

@@ -19,6 +19,7 @@ import { useSheets } from '../../ui/sheets/useSheets';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { Intro } from '../auth/Intro';
 import type { ScreenProps } from '../common/feature';
 import { useDeleteAccount, useSignOut } from '../settings/accountActions';
@@ -35,7 +36,7 @@ function OptionCard({ icon, title, text, onPress }: OptionCardProps) {
   return (
     <Touchable role="button" onPress={onPress}>
       <Card style={styles.option}>
-        <IconTile icon={icon} />
+        {!useHasLargeText() && <IconTile icon={icon} />}
         <View style={styles.optionText}>
           <Text weight="semibold">{title}</Text>
           <Text variant="secondary" color="textMuted">

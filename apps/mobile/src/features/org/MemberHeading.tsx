@@ -5,14 +5,19 @@ import type { Member } from '../../api/api.gen';
 import { Avatar } from '../../ui/Avatar';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+
+/** A longer name is set smaller, so that its words fit a line. */
+const MAX_TITLE_LENGTH = 30;
 
 /** The avatar and name at the top of a screen about one member, above `children`. */
 export function MemberHeading({ member, children }: { member: Member; children?: ReactNode }) {
+  const isStacked = useHasLargeText();
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, !isStacked && styles.inlineHeading]}>
       <Avatar name={member.displayName} size={64} />
-      <View style={styles.text}>
-        <Text role="heading" variant="title">
+      <View style={[styles.text, !isStacked && styles.inlineText]}>
+        <Text role="heading" variant={member.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
           {member.displayName}
         </Text>
         {children}
@@ -22,6 +27,8 @@ export function MemberHeading({ member, children }: { member: Member; children?:
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
-  text: { flex: 1, gap: 2 },
+  heading: { gap: spacing.lg, padding: spacing.lg },
+  inlineHeading: { flexDirection: 'row', alignItems: 'center' },
+  text: { gap: 2 },
+  inlineText: { flex: 1 },
 });

@@ -33,7 +33,7 @@ export function OutboxRow({ item }: { item: OutboxItem }) {
         <IconTile icon={Send} tone={item.failureCode ? 'danger' : 'neutral'} />
       )}
       <View style={styles.content}>
-        <Text weight="medium" numberOfLines={1}>
+        <Text weight="medium" numberOfLines={2}>
           {destination ? `${title} in ${destination}` : title}
         </Text>
         {!!detail && (

@@ -31,7 +31,7 @@ export function OutboxScreen() {
         <Banner
           tone="warning"
           icon={CloudOff}
-          text="You're offline. Everything here is saved on your phone."
+          text="You're offline. Nothing is lost."
           action={{ label: 'Reconnect', onPress: () => dispatch(reconnect()) }}
         />
       )}

@@ -12,6 +12,8 @@ import { useCurrentMember } from '../common/account';
 import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { getPeerId } from '../conversations/people';
+import { PermissionNotice } from '../notifications/PermissionNotice';
+import { usePermission } from '../notifications/usePermission';
 import { useMember } from '../org/directory';
 import { SettingsInset, SettingsList } from '../org/SettingsList';
 import { useIsReadOnly } from '../org/trial';
@@ -48,11 +50,17 @@ export function NotificationSettingsScreen() {
   const query = api.useGetPreferencesQuery();
   const mutedIds = useAppSelector(selectMutedIds);
   const isReadOnly = useIsReadOnly();
+  const { permission } = usePermission();
   return (
     <MemberScreen title="Notifications">
       <QueryBoundary query={query}>
         {() => (
           <SettingsList>
+            {(permission === 'askable' || permission === 'blocked') && (
+              <SettingsInset>
+                <PermissionNotice />
+              </SettingsInset>
+            )}
             <QuietHoursSettings />
             <SectionHeader title="Muted" />
             {mutedIds.map((recordId) => (

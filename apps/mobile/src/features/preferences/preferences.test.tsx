@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeChatServer, openChat } from '../../../test/chat';
+import { createFakeDevice } from '../../../test/fakes/device';
 import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
 
@@ -13,6 +14,17 @@ async function openWithPreferences(screenName: string, getFields) {
   await app.navigate(screenName);
   return app;
 }
+
+test('the notification settings say when the system blocks notifications', async () => {
+  const device = createFakeDevice();
+  device.notifications.permission = 'blocked';
+  const { navigate } = await renderApp({ device, server: new FakeChatServer() });
+
+  await navigate('NotificationSettings');
+
+  await screen.findByRole('switch', { name: 'Quiet hours' });
+  expect(await screen.findByRole('button', { name: /Open settings/ })).toBeOnTheScreen();
+});
 
 test('a topic muted offline is listed as muted', async () => {
   const { setOnline, navigate } = await openChat();

@@ -5,7 +5,7 @@ import type { Message } from '../../api/api.gen';
 import { MenuItems } from '../../ui/sheets/useSheets';
 import { Text } from '../../ui/Text';
 import { createStyles } from '../../ui/theme';
-import { radii, spacing } from '../../ui/tokens';
+import { radii, sizes, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useReactorList } from './ReactorList';
 import { useReactions } from './useReactions';
@@ -54,8 +54,8 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.sm,
   },
   button: {
-    width: 46,
-    height: 46,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1.5,

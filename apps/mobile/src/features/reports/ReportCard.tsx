@@ -34,7 +34,7 @@ function ReportedMessage({ report, now }: { report: Report; now: number }) {
       <View style={styles.sender}>
         <Avatar name={senderName} />
         <View style={styles.senderText}>
-          <Text weight="bold" numberOfLines={1}>
+          <Text weight="bold" numberOfLines={2}>
             {senderName}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
@@ -13,6 +14,7 @@ import { useRecentSearches } from './useRecentSearches';
 
 export function RecentSearches({ onPick }: { onPick: (text: string) => void }) {
   const { texts, remove, clear } = useRecentSearches();
+  const paddingBottom = useSafeAreaInsets().bottom;
   if (texts.length === 0) {
     return (
       <EmptyState
@@ -23,7 +25,11 @@ export function RecentSearches({ onPick }: { onPick: (text: string) => void }) {
     );
   }
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingBottom }}
+    >
       <SectionHeader title="Recent searches" action={{ label: 'Clear all', onPress: clear }} />
       {texts.map((text) => (
         <View key={text} style={styles.row}>

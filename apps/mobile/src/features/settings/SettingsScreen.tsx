@@ -91,7 +91,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <SettingsRow
             icon={ShieldCheck}
             title="Admin settings"
-            subtitle="Members, invites, teams, locations"
+            subtitle="People, teams and locations"
             onPress={() => navigation.navigate('AdminSettings')}
           />
         )}

@@ -43,7 +43,7 @@ test('a manager renames the workspace', async () => {
   const { server } = await openDetails('manager');
   server.on('PATCH /workspaces/:id', ({ body }) => ({ ...server.workspace, ...body, version: 2 }));
 
-  await pressControl('Rename');
+  await pressControl('Rename workspace');
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Shops');
   await pressControl('Save');
 
@@ -54,6 +54,15 @@ test('a member cannot manage the workspace', async () => {
   await openDetails('member');
 
   expect(screen.queryByRole('button', { name: /^(Add people|Rename|Remove)/ })).toBeNull();
+});
+
+test('leaving shows no progress before it is confirmed', async () => {
+  await openDetails('member');
+
+  await pressControl('Leave workspace');
+
+  await screen.findByText('Leave Stores?');
+  expect(screen.getByRole('button', { name: 'Leave workspace', includeHiddenElements: true })).not.toBeBusy();
 });
 
 test('leaving returns to Home without the workspace', async () => {

@@ -4,7 +4,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useMemo, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import type { Member, Workspace } from '../../api/api.gen';
 import { Avatar } from '../../ui/Avatar';
@@ -30,6 +31,12 @@ import { useMuteMenuItem } from '../preferences/useMuteMenuItem';
 import { useMembershipActions } from './useMembershipActions';
 
 const MAX_MEMBERS_WITHOUT_SEARCH = 10;
+/** The room for matching members between the focused search field and the keyboard. */
+const SEARCH_RESULTS_HEIGHT = 160;
+
+function renderScrollView(props: ScrollViewProps) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={SEARCH_RESULTS_HEIGHT} />;
+}
 
 interface ActionRowProps {
   title: string;
@@ -44,6 +51,7 @@ function ActionRow({ title, icon, isDestructive, isBusy, onPress }: ActionRowPro
   return (
     <ListRow
       title={title}
+      aria-busy={isBusy}
       titleColor={isDestructive ? 'danger' : 'text'}
       leading={<IconTile icon={icon} size={36} tone={isDestructive ? 'danger' : 'primary'} />}
       trailing={isBusy && <ActivityIndicator color={colors.textMuted} />}
@@ -98,7 +106,7 @@ export function WorkspaceDetails({ workspace, query }: { workspace: Workspace; q
       )}
       {canManage && (
         <ActionRow
-          title="Rename"
+          title="Rename workspace"
           icon={Pencil}
           onPress={() => navigation.navigate('RenameWorkspace', { workspaceId, name })}
         />
@@ -129,13 +137,15 @@ export function WorkspaceDetails({ workspace, query }: { workspace: Workspace; q
         trailing={
           canManage &&
           !isCurrentMember && (
-            <IconButton
-              icon={UserMinus}
-              label={`Remove ${member.displayName}`}
-              color="textMuted"
-              disabled={isReadOnly}
-              onPress={() => removeMember.run(member)}
-            />
+            <View style={styles.removeButton}>
+              <IconButton
+                icon={UserMinus}
+                label={`Remove ${member.displayName}`}
+                color="textMuted"
+                disabled={isReadOnly}
+                onPress={() => removeMember.run(member)}
+              />
+            </View>
           )
         }
       />
@@ -145,7 +155,7 @@ export function WorkspaceDetails({ workspace, query }: { workspace: Workspace; q
   return (
     <List
       query={query}
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={renderScrollView}
       data={filterMembers(searchText)}
       keyExtractor={(member) => member.id}
       renderItem={renderMember}
@@ -157,5 +167,6 @@ export function WorkspaceDetails({ workspace, query }: { workspace: Workspace; q
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.lg },
+  removeButton: { marginRight: -spacing.md },
   search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { useSheets } from '../../ui/sheets/useSheets';
 import { useToast } from '../../ui/Toast';
 import { useAppNavigation } from '../common/feature';
 import { useAction } from '../common/useAction';
+import { useConfirmedAction } from '../common/useConfirmedAction';
 import { storeWorkspaceDetails } from './cacheUpdates';
 
 /** Adding, removing and leaving. The events of these writes update the other screens. */
@@ -34,15 +35,17 @@ export function useMembershipActions({ id, name }: Workspace, refetchWorkspace: 
     { hasErrorToast: true },
   );
 
-  const leave = useAction(
+  const leave = useConfirmedAction(
+    {
+      title: `Leave ${name}?`,
+      text: 'Its topics and photos are removed from your phone. A manager or an admin can add you again.',
+      confirmLabel: 'Leave',
+    },
     async () => {
-      const text = 'Its topics and photos are removed from your phone. A manager or an admin can add you again.';
-      if (!(await confirm({ title: `Leave ${name}?`, text, confirmLabel: 'Leave', isDestructive: true }))) return;
       await dispatch(callEndpoint(api.endpoints.leaveWorkspace, { id }));
       navigation.popToTop();
       showToast(`You left ${name}`);
     },
-    { hasErrorToast: true },
   );
 
   return { addMembers, removeMember, leave };

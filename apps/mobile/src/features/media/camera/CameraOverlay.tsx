@@ -31,7 +31,8 @@ export function CameraOverlay({
     setCapture(undefined);
   }
 
-  useHardwareBack(() => (capture ? retake() : onClose()));
+  const goBack = () => (capture ? retake() : onClose());
+  useHardwareBack(goBack);
 
   function renderContent() {
     if (capture) return <CaptureReview attachment={capture} onRetake={retake} onAccept={() => onClose(capture)} />;
@@ -61,6 +62,7 @@ export function CameraOverlay({
         role="dialog"
         aria-label="Camera"
         aria-modal
+        onAccessibilityEscape={goBack}
         style={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         {renderContent()}

@@ -19,7 +19,14 @@ export function RecordingTimer() {
     return () => clearInterval(timer);
   }, []);
   return (
-    <Text role="timer" variant="secondary" weight="semibold" color="onDark" style={styles.timer}>
+    <Text
+      role="timer"
+      variant="secondary"
+      weight="semibold"
+      color="onDark"
+      maxFontSizeMultiplier={1.4}
+      style={styles.timer}
+    >
       {formatDuration(elapsedSec)} / {formatDuration(MAX_VIDEO_DURATION_SEC)}
     </Text>
   );

@@ -24,15 +24,17 @@ export function VideoControls({ attachment }: { attachment: AnyAttachment }) {
     <View style={styles.row}>
       <PlayButton state={state} subject="video" color="onDark" surface="onDarkSurface" onPress={togglePlayback} />
       {state === 'failed' ? (
-        <Text role="alert" variant="secondary" color="onDark" style={styles.error}>
+        <Text role="alert" variant="secondary" color="onDark" maxFontSizeMultiplier={1.3} style={styles.error}>
           Couldn't play. Check your connection.
         </Text>
       ) : (
-        <SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={seekTo} renderTrack={renderTrack} />
+        <>
+          <SeekBar positionSec={positionSec} durationSec={durationSec} onSeek={seekTo} renderTrack={renderTrack} />
+          <Text variant="caption" color="onDark" maxFontSizeMultiplier={1.3} style={styles.time}>
+            {formatDuration(positionSec)} / {formatDuration(durationSec)}
+          </Text>
+        </>
       )}
-      <Text variant="caption" color="onDark" maxFontSizeMultiplier={1.3} style={styles.time}>
-        {formatDuration(positionSec)} / {formatDuration(durationSec)}
-      </Text>
     </View>
   );
 }

@@ -36,21 +36,23 @@ export function VoicePlayer({ attachment, isFullWidth, onLongPress }: VoicePlaye
         onLongPress={onLongPress}
       />
       {state === 'failed' ? (
-        <Text role="alert" variant="caption" color="danger" style={styles.fullWidth}>
+        <Text role="alert" variant="caption" color="danger" maxFontSizeMultiplier={1.3} style={styles.fullWidth}>
           Couldn't load. Check your connection.
         </Text>
       ) : (
-        <SeekBar
-          positionSec={positionSec}
-          durationSec={durationSec}
-          onSeek={seekTo}
-          onLongPress={onLongPress}
-          renderTrack={(playedFraction) => <WaveformBars levels={levels} highlightedFraction={playedFraction} />}
-        />
+        <>
+          <SeekBar
+            positionSec={positionSec}
+            durationSec={durationSec}
+            onSeek={seekTo}
+            onLongPress={onLongPress}
+            renderTrack={(playedFraction) => <WaveformBars levels={levels} highlightedFraction={playedFraction} />}
+          />
+          <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.time}>
+            {formatDuration(state ? positionSec : durationSec)}
+          </Text>
+        </>
       )}
-      <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.time}>
-        {formatDuration(state && state !== 'failed' ? positionSec : durationSec)}
-      </Text>
     </View>
   );
 }

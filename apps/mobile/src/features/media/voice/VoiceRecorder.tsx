@@ -1,7 +1,7 @@
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -74,7 +74,7 @@ export function VoiceRecorder({ draftKey, onRecorded }: VoiceRecorderProps) {
             meter && <RecordingStatus meter={meter} isHeld={isHeld} />
           )}
           {hasControls && !keptNote && (
-            <IconButton icon={Square} label="Stop and listen" color="danger" onPress={keepRecording} />
+            <IconButton icon={CircleStop} label="Stop and listen" color="danger" onPress={keepRecording} />
           )}
         </View>
       )}
