@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { buildPhoto } from '../../../test/builders';
 import { FakeChatServer, openChat, typeAndSend } from '../../../test/chat';
 import { ErrorResponse } from '../../../test/fakes/server';
 import { pressControl } from '../../../test/press';
@@ -13,6 +14,18 @@ test('a link opens in the browser', async () => {
   await fireEvent.press(await screen.findByRole('link'));
 
   expect(device.links.open).toHaveBeenCalledWith('https://brand.example/spring');
+});
+
+test('the viewer shows who posted a photo, and its caption', async () => {
+  const server = new FakeChatServer();
+  server.addMessage({ kind: 'image', attachment: buildPhoto(), body: 'Ours is in.' });
+  await openChat(server);
+
+  await pressControl('Photo');
+
+  await screen.findByRole('button', { name: 'Close viewer' });
+  expect(screen.getByText('Maya Okafor')).toBeVisible();
+  expect(screen.getByText('Ours is in.')).toBeVisible();
 });
 
 test("another member's message cannot be deleted", async () => {

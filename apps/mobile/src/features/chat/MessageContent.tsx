@@ -8,7 +8,7 @@ import { Pill } from '../../ui/Pill';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { isPhotoOrVideo, type AnyAttachment } from '../media/attachment';
+import { isPhotoOrVideo, type ViewerAttachment } from '../media/attachment';
 import { AttachmentView } from '../media/AttachmentView';
 import { MessageText } from '../mentions/MessageText';
 import { formatLocation, useLocation } from '../org/directory';
@@ -19,9 +19,11 @@ import { useRowActions } from './RowActions';
 import type { Row } from './rows';
 
 /** Returns what the viewer swipes through: the attachments of the topic's loaded and unsent messages. */
-function listTopicAttachments(state: AppState, topicId: string): AnyAttachment[] {
+function listTopicAttachments(state: AppState, topicId: string): ViewerAttachment[] {
   const attachments = [
-    ...selectTopicMessages(state, topicId).flatMap((message) => message.attachment ?? []),
+    ...selectTopicMessages(state, topicId).flatMap(({ attachment, senderId, createdAt, locationId, body }) =>
+      attachment ? { ...attachment, post: { senderId, createdAt, locationId, caption: body } } : [],
+    ),
     ...selectPendingMessages(state).flatMap((item) => (item.payload.topicId === topicId ? item.attachments : [])),
   ];
   return [...new Map(attachments.map((attachment) => [attachment.id, attachment])).values()];

@@ -1,19 +1,11 @@
 import Camera from 'lucide-react-native/icons/camera';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { StyleSheet, View } from 'react-native';
 
 import type { GalleryItem } from '../../api/api.gen';
-import { Avatar } from '../../ui/Avatar';
 import { Button } from '../../ui/Button';
-import { formatDayAndTime } from '../../ui/dates';
-import { Pill } from '../../ui/Pill';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
-import { useServerNow } from '../common/account';
 import { useAppNavigation } from '../common/feature';
-import { formatLocation, useLocation, useMemberName } from '../org/directory';
+import { PostDetails } from '../media/viewer/PostDetails';
 import { useWorkspaces } from '../workspaces/useWorkspaces';
 
 function SourceButton({
@@ -53,42 +45,12 @@ function SourceButton({
   }
 }
 
-/** Who posted an item, where and when, with the way to its source. */
+/** Who posted an item, with the way to its source. */
 export function ItemDetails({ item }: { item: GalleryItem }) {
-  const senderName = useMemberName(item.senderId);
-  const location = useLocation(item.locationId);
   const workspace = useWorkspaces().find(({ id }) => id === item.workspaceId);
-  const postedText = formatDayAndTime(item.createdAt, useServerNow());
   return (
-    <View style={styles.details}>
-      <View style={styles.row}>
-        <Avatar name={senderName} />
-        <View style={styles.names}>
-          <Text weight="semibold" numberOfLines={1}>
-            {senderName}
-          </Text>
-          <Text variant="caption" color="onDarkMuted" numberOfLines={1}>
-            {workspace ? `${postedText} · ${workspace.name}` : postedText}
-          </Text>
-        </View>
-      </View>
-      {location && (
-        <View style={styles.row}>
-          <Pill tone="primary" icon={MapPin} label={formatLocation(location)} />
-        </View>
-      )}
-      {item.caption !== undefined && (
-        <Text variant="secondary" numberOfLines={2}>
-          {item.caption}
-        </Text>
-      )}
+    <PostDetails post={item} workspaceName={workspace?.name}>
       <SourceButton item={item} />
-    </View>
+    </PostDetails>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  names: { flex: 1 },
-});

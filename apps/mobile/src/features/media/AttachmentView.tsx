@@ -5,7 +5,7 @@ import { Pill } from '../../ui/Pill';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 import { useAppNavigation } from '../common/feature';
-import { getAspectRatio, isPhotoOrVideo, type AnyAttachment } from './attachment';
+import { getAspectRatio, isPhotoOrVideo, type AnyAttachment, type ViewerAttachment } from './attachment';
 import { FileCard } from './FileCard';
 import { formatDuration } from './formats';
 import { PlayBadge } from './playback/PlayBadge';
@@ -20,7 +20,7 @@ interface AttachmentViewProps {
   /** The attachments that the viewer swipes through. Only this one when absent. */
   siblings?: AnyAttachment[];
   /** Replaces `siblings` where they change often, as in a chat. It is called on a press. */
-  getSiblings?: () => AnyAttachment[];
+  getSiblings?: () => ViewerAttachment[];
   /** A Pill for the bottom left corner of a photo or video. */
   overlay?: ReactNode;
   /** Replaces the size of a photo or video. An `aspectRatio` crops it. */

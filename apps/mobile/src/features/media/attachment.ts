@@ -4,6 +4,17 @@ import type { LocalAttachment } from '../../sync/outboxSlice';
 /** An attachment on the server, or one that is still on the phone. Either way its `id` goes into the request. */
 export type AnyAttachment = Attachment | LocalAttachment;
 
+/** Who posted a photo or video, when, where and with which text. */
+export interface MediaPost {
+  senderId: string;
+  createdAt: string;
+  locationId?: string;
+  caption?: string;
+}
+
+/** The viewer shows `post` under the picture. */
+export type ViewerAttachment = AnyAttachment & { post?: MediaPost };
+
 export const MAX_ATTACHMENT_COUNT = 10;
 
 export function isLocalAttachment(attachment: AnyAttachment): attachment is LocalAttachment {

@@ -1,12 +1,12 @@
 import type { Feature } from '../common/feature';
-import type { AnyAttachment } from './attachment';
+import type { ViewerAttachment } from './attachment';
 import { deleteAllMedia, deleteMessageMedia } from './cachedMedia';
 import { VIEWER_SCREEN_OPTIONS } from './viewer/screenOptions';
 import { ViewerScreen } from './ViewerScreen';
 
 declare module '../common/feature' {
   interface Routes {
-    Viewer: { attachments: AnyAttachment[]; initialId: string };
+    Viewer: { attachments: ViewerAttachment[]; initialId: string };
   }
 }
 
