@@ -151,3 +151,18 @@ test('the latest message stays in view when the keyboard takes half of the scree
 
   await expect(phone.getText('The window is ready.', { exact: true })).toBeInViewport();
 });
+
+test('a reply with a photo can be sent above the keyboard of a small phone', async ({ org, openPhone }) => {
+  await org.manager.sendText(org.topic.id, 'Is the window ready?');
+  const phone = await openPhone(org.member);
+  await openTopic(phone);
+  await pressAndHold(phone, phone.getText('Is the window ready?', { exact: true }));
+  await phone.getButton('Reply').click();
+  await phone.getButton('Attach').click();
+  await phone.pickFiles('Photo library');
+  await expect(phone.getButton('Remove location')).toBeVisible();
+
+  await phone.page.setViewportSize({ width: 320, height: 260 });
+
+  await expect(getSendButton(phone)).toBeInViewport({ ratio: 1 });
+});

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useImperativeHandle, useRef, type Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
+import { ScrollView, StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
 
 import { useDraft } from '../../sync/drafts';
 import { useAppDispatch } from '../../sync/hooks';
@@ -42,6 +42,7 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
   const locationId = getLocationId(draft, useCurrentMember().locationId);
   const characterCount = countCharacters(draft.body.trim());
   const hasAttachments = draft.attachments.length > 0;
+  const hasAccessories = draft.replyTo !== undefined || hasAttachments || locationId !== undefined;
   const mention = useMentionInput(draft, updateDraft);
 
   const picker = useAttachmentPicker({
@@ -73,20 +74,24 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
   return (
     <BottomBar style={styles.bar}>
       <MentionSuggestions topicId={topicId} searchText={mention.searchText} onPick={mention.insertMember} />
-      {draft.replyTo !== undefined && (
-        <ReplyPreview
-          topicId={topicId}
-          messageId={draft.replyTo}
-          onCancel={() => updateDraft({ replyTo: undefined })}
-        />
+      {hasAccessories && (
+        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.accessories}>
+          {draft.replyTo !== undefined && (
+            <ReplyPreview
+              topicId={topicId}
+              messageId={draft.replyTo}
+              onCancel={() => updateDraft({ replyTo: undefined })}
+            />
+          )}
+          {hasAttachments && <AttachmentStrip attachments={draft.attachments} onRemove={removeAttachment} />}
+          <LocationTag
+            locationId={locationId}
+            isSuggested={hasAttachments}
+            onPress={openLocationPicker}
+            onRemove={() => setLocation()}
+          />
+        </ScrollView>
       )}
-      {hasAttachments && <AttachmentStrip attachments={draft.attachments} onRemove={removeAttachment} />}
-      <LocationTag
-        locationId={locationId}
-        isSuggested={hasAttachments}
-        onPress={openLocationPicker}
-        onRemove={() => setLocation()}
-      />
       <LengthCounter characterCount={characterCount} />
       <ErrorText text={send.errorText} />
       <View style={styles.row}>
@@ -129,6 +134,8 @@ export function Composer({ ref, topicId, onSent }: { ref: Ref<ComposerHandle>; t
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  // Above the keyboard of a small phone the bar shrinks, and its accessories scroll.
+  bar: { flexShrink: 1, gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  accessories: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
 });

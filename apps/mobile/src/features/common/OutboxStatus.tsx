@@ -122,8 +122,8 @@ export function OutboxStatus({ item }: { item: OutboxItem }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   status: { flexShrink: 1, flexDirection: 'row', gap: spacing.xs, alignItems: 'center', paddingVertical: 2 },
   text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
-  progress: { flex: 1, maxWidth: 100 },
+  progress: { flexGrow: 1, flexBasis: 32, maxWidth: 100 },
 });

@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
 import { createStyles } from '../theme';
-import { radii, spacing } from '../tokens';
+import { radii, sizes, spacing } from '../tokens';
 import { useHardwareBack } from '../useHardwareBack';
 
 export interface SheetOptions {
@@ -23,6 +23,8 @@ export interface SheetOptions {
 }
 
 const TALL_SNAP_POINTS = ['94%'];
+/** Long content scrolls, and leaves this much of the backdrop to close the sheet with. */
+const MIN_BACKDROP_HEIGHT = sizes.touchTarget;
 
 function renderBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel="Close" />;
@@ -64,6 +66,7 @@ export function Sheet({ title, isTall = false, renderContent, onClosed }: SheetO
       topInset={insets.top}
       snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
       enableDynamicSizing={!isTall}
+      maxDynamicContentSize={maxHeight - insets.top - MIN_BACKDROP_HEIGHT}
       enableContentPanningGesture={!isTall}
       enablePanDownToClose
       onClose={onClosed}
