@@ -43,7 +43,7 @@ func claimBlob(tx *gorm.DB, storageKey string) error {
 	return result.Error
 }
 
-// releaseBlobs hands blobs to cleanup. tx must also delete any reference to them.
+// releaseBlobs schedules blobs for cleanup. tx must also delete any reference to them.
 func (s *Service) releaseBlobs(tx *gorm.DB, storageKeys ...string) error {
 	if len(storageKeys) == 0 {
 		return nil

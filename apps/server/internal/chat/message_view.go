@@ -15,19 +15,12 @@ const maxQuoteLength = 140
 // PresentMessages converts messages that the caller may read, with one query for all their attachments and
 // one for all their quotes.
 func PresentMessages(db *gorm.DB, messages []Message) ([]api.Message, error) {
-	var attachmentIDs, quotedIDs []uuid.UUID
-	for _, message := range messages {
-		if message.AttachmentID != nil {
-			attachmentIDs = append(attachmentIDs, *message.AttachmentID)
-		}
-		if message.ReplyTo != nil {
-			quotedIDs = append(quotedIDs, *message.ReplyTo)
-		}
-	}
+	attachmentIDs := database.CollectIDs(messages, func(message Message) *uuid.UUID { return message.AttachmentID })
 	attachments, err := attachment.LoadByID(db, attachmentIDs)
 	if err != nil {
 		return nil, err
 	}
+	quotedIDs := database.CollectIDs(messages, func(message Message) *uuid.UUID { return message.ReplyTo })
 	quotes, err := loadQuotes(db, quotedIDs)
 	if err != nil {
 		return nil, err

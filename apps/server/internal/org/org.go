@@ -46,7 +46,7 @@ func (s *Service) UpdateOrg(ctx context.Context, principal access.Principal, cha
 	return s.presentOrg(org), err
 }
 
-// changeOrg stores what change does to an organization, and tells its members.
+// changeOrg stores what change does to an organization, and emits org.updated.
 func changeOrg(ctx context.Context, events *event.Log, orgID uuid.UUID, change func(org *Org) error) (org Org, err error) {
 	err = events.Transact(ctx, orgID, func(tx *event.Tx) error {
 		if err := tx.Clauses(database.ForUpdate).Take(&org, "id = ?", orgID).Error; err != nil {

@@ -21,7 +21,7 @@ func countDaysLeft(trialEndsAt, now time.Time) int {
 	return max(0, int((trialEndsAt.Sub(now)+day-1)/day))
 }
 
-// expireTrials stores the status of ended trials and tells open apps. The write check does not depend on it.
+// expireTrials stores the status of ended trials and emits org.updated. The write check does not depend on it.
 func (s *Service) expireTrials(ctx context.Context) error {
 	const hasEnded = "status = 'trial' AND trial_ends_at <= ?"
 	now := s.Clock.Now()

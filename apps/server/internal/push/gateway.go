@@ -27,8 +27,8 @@ const (
 
 var gatewayPlatforms = map[api.PushPlatform]int{api.PushPlatformIos: 1, api.PushPlatformAndroid: 2}
 
-// deadTokenErrors are how APNs and FCM report a token that will never work again.
-var deadTokenErrors = []string{
+// invalidTokenErrors are how APNs and FCM report a token that will never work again.
+var invalidTokenErrors = []string{
 	"Unregistered", "ExpiredToken", "BadDeviceToken",
 	"NotRegistered", "Requested entity was not found.", "The registration token is not a valid FCM registration token",
 }
@@ -82,7 +82,7 @@ type GatewaySender struct {
 // Register implements Sender. The gateway keeps no tokens, so Send reads the ones that the service stored.
 func (GatewaySender) Register(context.Context, uuid.UUID, string, string) error { return nil }
 
-// Send implements Sender. It deletes the tokens that the gateway reports as dead. It succeeds once any device
+// Send implements Sender. It deletes the tokens that the gateway reports as invalid. It succeeds once any device
 // accepted the notification, because a retry would ring that device again.
 func (g GatewaySender) Send(ctx context.Context, memberID uuid.UUID, title, body string, data map[string]string) error {
 	db := g.DB.WithContext(ctx)
@@ -106,7 +106,7 @@ func (g GatewaySender) Send(ctx context.Context, memberID uuid.UUID, title, body
 		switch {
 		case failureIndex < 0:
 			isAccepted = true
-		case slices.Contains(deadTokenErrors, failures[failureIndex].Error):
+		case slices.Contains(invalidTokenErrors, failures[failureIndex].Error):
 			if err := db.Delete(&token).Error; err != nil {
 				return err
 			}

@@ -104,7 +104,7 @@ func TestGatewayAnswerDecidesRetryAndTokenDeletion(t *testing.T) {
 		"accepted":          {acceptRequest, 0, 1},
 		"refused request":   {http.NotFound, 1, 1},
 		"temporary failure": {failFirstNotification("max capacity reached"), 1, 1},
-		"dead token":        {failFirstNotification("Unregistered"), 0, 0},
+		"invalid token":     {failFirstNotification("Unregistered"), 0, 0},
 	} {
 		t.Run(name, func(t *testing.T) {
 			f := setUpGateway(t, testCase.respond)

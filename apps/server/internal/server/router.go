@@ -49,7 +49,7 @@ func forbidCaching(next echo.HandlerFunc) echo.HandlerFunc {
 	}
 }
 
-// newIPExtractor believes X-Forwarded-For only from trustedProxies.
+// newIPExtractor trusts X-Forwarded-For only from trustedProxies.
 func newIPExtractor(trustedProxies []netip.Prefix) echo.IPExtractor {
 	options := []echo.TrustOption{echo.TrustLoopback(false), echo.TrustLinkLocal(false), echo.TrustPrivateNet(false)}
 	for _, prefix := range trustedProxies {

@@ -22,7 +22,7 @@ import (
 	"awning/internal/realtime"
 )
 
-// Dependencies are what an entry point hands to the server.
+// Dependencies are what an entry point passes to the server.
 type Dependencies struct {
 	Config config.Config
 	DB     *gorm.DB

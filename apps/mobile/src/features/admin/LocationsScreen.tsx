@@ -15,10 +15,10 @@ import { formatPeopleCount } from '../../ui/strings';
 import { CreateButton } from '../common/CreateAction';
 import type { ScreenProps } from '../common/feature';
 import { CHANNEL_LABELS, formatLocation } from '../org/directory';
+import { SearchableList } from '../org/SearchableList';
 import { selectLocations } from '../org/sortedDirectory';
 import { AdminListScreen } from './AdminListScreen';
 import { selectMemberCounts } from './memberCounts';
-import { SearchableList } from './SearchableList';
 
 const CHANNEL_ICONS: Record<Channel, LucideIcon> = {
   retail: Store,

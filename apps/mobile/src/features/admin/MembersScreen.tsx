@@ -9,9 +9,9 @@ import { formatPeopleCount } from '../../ui/strings';
 import { ROLE_LABELS } from '../common/account';
 import type { ScreenProps } from '../common/feature';
 import { useDirectory } from '../org/directory';
+import { SearchableList } from '../org/SearchableList';
 import { selectActiveMembers } from '../org/sortedDirectory';
 import { AdminListScreen } from './AdminListScreen';
-import { SearchableList } from './SearchableList';
 import { useMemberFilters } from './useMemberFilters';
 
 export function MembersScreen({ navigation }: ScreenProps<'Members'>) {

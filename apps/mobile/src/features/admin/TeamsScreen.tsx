@@ -7,11 +7,11 @@ import { ListRow } from '../../ui/ListRow';
 import { formatPeopleCount } from '../../ui/strings';
 import { CreateButton } from '../common/CreateAction';
 import type { ScreenProps } from '../common/feature';
+import { SearchableList } from '../org/SearchableList';
 import { selectTeams } from '../org/sortedDirectory';
 import { AdminListScreen } from './AdminListScreen';
 import { getName } from './labels';
 import { selectMemberCounts } from './memberCounts';
-import { SearchableList } from './SearchableList';
 
 export function TeamsScreen({ navigation }: ScreenProps<'Teams'>) {
   const memberCounts = useAppSelector(selectMemberCounts);

@@ -10,7 +10,8 @@ import type { ErrorTexts } from '../../api/errors';
 import type { LucideIcon } from '../../ui/Icon';
 import { pluralize } from '../../ui/strings';
 import type { Tone } from '../../ui/tokens';
-import { formatDueAt } from '../tasks/dueTime';
+import { formatDueAt, lowercaseRelativeDay } from '../tasks/dueTime';
+import { isPastDue } from './status';
 
 export const MAX_NOTE_LENGTH = 1000;
 export const MISSING_REQUEST_TEXT = "This photo request was withdrawn, or it isn't for your location.";
@@ -41,8 +42,8 @@ export const STATUS_APPEARANCES: Record<PhotoResponseStatus, StatusAppearance> =
 
 /** "Due tomorrow, 14:00", or "Was due yesterday". */
 export function formatDeadline(dueAt: string, now: number): string {
-  const time = formatDueAt(dueAt, now).replace(/^(Today|Tomorrow|Yesterday)/, (dayName) => dayName.toLowerCase());
-  return `${now > Date.parse(dueAt) ? 'Was due' : 'Due'} ${time}`;
+  const time = lowercaseRelativeDay(formatDueAt(dueAt, now));
+  return `${isPastDue({ dueAt }, now) ? 'Was due' : 'Due'} ${time}`;
 }
 
 /** `label` is "3 of 6 locations sent a photo". */

@@ -22,8 +22,13 @@ export function formatDueAt(dueAt: string, now: number): string {
   return getTimeOfDay(dueAt) ? formatDayAndTime(dueAt, now) : formatDay(dueAt, now);
 }
 
+/** Turns a leading "Today" into "today", and leaves the name of a weekday or a month as it is. */
+export function lowercaseRelativeDay(text: string): string {
+  return text.replace(/^(Today|Tomorrow|Yesterday)/, (dayName) => dayName.toLowerCase());
+}
+
 /** An instant inside a row's sentence: "14:00" today, and otherwise "yesterday" or "Fri 15 Jan". */
 export function formatInSentence(instant: string, now: number): string {
   if (isSameDay(instant, now) && getTimeOfDay(instant)) return formatTime(instant);
-  return formatDay(instant, now).replace(/^(Today|Tomorrow|Yesterday)$/, (dayName) => dayName.toLowerCase());
+  return lowercaseRelativeDay(formatDay(instant, now));
 }

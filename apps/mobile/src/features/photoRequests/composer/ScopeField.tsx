@@ -8,6 +8,7 @@ import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { SelectField } from '../../../ui/SelectField';
 import { usePicker } from '../../../ui/sheets/usePicker';
 import { spacing } from '../../../ui/tokens';
+import { formatNames } from '../../admin/labels';
 import { CHANNEL_LABELS } from '../../org/directory';
 import { selectLocations } from '../../org/sortedDirectory';
 
@@ -28,7 +29,7 @@ export function ScopeField({ value: { scope, channels, locationIds }, onChange, 
   const showPicker = usePicker();
   const locations = useAppSelector(selectLocations);
   const usedChannels = [...new Set(locations.map(({ channel }) => channel))];
-  const chosenNames = locations.filter(({ id }) => locationIds.includes(id)).map(({ name }) => name);
+  const chosenNames = formatNames(locations, locationIds);
 
   function pickLocations() {
     showPicker({
@@ -42,7 +43,7 @@ export function ScopeField({ value: { scope, channels, locationIds }, onChange, 
 
   function changeScope(nextScope: PhotoRequestScope) {
     onChange({ scope: nextScope });
-    if (nextScope === 'chosen' && locations.length > 0 && chosenNames.length === 0) pickLocations();
+    if (nextScope === 'chosen' && locations.length > 0 && !chosenNames) pickLocations();
   }
 
   function toggleChannel(channel: Channel) {
@@ -71,7 +72,7 @@ export function ScopeField({ value: { scope, channels, locationIds }, onChange, 
         <SelectField
           label="Chosen locations"
           placeholder="Choose locations"
-          value={chosenNames.join(', ') || undefined}
+          value={chosenNames}
           onPress={pickLocations}
           {...feedback}
         />

@@ -5,8 +5,8 @@ import { NoMatches } from '../../ui/NoMatches';
 import { SearchField } from '../../ui/SearchField';
 import { createSearchFilter } from '../../ui/strings';
 import { QueryBoundary } from '../common/QueryBoundary';
-import { useDirectoryQuery } from '../org/directory';
-import { SettingsInset } from '../org/SettingsList';
+import { useDirectoryQuery } from './directory';
+import { SettingsInset } from './SettingsList';
 
 const MAX_ITEMS_WITHOUT_SEARCH = 10;
 
