@@ -21,18 +21,11 @@ function defineProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: ['/test/faults/'],
+    testEnvironment: '<rootDir>/test/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: {
-      '\\.(mjs|[jt]sx?)$': [
-        'babel-jest',
-        {
-          presets: [require.resolve('expo/internal/babel-preset')],
-          caller: { name: 'metro', bundler: 'metro', platform },
-        },
-      ],
-    },
+    transform: { '\\.(mjs|[jt]sx?)$': ['<rootDir>/test/babelTransformer.js', { platform }] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
-    setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/reduceOverhead.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
   };
 }
