@@ -3,15 +3,15 @@ import { isSameYear } from 'date-fns/isSameYear';
 
 type Instant = string | number | Date;
 
-/** An Intl formatter is slow to create and keeps its time zone, so there is one for each UTC offset that the phone has had. */
+const MINUTE_MS = 60_000;
+
+/** An Intl formatter is slow to create and keeps its time zone. So it formats UTC, and gets the local time shifted to that. */
 function createFormatter(options: Intl.DateTimeFormatOptions): (instant: Instant) => string {
-  const formattersByOffset: Record<number, Intl.DateTimeFormat> = {};
+  let formatter: Intl.DateTimeFormat | undefined;
   return (instant) => {
-    const formatter = (formattersByOffset[new Date().getTimezoneOffset()] ??= new Intl.DateTimeFormat(
-      undefined,
-      options,
-    ));
-    return formatter.format(new Date(instant));
+    formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+    const date = new Date(instant);
+    return formatter.format(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
   };
 }
 
