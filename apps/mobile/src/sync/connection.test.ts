@@ -27,6 +27,50 @@ test('catch-up applies a backlog of several pages', async () => {
   expect(listNames(store)).toHaveLength(1201);
 });
 
+test("another feature's events do not split a run of events", async () => {
+  const { server, store, setOnline } = await startWithDirectory();
+  const directories = new Set();
+  const initialDirectory = selectDirectory(store.getState());
+  store.subscribe(() => directories.add(selectDirectory(store.getState())));
+  setOnline(false);
+  for (let sequence = 1; sequence <= 10; sequence++) {
+    server.emitEvent('member.updated', buildMember());
+    server.emitEvent('message.new', buildMessage({ sequence }));
+  }
+
+  setOnline(true);
+  await settleTimers();
+
+  directories.delete(initialDirectory);
+  expect(directories.size).toBe(1);
+});
+
+test('a catch-up applies the update of a message that arrives in the same page', async () => {
+  const { server, store, setOnline } = await startSync();
+  const message = buildMessage();
+  setOnline(false);
+  server.emitEvent('message.new', message);
+  server.emitEvent('message.updated', { ...message, version: 2 });
+
+  setOnline(true);
+  await settleTimers();
+
+  expect(store.getState().messages[message.topicId]).toEqual([{ ...message, version: 2 }]);
+});
+
+test('the event of a known message leaves the cached list unchanged', async () => {
+  const { server, store } = await startSync();
+  const message = buildMessage();
+  server.emitEvent('message.new', message);
+  await settleTimers();
+  const initialMessages = store.getState().messages;
+
+  server.emitEvent('message.new', message);
+  await settleTimers();
+
+  expect(store.getState().messages).toBe(initialMessages);
+});
+
 test('an event that arrives during catch-up is applied after it', async () => {
   const { server, store, setOnline } = await startWithDirectory();
   setOnline(false);

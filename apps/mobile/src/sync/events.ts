@@ -5,7 +5,7 @@ import { cacheDropped } from './actions';
 import { isCacheOversized } from './cache';
 import { callEndpoint } from './callEndpoint';
 import { cursorSet, eventsApplied } from './connectionSlice';
-import type { AppThunk, EventType } from './types';
+import type { AppThunk, EventHandlers, EventType } from './types';
 
 const CATCH_UP_PAGE_SIZE = 500;
 
@@ -24,20 +24,28 @@ function groupConsecutiveEvents(events: ServerEvent[]): EventRun[] {
   return runs;
 }
 
+/** Skips the events without a handler first, so that another feature's events do not split a run. */
+function runHandlers(handlers: EventHandlers, events: ServerEvent[]): AppThunk {
+  return (dispatch) => {
+    for (const { type, payloads } of groupConsecutiveEvents(events.filter((event) => event.type in handlers))) {
+      const handleEvents = handlers[type];
+      if (handleEvents) dispatch(handleEvents(payloads as never));
+    }
+  };
+}
+
 /** Applies the events past the cursor and advances it. This is synchronous, so a persisted cache matches its cursor. */
 export function applyEvents(events: ServerEvent[], lastSequence = events.at(-1)?.sequence ?? 0): AppThunk {
   return (dispatch, getState, { features, connection }) => {
     const { cursor } = getState().connection;
     if (lastSequence <= cursor) return;
-    const runs = groupConsecutiveEvents(events.filter((event) => event.sequence > cursor));
-    for (const { type, payloads } of runs) {
-      for (const feature of features) {
-        const handleEvents = feature.eventHandlers?.[type];
-        if (handleEvents) dispatch(handleEvents(payloads as never));
-        if (feature.accountEvents?.includes(type)) connection.scheduleAccountRefresh();
-      }
+    const newEvents = events.filter((event) => event.sequence > cursor);
+    const types = [...new Set(newEvents.map((event) => event.type))];
+    for (const { eventHandlers = {}, accountEvents = [] } of features) {
+      dispatch(runHandlers(eventHandlers, newEvents));
+      if (accountEvents.some((type) => types.includes(type))) connection.scheduleAccountRefresh();
     }
-    dispatch(eventsApplied({ types: runs.map((run) => run.type), cursor: lastSequence }));
+    dispatch(eventsApplied({ types, cursor: lastSequence }));
   };
 }
 

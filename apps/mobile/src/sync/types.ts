@@ -45,7 +45,10 @@ export interface StoreApi {
 export type EventType = ServerEvent['type'];
 export type EventData<Type extends EventType> = Extract<ServerEvent, { type: Type }>['data'];
 
-/** Each handler gets the payloads of consecutive events of its type, and must update the store synchronously. */
+/**
+ * Each handler gets the payloads of consecutive events of its type, and must update the store synchronously. A feature
+ * gets its events in order, but a whole batch at a time, so its handlers must not write another feature's state.
+ */
 export type EventHandlers = { [Type in EventType]?: (payloads: EventData<Type>[]) => AppThunk };
 
 /** What a feature registers with the sync layer. */

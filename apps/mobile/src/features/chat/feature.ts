@@ -24,6 +24,7 @@ export const chatFeature: Feature = {
       dispatch(messagesReceived(messages));
       dispatch(trimClosedTopics());
     },
+    'message.updated': (messages) => (dispatch) => void dispatch(messagesChanged(messages)),
     'message.deleted': (messages) => (dispatch) => void dispatch(messagesChanged(messages)),
     'access.changed': (changes) => (dispatch) => void dispatch(workspacesDropped(changes.map(({ id }) => id))),
   },

@@ -1,4 +1,4 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, prepareAutoBatched, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Message } from '../../api/api.gen';
 import { pickNewer } from '../../api/versions';
@@ -32,7 +32,9 @@ function mergeMessages(cached: Message[], incoming: Message[]): Message[] {
   }
   const messages = [...messagesBySequence.values()].sort((a, b) => a.sequence - b.sequence);
   const deletedIds = new Set(messages.filter(({ deletedAt }) => deletedAt).map(({ id }) => id));
-  return messages.map((message) => withoutDeletedQuote(message, deletedIds));
+  const merged = messages.map((message) => withoutDeletedQuote(message, deletedIds));
+  // An own message arrives twice, by ack and by event. The second must not render the list again.
+  return merged.every((message, index) => message === cached[index]) ? cached : merged;
 }
 
 function mergeIntoTopics(state: MessagesState, messages: Message[]): void {
@@ -53,6 +55,11 @@ const messagesSlice = createSlice({
   reducers: {
     messagesReceived(state, { payload }: PayloadAction<Message[]>) {
       mergeIntoTopics(state, payload);
+    },
+    // Batched with the removal of its outbox item, so that an ack renders once, and after the next send has left.
+    messageAcknowledged: {
+      prepare: prepareAutoBatched<Message>(),
+      reducer: (state, { payload }: PayloadAction<Message>) => mergeIntoTopics(state, [payload]),
     },
     messagesChanged(state, { payload }: PayloadAction<Message[]>) {
       // An old message must not start an entry, whose last message counts as the topic's latest.
@@ -81,8 +88,14 @@ const messagesSlice = createSlice({
   },
 });
 
-export const { messagesReceived, messagesChanged, emptyTopicLoaded, workspacesDropped, topicsTrimmed } =
-  messagesSlice.actions;
+export const {
+  messagesReceived,
+  messageAcknowledged,
+  messagesChanged,
+  emptyTopicLoaded,
+  workspacesDropped,
+  topicsTrimmed,
+} = messagesSlice.actions;
 
 function getActivityTime(messages: Message[]): number {
   return Date.parse(messages.at(-1)?.createdAt ?? '') || 0;
@@ -90,7 +103,10 @@ function getActivityTime(messages: Message[]): number {
 
 /** Returns the topics' entries, most recently active first. */
 function listByActivity(state: MessagesState): [string, Message[]][] {
-  return Object.entries(state).sort(([, a], [, b]) => getActivityTime(b) - getActivityTime(a));
+  return Object.entries(state)
+    .map((entry) => ({ entry, activityTime: getActivityTime(entry[1]) }))
+    .sort((a, b) => b.activityTime - a.activityTime)
+    .map(({ entry }) => entry);
 }
 
 export const cachedMessages: CachedSlice = {

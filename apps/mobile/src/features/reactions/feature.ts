@@ -1,4 +1,3 @@
-import { messagesChanged } from '../chat/messagesSlice';
 import type { Feature } from '../common/feature';
 import { MessageReactions } from './MessageReactions';
 import { reactionOperation } from './outboxOperations';
@@ -8,5 +7,4 @@ export const reactionsFeature: Feature = {
   MessageSheetHeader: ReactionPicker,
   MessageFooter: MessageReactions,
   outboxOperations: [reactionOperation],
-  eventHandlers: { 'message.updated': (messages) => (dispatch) => void dispatch(messagesChanged(messages)) },
 };
