@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 
 import { useColors } from './theme';
 import type { ColorName } from './tokens';
@@ -12,8 +13,9 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
+/** Memoized, because a glyph is a tree of SVG components. */
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'text' }: IconProps) {
   return <Glyph size={size} color={useColors()[color]} style={NO_SHRINK} aria-hidden />;
-}
+});
 
 const NO_SHRINK = { flexShrink: 0 };

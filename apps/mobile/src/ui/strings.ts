@@ -14,9 +14,12 @@ export function validateText(text: string, maxLength: number, blankError?: strin
   return `Use at most ${maxLength.toLocaleString()} characters. This is ${excessCount.toLocaleString()} too many.`;
 }
 
+// toLocaleString creates a formatter on each call.
+const countFormatter = new Intl.NumberFormat();
+
 /** Returns "1 member" or "2 members". */
 export function pluralize(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${countFormatter.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatPeopleCount(count: number): string {

@@ -2,9 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Users from 'lucide-react-native/icons/users';
 import { useRef } from 'react';
 
-import type { Topic } from '../../api/api.gen';
 import { isAccessError, toApiError } from '../../api/errors';
-import { useAppSelector } from '../../sync/hooks';
 import { useRefetchOnEvents } from '../../sync/useRefetchOnEvents';
 import { IconButton } from '../../ui/IconButton';
 import { KeyboardAvoidingBody } from '../../ui/KeyboardAvoidingBody';
@@ -21,7 +19,7 @@ import { useMember } from '../org/directory';
 import { useIsReadOnly } from '../org/trial';
 import { UpgradeNotice } from '../org/UpgradeNotice';
 import { useIsBlocked } from '../preferences/selectors';
-import { selectTopic, useWorkspace } from '../workspaces/lookups';
+import { useTopic, useWorkspace, type TopicSummary } from '../workspaces/lookups';
 import { useTopicActions } from '../workspaces/useTopicActions';
 import { workspaceApi } from '../workspaces/workspaceApi';
 import { ArchivedNotice } from './ArchivedNotice';
@@ -29,7 +27,7 @@ import { Composer, type ComposerHandle } from './Composer';
 import { useTopicRetention } from './retention';
 import { Timeline, type TimelineHandle } from './Timeline';
 
-function TopicMenuButton({ topic }: { topic: Topic }) {
+function TopicMenuButton({ topic }: { topic: TopicSummary }) {
   const navigation = useAppNavigation();
   const { showMenu } = useSheets();
   const { getMenuItems } = useTopicActions();
@@ -44,11 +42,15 @@ function TopicMenuButton({ topic }: { topic: Topic }) {
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>) {
   const { topicId, sequence } = route.params;
-  const query = workspaceApi.useGetTopicQuery({ id: topicId });
+  // Without its data, which changes with each message.
+  const query = workspaceApi.useGetTopicQuery(
+    { id: topicId },
+    { selectFromResult: ({ isFetching, isError, error }) => ({ isFetching, isError, error }) },
+  );
   useRetryOnReconnect(query);
   // Tag invalidation waits for every request in flight, which can be a slow upload.
   useRefetchOnEvents(query, ['access.changed']);
-  const topic = useAppSelector((state) => selectTopic(state, topicId));
+  const topic = useTopic(topicId);
   const workspace = useWorkspace(topic?.workspaceId);
   const peer = useMember(getPeerId(topic, useCurrentMember().id));
   const peerSummary = useMemberSummary(peer);

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react';
+import { useStore } from 'react-redux';
 
 import { selectIsOffline } from '../../sync/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
+import type { AppState } from '../../sync/types';
 import { ListSkeleton } from '../../ui/Skeleton';
 import { LoadFailure } from '../common/QueryBoundary';
 import { useAction } from '../common/useAction';
@@ -30,13 +32,16 @@ interface TimelineProps {
 export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps) {
   const dispatch = useAppDispatch();
   const listRef = useRef<MessageListHandle>(null);
-  const firstUnreadSequence = useAppSelector((state) => selectFirstUnreadSequence(state, topicId));
-  const [anchor, setAnchor] = useState({ sequence: sequence ?? firstUnreadSequence, jumpCount: 0 });
+  const store = useStore<AppState>();
+  const [anchor, setAnchor] = useState(() => ({
+    sequence: sequence ?? selectFirstUnreadSequence(store.getState(), topicId),
+    jumpCount: 0,
+  }));
   const [highlightedSequence, setHighlightedSequence] = useState(sequence);
   const isCached = useAppSelector((state) => selectCanShowTopic(state, topicId, anchor.sequence));
   const isOffline = useAppSelector(selectIsOffline);
-  const hasUnsentMessages = useAppSelector((state) =>
-    selectPendingMessages(state).some(({ payload }) => payload.topicId === topicId),
+  const hasRows = useAppSelector(
+    (state) => isCached || selectPendingMessages(state).some(({ payload }) => payload.topicId === topicId),
   );
 
   const loader = useLoader(() => dispatch(loadTopicAt(topicId, anchor.sequence)));
@@ -69,7 +74,7 @@ export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps)
   const showLatest = () => moveTo(undefined);
   useImperativeHandle(ref, () => ({ showLatest }));
 
-  if (!isCached && !hasUnsentMessages) {
+  if (!hasRows) {
     return loader.isError ? <LoadFailure isOffline={isOffline} onRetry={loader.load} /> : <ListSkeleton />;
   }
   return (

@@ -7,7 +7,7 @@ import { updateLastMessages } from '../workspaces/cacheUpdates';
 import { selectTopic } from '../workspaces/lookups';
 import { MESSAGE_KIND_LABELS } from '../workspaces/messageSummary';
 import { getTopicKey } from '../workspaces/topicDraft';
-import { messagesChanged, messagesReceived } from './messagesSlice';
+import { messageAcknowledged, messagesChanged } from './messagesSlice';
 
 export type SendMessagePayload = Omit<MessageInput, 'clientId'> & { topicId: string };
 export type DeleteMessagePayload = { topicId: string; messageId: string };
@@ -48,7 +48,7 @@ export const sendMessageOperation: OutboxOperation<SendMessagePayload> = {
       const ack = await connection.sendFrame('message.send', frame);
       const message =
         ack?.message ?? (await dispatch(callEndpoint(api.endpoints.sendMessage, { id: topicId, messageInput })));
-      dispatch(messagesReceived([message]));
+      dispatch(messageAcknowledged(message));
       dispatch(updateLastMessages([message]));
     },
   undo: ({ clientId, payload }) =>

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { Topic } from '../../api/api.gen';
 import { useAppSelector } from '../../sync/hooks';
 import { Avatar } from '../../ui/Avatar';
@@ -11,7 +13,13 @@ import { ActivityRow } from '../workspaces/ActivityRow';
 import { selectUnsentPreview } from '../workspaces/topicDraft';
 import { getPeerId } from './people';
 
-export function ConversationRow({ conversation, now }: { conversation: Topic; now: number }) {
+export const ConversationRow = memo(function ConversationRow({
+  conversation,
+  now,
+}: {
+  conversation: Topic;
+  now: number;
+}) {
   const { id: topicId, lastMessage } = conversation;
   const navigation = useAppNavigation();
   const { showMenu } = useSheets();
@@ -36,4 +44,4 @@ export function ConversationRow({ conversation, now }: { conversation: Topic; no
       onLongPress={showConversationMenu}
     />
   );
-}
+});

@@ -3,7 +3,7 @@ import { ROLE_LABELS } from '../common/account';
 import { useLocation } from '../org/directory';
 
 /** Returns the other member of a direct conversation, and undefined for any other topic. */
-export function getPeerId(topic: Topic | undefined, memberId: string): string | undefined {
+export function getPeerId(topic: Pick<Topic, 'participantIds'> | undefined, memberId: string): string | undefined {
   return topic?.participantIds?.find((id) => id !== memberId);
 }
 

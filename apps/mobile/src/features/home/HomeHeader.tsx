@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,7 +16,7 @@ import { useCurrentMember } from '../common/account';
 import { useAppNavigation, useFeatures } from '../common/feature';
 
 /** The dark header of a tab. Search is a field on the first tab, and an icon on the others. */
-export function HomeHeader({ title }: { title: string }) {
+export const HomeHeader = memo(function HomeHeader({ title }: { title: string }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const member = useCurrentMember();
@@ -51,7 +52,7 @@ export function HomeHeader({ title }: { title: string }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   header: { paddingBottom: spacing.sm, backgroundColor: colors.header },

@@ -1,10 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Hash from 'lucide-react-native/icons/hash';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Topic } from '../../api/api.gen';
 import { flattenPages } from '../../api/paging';
+import { useAppSelector } from '../../sync/hooks';
 import { useRefetchOnEvents } from '../../sync/useRefetchOnEvents';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
@@ -19,7 +21,7 @@ import { MemberScreen } from '../common/MemberScreen';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { useIsReadOnly } from '../org/trial';
 import { UpgradeNotice } from '../org/UpgradeNotice';
-import { useWorkspace } from './lookups';
+import { selectWorkspace, useWorkspace } from './lookups';
 import { TopicRow } from './TopicRow';
 import { workspaceApi } from './workspaceApi';
 
@@ -44,11 +46,14 @@ export function TopicsScreen({ route, navigation }: ScreenProps<'Topics'>) {
 
   // A message can bring a topic to the top from a page that is not loaded.
   const { refetch } = query;
-  const latestTopicId = workspace?.lastMessage?.topicId;
+  const latestTopicId = useAppSelector((state) => selectWorkspace(state, workspaceId)?.lastMessage?.topicId);
   const isLatestTopicMissing = !archived && query.hasNextPage && !topics.some(({ id }) => id === latestTopicId);
   useEffect(() => {
     if (isLatestTopicMissing) void refetch();
   }, [isLatestTopicMissing, latestTopicId, refetch]);
+
+  // FlashList renders every cell again when this function changes.
+  const renderRow = useCallback(({ item }: { item: Topic }) => <TopicRow topic={item} now={now} />, [now]);
 
   const openCreateTopic = () => navigation.navigate('CreateTopic', { workspaceId });
   const emptyState = archived ? (
@@ -95,7 +100,7 @@ export function TopicsScreen({ route, navigation }: ScreenProps<'Topics'>) {
               data={topics}
               keyExtractor={(topic) => topic.id}
               ListEmptyComponent={emptyState}
-              renderItem={({ item }) => <TopicRow topic={item} now={now} />}
+              renderItem={renderRow}
             />
           </CreateActionHost>
         )}

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+
 import type { Workspace } from '../../api/api.gen';
 import { useAppSelector } from '../../sync/hooks';
 import { Avatar } from '../../ui/Avatar';
@@ -11,6 +13,7 @@ import { HomeHighlights } from '../home/HomeHighlights';
 import { TabScreen } from '../home/TabScreen';
 import { selectMemberCount } from '../org/sortedDirectory';
 import { ActivityRow } from './ActivityRow';
+import { selectHasWorkspaces } from './lookups';
 import { NoWorkspaces } from './NoWorkspaces';
 import { workspaceApi } from './workspaceApi';
 
@@ -18,17 +21,47 @@ function getActivityTime({ lastMessage, createdAt }: Workspace): number {
   return Date.parse(lastMessage?.createdAt ?? createdAt);
 }
 
-export function WorkspacesTab() {
+// The list gets these two as components, so that they do not render again with it for each message.
+function ListHeader() {
   const navigation = useAppNavigation();
-  const query = workspaceApi.useGetAllWorkspacesQuery();
-  const features = useFeatures();
-  const now = useServerNow();
-  const canCreate = useHasRole('manager');
   const isAdmin = useHasRole('admin');
-  const hasWorkspaces = Boolean(query.currentData?.length);
+  const hasWorkspaces = useAppSelector(selectHasWorkspaces);
   // Directives and tasks reach a member without a workspace too. A founder who is still alone gets only the setup.
   const hasColleagues = useAppSelector(selectMemberCount) > 1;
   const manageAction = { label: 'Manage', onPress: () => navigation.navigate('ManageWorkspaces') };
+  return (
+    <>
+      <HomeHighlights hasCards={hasWorkspaces || hasColleagues} />
+      {hasWorkspaces && <SectionHeader title="Workspaces" action={isAdmin ? manageAction : undefined} />}
+    </>
+  );
+}
+
+function ListFooter() {
+  return useFeatures().map(({ HomeSection }, index) => HomeSection && <HomeSection key={index} />);
+}
+
+export function WorkspacesTab() {
+  const navigation = useAppNavigation();
+  const query = workspaceApi.useGetAllWorkspacesQuery();
+  const now = useServerNow();
+  const canCreate = useHasRole('manager');
+
+  // FlashList renders every cell again when this function changes.
+  const renderRow = useCallback(
+    ({ item }: { item: Workspace }) => (
+      <ActivityRow
+        recordId={item.id}
+        title={item.name}
+        lastMessage={item.lastMessage}
+        now={now}
+        leading={<Avatar name={item.name} size={44} isGroup />}
+        onPress={() => navigation.navigate('Topics', { workspaceId: item.id })}
+      />
+    ),
+    [navigation, now],
+  );
+
   return (
     <TabScreen title={useOrg().name}>
       <QueryBoundary query={query}>
@@ -42,26 +75,10 @@ export function WorkspacesTab() {
               query={query}
               data={[...workspaces].sort((a, b) => getActivityTime(b) - getActivityTime(a))}
               keyExtractor={(workspace) => workspace.id}
-              ListHeaderComponent={
-                <>
-                  <HomeHighlights hasCards={hasWorkspaces || hasColleagues} />
-                  {hasWorkspaces && <SectionHeader title="Workspaces" action={isAdmin ? manageAction : undefined} />}
-                </>
-              }
+              ListHeaderComponent={ListHeader}
               ListEmptyComponent={<NoWorkspaces />}
-              ListFooterComponent={
-                <>{features.map(({ HomeSection }, index) => HomeSection && <HomeSection key={index} />)}</>
-              }
-              renderItem={({ item }) => (
-                <ActivityRow
-                  recordId={item.id}
-                  title={item.name}
-                  lastMessage={item.lastMessage}
-                  now={now}
-                  leading={<Avatar name={item.name} size={44} isGroup />}
-                  onPress={() => navigation.navigate('Topics', { workspaceId: item.id })}
-                />
-              )}
+              ListFooterComponent={ListFooter}
+              renderItem={renderRow}
             />
           </CreateActionHost>
         )}

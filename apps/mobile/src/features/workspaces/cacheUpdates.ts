@@ -77,9 +77,8 @@ export function storeTopics(topics: Topic[]): AppThunk {
 /** Updates the last message of each cached workspace and topic with new or deleted messages. */
 export function updateLastMessages(messages: Message[]): AppThunk {
   function updateEntity(entity: Topic | Workspace) {
-    const ownMessages = messages.filter(
-      ({ topicId, workspaceId }) => entity.id === topicId || entity.id === workspaceId,
-    );
+    const { id } = entity;
+    const ownMessages = messages.filter(({ topicId, workspaceId }) => id === topicId || id === workspaceId);
     if (ownMessages.length === 0) return;
     entity.lastMessage = ownMessages.reduce(pickLatestMessage, entity.lastMessage);
     if ('lastMessageAt' in entity && entity.lastMessage) entity.lastMessageAt = entity.lastMessage.createdAt;

@@ -11,7 +11,8 @@ export function withoutDeletedQuote(message: Message, deletedIds: Set<string>): 
 /** Returns the message that the row of a topic or a workspace shows once `incoming` is known. */
 export function pickLatestMessage(cached: Message | undefined, incoming: Message | undefined): Message | undefined {
   if (!cached || !incoming) return cached ?? incoming;
-  if (cached.id === incoming.id) return pickNewer(cached, incoming);
+  // At an equal version the cached object stays, so the row does not render again.
+  if (cached.id === incoming.id) return pickNewer(incoming, cached);
   const isLater =
     cached.topicId === incoming.topicId
       ? incoming.sequence > cached.sequence

@@ -1,3 +1,5 @@
+import { shallowEqual } from 'react-redux';
+
 import type { Topic, Workspace } from '../../api/api.gen';
 import { useAppSelector } from '../../sync/hooks';
 import type { AppState } from '../../sync/types';
@@ -11,13 +13,26 @@ const selectConversationsQuery = getAllConversations.select();
 /** AppState is typed without the tags that features add. */
 type TaggedState = AppState & Parameters<typeof selectWorkspacesQuery>[0];
 
+// Each message changes these fields, so the hooks omit them to keep their callers from rendering again.
+type WithoutActivity<Entity> = Omit<Entity, 'lastMessage' | 'lastMessageAt'>;
+
+export type TopicSummary = WithoutActivity<Topic>;
+
+function omitActivity<Entity extends Topic | Workspace>(entity?: Entity): WithoutActivity<Entity> | undefined {
+  return entity && { ...entity, lastMessage: undefined, lastMessageAt: undefined };
+}
+
+export function selectHasWorkspaces(state: AppState): boolean {
+  return Boolean(selectWorkspacesQuery(state as TaggedState).data?.length);
+}
+
 /** Returns a workspace that the member belongs to. The list is always cached, so this works offline. */
 export function selectWorkspace(state: AppState, workspaceId: string | undefined): Workspace | undefined {
   return selectWorkspacesQuery(state as TaggedState).data?.find(({ id }) => id === workspaceId);
 }
 
-export function useWorkspace(workspaceId: string | undefined): Workspace | undefined {
-  return useAppSelector((state) => selectWorkspace(state, workspaceId));
+export function useWorkspace(workspaceId: string | undefined): WithoutActivity<Workspace> | undefined {
+  return useAppSelector((state) => omitActivity(selectWorkspace(state, workspaceId)), shallowEqual);
 }
 
 /** Returns a workspace with its member IDs, when those are cached. */
@@ -41,4 +56,8 @@ export function selectTopic(state: AppState, topicId: string): Topic | undefined
       .flatMap((page) => page.items)
       .find(({ id }) => id === topicId)
   );
+}
+
+export function useTopic(topicId: string): TopicSummary | undefined {
+  return useAppSelector((state) => omitActivity(selectTopic(state, topicId)), shallowEqual);
 }

@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Pencil from 'lucide-react-native/icons/pencil';
 
-import { api, type Topic, type TopicChanges } from '../../api/api.gen';
+import { api, type TopicChanges } from '../../api/api.gen';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { useAppDispatch } from '../../sync/hooks';
 import type { AppThunk } from '../../sync/types';
@@ -14,6 +14,7 @@ import { useAction } from '../common/useAction';
 import { useIsReadOnly } from '../org/trial';
 import { useMuteMenuItem } from '../preferences/useMuteMenuItem';
 import { storeTopics } from './cacheUpdates';
+import type { TopicSummary } from './lookups';
 
 export function updateTopic(topicId: string, topicChanges: TopicChanges): AppThunk<Promise<void>> {
   return async (dispatch) => {
@@ -45,9 +46,9 @@ export function useTopicActions() {
     if (await confirm({ title: 'Archive this topic?', text, confirmLabel: 'Archive' })) setArchived.run(topicId, true);
   }
 
-  const canChange = (topic: Topic) => isManager || topic.createdBy === memberId;
+  const canChange = (topic: TopicSummary) => isManager || topic.createdBy === memberId;
 
-  function getMenuItems(topic: Topic): MenuItem[] {
+  function getMenuItems(topic: TopicSummary): MenuItem[] {
     const { id: topicId, title } = topic;
     const muteItem = getMuteItem('topic', topicId, topic.workspaceId);
     if (!canChange(topic)) return [muteItem];
