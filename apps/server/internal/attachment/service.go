@@ -41,12 +41,15 @@ func LoadByID(db *gorm.DB, attachmentIDs []uuid.UUID) (map[uuid.UUID]*api.Attach
 		return itemsByID, nil
 	}
 	var attachments []Attachment
-	err := db.Find(&attachments, "id = ANY(?)", database.UUIDArray(attachmentIDs)).Error
+	err := db.Select(presentedColumns).Find(&attachments, "id = ANY(?)", database.UUIDArray(attachmentIDs)).Error
 	for _, attachment := range attachments {
 		itemsByID[attachment.ID] = new(presentAttachment(attachment))
 	}
 	return itemsByID, err
 }
+
+// presentedColumns are those that presentAttachment reads.
+const presentedColumns = "id, kind, file_name, mime, bytes, width, height, duration_sec, thumbnail_key, waveform"
 
 func presentAttachment(attachment Attachment) api.Attachment {
 	item := api.Attachment{

@@ -71,7 +71,7 @@ func (r *Registry) BuildReadCondition(table string, memberID uuid.UUID) clause.E
 // FilterReaders returns those of memberIDs who belong to audience.
 func (r *Registry) FilterReaders(db *gorm.DB, audience Audience, memberIDs []uuid.UUID) ([]uuid.UUID, error) {
 	var readerIDs []uuid.UUID
-	err := db.Raw("SELECT DISTINCT member_id FROM ("+r.readerQueries[audience.Kind]+") readers WHERE audience_id = ? AND member_id = ANY(?)",
-		audience.ID, database.UUIDArray(memberIDs)).Scan(&readerIDs).Error
+	err := db.Raw("SELECT DISTINCT member_id FROM ("+r.readerQueries[audience.Kind]+") readers WHERE audience_id = ? AND ?",
+		audience.ID, database.BuildIDFilter("member_id", memberIDs)).Scan(&readerIDs).Error
 	return readerIDs, err
 }

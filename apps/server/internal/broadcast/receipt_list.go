@@ -54,7 +54,7 @@ func (s *Service) ListReceipts(ctx context.Context, principal access.Principal, 
 		if err != nil {
 			return api.BroadcastReceiptPage{}, err
 		}
-		query = query.Where("member_id = ANY(?)", memberIDs)
+		query = query.Where(database.BuildIDFilter("member_id", memberIDs))
 	}
 	var rows []sortedReceipt
 	pageParams := pagination.Params{Cursor: params.Cursor, Limit: params.Limit}

@@ -8,6 +8,8 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // UUIDArray binds a slice as one uuid[] parameter, for `id = ANY(?)`. GORM expands a plain slice into one
@@ -29,6 +31,12 @@ func (ids UUIDArray) Index(index int) any { return ids[index] }
 
 // IndexType implements pgtype.ArrayGetter.
 func (UUIDArray) IndexType() any { return uuid.UUID{} }
+
+// BuildIDFilter returns a condition that is true when column is one of ids, and that uses a hash table instead of an
+// index. When other conditions select the rows, `= ANY(?)` can compare each of them with every ID.
+func BuildIDFilter(column string, ids UUIDArray) clause.Expression {
+	return gorm.Expr("("+column+" IN (SELECT unnest(?::uuid[]))) IS TRUE", ids)
+}
 
 // DeduplicateIDs returns ids sorted and without repeats. The result is never nil.
 func DeduplicateIDs(ids []uuid.UUID) []uuid.UUID {

@@ -72,6 +72,10 @@ func presentForCaller(db *gorm.DB, principal access.Principal, requests []PhotoR
 }
 
 func loadProgress(db *gorm.DB, orgID uuid.UUID, requestIDs database.UUIDArray) (map[uuid.UUID]*api.PhotoRequestProgress, error) {
+	progressByRequest := map[uuid.UUID]*api.PhotoRequestProgress{}
+	if len(requestIDs) == 0 {
+		return progressByRequest, nil
+	}
 	var rows []struct {
 		RequestID uuid.UUID
 		api.PhotoRequestProgress
@@ -80,7 +84,6 @@ func loadProgress(db *gorm.DB, orgID uuid.UUID, requestIDs database.UUIDArray) (
 		Select(`request_id, count(*) AS location_count,
 			count(*) FILTER (WHERE status = 'submitted') AS submitted_count,
 			count(*) FILTER (WHERE status = 'approved') AS approved_count`).Scan(&rows).Error
-	progressByRequest := map[uuid.UUID]*api.PhotoRequestProgress{}
 	for _, requestID := range requestIDs {
 		progressByRequest[requestID] = &api.PhotoRequestProgress{}
 	}

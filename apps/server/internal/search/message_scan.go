@@ -1,6 +1,7 @@
 package search
 
 import (
+	"math"
 	"strings"
 	"time"
 
@@ -14,10 +15,11 @@ import (
 )
 
 // A frequent word fills a page from the newest messages, long before the trigram index could list all its matches.
-// A sample of them gives its frequency, and a longer scan runs only when that predicts a full page.
+// A word is frequent when a sample of the newest messages contains it, or when it has maxRareMatchCount matches.
 const (
-	sampleRowCount  = 500
-	maxScanRowCount = 25_000
+	sampleRowCount    = 250
+	maxScanRowCount   = 25_000
+	maxRareMatchCount = 2_000
 )
 
 // maxMergedWorkspaceCount bounds the planning time of a merge, which grows with each workspace.
@@ -37,23 +39,30 @@ type messageScan struct {
 	isComplete bool
 }
 
+// findMessageIDs runs the scans from the cheapest to the most expensive, until one completes the page.
 func (s *messageScan) findMessageIDs() ([]uuid.UUID, error) {
-	if err := s.scanNewest(sampleRowCount); err != nil {
-		return nil, err
+	scans := []func() error{
+		func() error { return s.scanNewest(sampleRowCount) },
+		s.scanPredictedRange,
+		func() error { return s.scanTrigramIndex(maxRareMatchCount) },
+		func() error { return s.scanNewest(maxScanRowCount) },
+		func() error { return s.scanTrigramIndex(math.MaxInt32) },
 	}
-	if sampledCount := len(s.messageIDs); !s.isComplete && sampledCount > 0 {
-		// Twice the predicted length allows for an unlucky sample.
-		if rowCount := 2 * sampleRowCount * s.query.RowLimit / sampledCount; rowCount <= maxScanRowCount {
-			if err := s.scanNewest(rowCount); err != nil {
-				return nil, err
-			}
+	for _, scan := range scans {
+		if err := scan(); err != nil || s.isComplete {
+			return s.messageIDs, err
 		}
 	}
-	if s.isComplete {
-		return s.messageIDs, nil
+	return s.messageIDs, nil
+}
+
+// scanPredictedRange reads twice the messages that the sample predicts for the rest of the page.
+func (s *messageScan) scanPredictedRange() error {
+	sampledCount := len(s.messageIDs)
+	if sampledCount == 0 {
+		return nil
 	}
-	olderIDs, err := s.scanTrigramIndex()
-	return append(s.messageIDs, olderIDs...), err
+	return s.scanNewest(min(sampleRowCount+2*sampleRowCount*s.query.RowLimit/sampledCount, maxScanRowCount))
 }
 
 // scanNewest filters the next rowCount messages, and stops when the page is full.
@@ -98,13 +107,25 @@ func (s *messageScan) selectStream(rowCount int) *gorm.DB {
 	return s.db.Table("((?)"+strings.Repeat(" UNION ALL (?)", len(branches)-1)+") merged", branches...)
 }
 
-// scanTrigramIndex lists every match and then sorts. Materializing keeps PostgreSQL from walking a time index
-// instead, which reads the whole table for a word that only old messages contain.
-func (s *messageScan) scanTrigramIndex() (messageIDs []uuid.UUID, err error) {
-	matches := s.restrictToType(s.db.Table("messages").Select("id, created_at")).Where(s.buildMatchCondition())
-	page := s.query.restrictToPage(s.db.Table("matches").Select("id"))
-	err = s.db.Raw("WITH matches AS MATERIALIZED (?) ?", matches, page).Scan(&messageIDs).Error
-	return messageIDs, err
+// scanTrigramIndex lists the matches and then sorts. It adds nothing when it reaches maxMatchCount. Materializing keeps
+// PostgreSQL from walking a time index instead, which reads the whole table for a word that only old messages contain.
+func (s *messageScan) scanTrigramIndex(maxMatchCount int) error {
+	var rows []struct {
+		ID         uuid.UUID
+		MatchCount int
+	}
+	matches := s.query.restrictToOlder(s.restrictToType(s.db.Table("messages"))).Select("id, created_at").
+		Where(s.buildMatchCondition()).Limit(maxMatchCount)
+	err := s.db.Raw(`
+		WITH matches AS MATERIALIZED (?)
+		SELECT id, (SELECT count(*) FROM matches) AS match_count FROM matches ORDER BY `+newestFirst+` LIMIT ?`,
+		matches, s.query.RowLimit).Scan(&rows).Error
+	if s.isComplete = len(rows) == 0 || rows[0].MatchCount < maxMatchCount; s.isComplete {
+		for _, row := range rows {
+			s.messageIDs = append(s.messageIDs, row.ID)
+		}
+	}
+	return err
 }
 
 func (s *messageScan) buildMatchCondition() clause.Expression {

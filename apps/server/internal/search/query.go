@@ -67,12 +67,17 @@ func (q pageQuery) buildMatchCondition() clause.Expression {
 	return clause.And(conditions...)
 }
 
+// restrictToOlder limits db to the rows whose created_at and id columns follow the cursor.
+func (q pageQuery) restrictToOlder(db *gorm.DB) *gorm.DB {
+	if q.After == nil {
+		return db
+	}
+	return db.Where("(created_at, id) < (?, ?)", q.After.Time, q.After.ID)
+}
+
 // restrictToPage orders and limits db by its created_at and id columns.
 func (q pageQuery) restrictToPage(db *gorm.DB) *gorm.DB {
-	if q.After != nil {
-		db = db.Where("(created_at, id) < (?, ?)", q.After.Time, q.After.ID)
-	}
-	return db.Order(newestFirst).Limit(q.RowLimit)
+	return q.restrictToOlder(db).Order(newestFirst).Limit(q.RowLimit)
 }
 
 // findPage returns the page of matches among the rows that db selects.
