@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, use, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 
 import { Icon, type LucideIcon } from './Icon';
 import { Text } from './Text';
 import { createStyles } from './theme';
 import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './Touchable';
+
+const CenterChipContext = createContext<((layout: LayoutRectangle) => void) | undefined>(undefined);
 
 interface ChipProps {
   label: string;
@@ -20,8 +22,22 @@ interface ChipProps {
 export function Chip({ label, accessibilityLabel, isSelected = false, icon, trailingIcon, onPress }: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'text';
+  const centerChip = use(CenterChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const isSelectedAndMeasured = isSelected && layout !== undefined;
+  const scrollIntoView = useEffectEvent(() => layout && centerChip?.(layout));
+  useEffect(() => {
+    if (isSelectedAndMeasured) scrollIntoView();
+  }, [isSelectedAndMeasured]);
+
   return (
-    <Touchable label={accessibilityLabel ?? label} aria-selected={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      label={accessibilityLabel ?? label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      onLayout={centerChip && ((event) => setLayout(event.nativeEvent.layout))}
+      style={styles.target}
+    >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={15} color={color} />}
         <Text
@@ -40,18 +56,26 @@ export function Chip({ label, accessibilityLabel, isSelected = false, icon, trai
   );
 }
 
-/** A line of chips that scrolls sideways. */
+/** A line of chips that scrolls sideways, to each chip that becomes selected. */
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+
+  function centerChip({ x, width }: LayoutRectangle) {
+    scrollRef.current?.scrollTo({ x: Math.max(x + (width - windowWidth) / 2, 0) });
+  }
+
   return (
     <View>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.row}
       >
-        {children}
+        <CenterChipContext value={centerChip}>{children}</CenterChipContext>
       </ScrollView>
     </View>
   );

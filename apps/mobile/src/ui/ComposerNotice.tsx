@@ -7,9 +7,6 @@ import { Text } from './Text';
 import { createStyles } from './theme';
 import { sizes, spacing } from './tokens';
 
-/** The notice does not scroll away, so it must leave room for the messages. */
-const MAX_FONT_SCALE = 1.3;
-
 /** Takes the position of a composer and says why. `children` is the button that brings the composer back. */
 export function ComposerNotice({ icon, text, children }: { icon: LucideIcon; text: string; children: ReactNode }) {
   const styles = useStyles();
@@ -17,7 +14,7 @@ export function ComposerNotice({ icon, text, children }: { icon: LucideIcon; tex
     <BottomBar style={styles.bar}>
       <View style={styles.row}>
         <Icon icon={icon} color="textMuted" />
-        <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.text}>
+        <Text variant="secondary" color="textMuted" style={styles.text}>
           {text}
         </Text>
       </View>

@@ -20,7 +20,7 @@ async function renderNestedStaleQueries() {
 test('nested queries that fail to refresh show one banner', async () => {
   await renderNestedStaleQueries();
 
-  expect(await screen.findAllByText("Couldn't refresh this.")).toHaveLength(1);
+  expect(await screen.findAllByText("Couldn't refresh.")).toHaveLength(1);
 });
 
 test('the banner retries the nested query too', async () => {

@@ -71,7 +71,7 @@ export function QueryBoundary<Data>({
           <Banner
             tone="danger"
             icon={CircleAlert}
-            text="Couldn't refresh this."
+            text="Couldn't refresh."
             action={{ label: 'Try again', onPress: () => setOwnRetryCount(ownRetryCount + 1) }}
           />
         )}

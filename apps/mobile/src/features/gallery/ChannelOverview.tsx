@@ -7,6 +7,7 @@ import { Button } from '../../ui/Button';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
+import { NoMatches } from '../../ui/NoMatches';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { usePicker } from '../../ui/sheets/usePicker';
 import { Text } from '../../ui/Text';
@@ -82,9 +83,11 @@ export function ChannelOverview() {
     });
 
   const emptyState = channel ? (
-    <EmptyState icon={Store} tone="neutral" title="No matches" text="No location sells through this channel.">
-      <Button label="Show all channels" variant="secondary" onPress={() => setChannel(undefined)} />
-    </EmptyState>
+    <NoMatches
+      text="No location sells through this channel."
+      clearLabel="Show all"
+      onClear={() => setChannel(undefined)}
+    />
   ) : (
     <NoLocations />
   );

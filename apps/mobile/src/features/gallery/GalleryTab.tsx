@@ -1,10 +1,9 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { NoMatches } from '../../ui/NoMatches';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacing } from '../../ui/tokens';
 import { TabScreen } from '../home/TabScreen';
@@ -24,9 +23,7 @@ export function GalleryTab() {
   const [filters, setFilters] = useState<GalleryFilters>({});
 
   const emptyState = hasFilters(filters) ? (
-    <EmptyState icon={ImageOff} tone="neutral" title="No matches" text="No photo or video fits these filters.">
-      <Button label="Clear filters" variant="secondary" onPress={() => setFilters({})} />
-    </EmptyState>
+    <NoMatches text="No photo or video fits these filters." clearLabel="Clear filters" onClear={() => setFilters({})} />
   ) : (
     <EmptyState
       icon={Images}

@@ -16,7 +16,7 @@ export function Total({ count, label, color }: { count: number; label: string; c
       aria-label={`${count.toLocaleString()} ${label.toLowerCase()}`}
       style={useHasLargeText() ? styles.wideTotal : styles.total}
     >
-      <Text variant="display" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="display" color={color} maxFontSizeMultiplier={1.3} style={styles.count}>
         {count.toLocaleString()}
       </Text>
       <Text variant="caption" color="textMuted">
@@ -42,6 +42,7 @@ export function ReceiptSummary({ broadcast, stats }: { broadcast: Broadcast; sta
 
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, marginBottom: spacing.xs },
+  count: { fontVariant: ['tabular-nums'] },
   total: { flexGrow: 1 },
   wideTotal: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

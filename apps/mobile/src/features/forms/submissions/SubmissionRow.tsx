@@ -71,6 +71,6 @@ export function ReviewRow({ submission, now }: { submission: Submission; now: nu
 }
 
 const styles = StyleSheet.create({
-  trailingColumn: { alignItems: 'flex-end', gap: spacing.xs },
+  trailingColumn: { alignSelf: 'flex-start', alignItems: 'flex-end', gap: spacing.xs },
   trailingRow: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { ErrorResponse } from '../../../../test/fakes/server';
 import { buildEntry, buildResponse, buildSubmittedResponse, renderBoard } from '../../../../test/photoRequests';
@@ -69,6 +70,26 @@ test('a review of an answer that has changed says so', async () => {
   await pressControl('Approve');
 
   expect(await screen.findByText(/^This answer has just changed/)).toBeVisible();
+});
+
+test('the back button of Android closes the note before the screen', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderBoard([buildSubmittedResponse('airport')]);
+  await pressControl('Review 1');
+  await pressControl('Retake');
+  const [, handleBack] = addListener.mock.lastCall;
+
+  await act(async () => handleBack());
+
+  expect(screen.getByRole('button', { name: 'Approve' })).toBeVisible();
+});
+
+test('a location that is not on the board leads back', async () => {
+  const { navigate } = await renderBoard([buildResponse('airport')]);
+
+  await navigate('PhotoReview', { photoRequestId: 'request-1', responseId: 'response-riverside' });
+
+  expect(await screen.findByRole('button', { name: 'Go back' })).toBeVisible();
 });
 
 test('the export opens the share sheet with a CSV file', async () => {

@@ -10,6 +10,7 @@ import { Text } from '../../../ui/Text';
 import { createStyles } from '../../../ui/theme';
 import { radii, spacing } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/Touchable';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useAppNavigation } from '../../common/feature';
 import { Thumbnail } from '../../media/Thumbnail';
 import { useLocation, useMemberName } from '../../org/directory';
@@ -26,6 +27,7 @@ interface LocationTileProps {
 export const LocationTile = memo(function LocationTile({ response, dueAt, now }: LocationTileProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const hasLargeText = useHasLargeText();
   const locationName = useLocation(response.locationId)?.name ?? 'Location';
   const answer = listLatestAnswers(response).at(-1);
   const authorName = useMemberName(answer?.memberId);
@@ -41,7 +43,7 @@ export const LocationTile = memo(function LocationTile({ response, dueAt, now }:
         navigation.navigate('PhotoReview', { photoRequestId: response.photoRequestId, responseId: response.id })
       }
     >
-      <View style={[styles.picture, !photo && styles.emptyPicture]}>
+      <View style={[styles.picture, !photo && styles.emptyPicture, !photo && hasLargeText && styles.shortPicture]}>
         {photo ? (
           <Thumbnail attachment={photo} style={styles.thumbnail} />
         ) : (
@@ -78,6 +80,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.inputBorder,
     borderRadius: radii.control,
   },
+  shortPicture: { aspectRatio: 2.6 },
   thumbnail: { flex: 1, borderRadius: radii.control },
   status: { position: 'absolute', left: spacing.sm, right: spacing.sm, bottom: spacing.sm, flexDirection: 'row' },
   overdue: { position: 'absolute', top: spacing.sm, right: spacing.sm },

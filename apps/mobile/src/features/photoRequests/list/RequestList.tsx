@@ -9,6 +9,7 @@ import { List } from '../../../ui/List';
 import { spacing } from '../../../ui/tokens';
 import { FeedSkeleton } from '../../broadcasts/feed/FeedSkeleton';
 import { useHasRole, useServerNow } from '../../common/account';
+import { CreateButton } from '../../common/CreateAction';
 import { QueryBoundary } from '../../common/QueryBoundary';
 import { photoRequestApi } from '../photoRequestApi';
 import { RequestCard } from './RequestCard';
@@ -18,8 +19,9 @@ export function RequestList() {
   const now = useServerNow();
   const query = photoRequestApi.usePhotoRequestPagesInfiniteQuery();
   useRefetchOnEvents(query, ['photo_request.updated', 'photo_response.updated']);
-  const emptyText = useHasRole('manager')
-    ? 'Write a directive and turn on "Ask each location for a photo". You see here who is done.'
+  const canSend = useHasRole('manager');
+  const emptyText = canSend
+    ? 'Ask each location for a photo, and see here who is done.'
     : 'When head office asks your location for a photo, it appears here.';
   return (
     <QueryBoundary query={query} skeleton={<FeedSkeleton />}>
@@ -29,7 +31,11 @@ export function RequestList() {
           data={flattenPages(pages)}
           extraData={now}
           keyExtractor={({ id }) => id}
-          ListEmptyComponent={<EmptyState icon={Camera} title="No photo requests yet" text={emptyText} />}
+          ListEmptyComponent={
+            <EmptyState icon={Camera} title="No photo requests yet" text={emptyText}>
+              {canSend && <CreateButton />}
+            </EmptyState>
+          }
           renderItem={({ item }) => (
             <View style={styles.row}>
               <RequestCard request={item} now={now} />

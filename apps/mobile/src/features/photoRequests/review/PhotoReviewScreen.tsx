@@ -8,6 +8,7 @@ import { useToast } from '../../../ui/Toast';
 import type { ScreenProps } from '../../common/feature';
 import { MemberScreen } from '../../common/MemberScreen';
 import { QueryBoundary } from '../../common/QueryBoundary';
+import { UnavailableState } from '../../common/UnavailableState';
 import { useDirectory } from '../../org/directory';
 import { sortResponses } from '../board/boardOrder';
 import { EntryHistory } from '../EntryHistory';
@@ -31,10 +32,10 @@ export function PhotoReviewScreen({ navigation, route: { params } }: ScreenProps
   const responses = useMemo(() => sortResponses(items ?? [], locations), [items, locations]);
   const index = responses.findIndex(({ id }) => id === params.responseId);
   const response = responses[index];
-  const locationName = locations[response?.locationId ?? '']?.name ?? 'Location';
+  const locationName = locations[response?.locationId ?? '']?.name;
 
   function showNextSubmitted(outcome: string) {
-    showToast(`${locationName}: ${outcome}`);
+    showToast(`${locationName ?? 'Location'}: ${outcome}`);
     if (!navigation.isFocused()) return;
     const others = [...responses.slice(index + 1), ...responses.slice(0, index)];
     const next = others.find(({ status }) => status === 'submitted');
@@ -56,22 +57,26 @@ export function PhotoReviewScreen({ navigation, route: { params } }: ScreenProps
 
   return (
     <MemberScreen
-      title={locationName}
+      title={locationName ?? 'Photo request'}
       subtitle={response && `${STATUS_APPEARANCES[response.status].label} · ${index + 1} of ${responses.length}`}
       actions={
-        <>
-          {renderStepButton(ArrowLeft, 'Previous location', -1)}
-          {renderStepButton(ArrowRight, 'Next location', 1)}
-        </>
+        response && (
+          <>
+            {renderStepButton(ArrowLeft, 'Previous location', -1)}
+            {renderStepButton(ArrowRight, 'Next location', 1)}
+          </>
+        )
       }
     >
       <QueryBoundary query={query} skeleton={<RequestSkeleton />} missingText={MISSING_REQUEST_TEXT}>
         {() =>
-          response && (
+          response ? (
             <FormBody key={response.id} footer={<ReviewBar response={response} onReviewed={showNextSubmitted} />}>
               <Comparison response={response} references={attachments.filter(({ kind }) => kind === 'image')} />
               <EntryHistory response={response} />
             </FormBody>
+          ) : (
+            <UnavailableState text="This location is no longer part of the photo request." />
           )
         }
       </QueryBoundary>

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   value: { flex: 1, minWidth: 0 },
   wrappingFact: { flexWrap: 'wrap', rowGap: 0 },
