@@ -5,6 +5,7 @@ import { cacheDropped } from './actions';
 import { isCacheOversized } from './cache';
 import { callEndpoint } from './callEndpoint';
 import { cursorSet, eventsApplied } from './connectionSlice';
+import { deleteAllMedia } from './deleteAllMedia';
 import type { AppThunk, EventHandlers, EventType } from './types';
 
 const CATCH_UP_PAGE_SIZE = 500;
@@ -75,6 +76,8 @@ export function catchUp(signal: AbortSignal): AppThunk<Promise<void>> {
       if (signal.aborted) return;
       dispatch(cursorSet(eventSequence));
       dispatch(dropCache());
+      // The skipped events can include deletions and lost access.
+      dispatch(deleteAllMedia());
     }
     if (isCacheOversized(getState(), features)) dispatch(dropCache());
   };

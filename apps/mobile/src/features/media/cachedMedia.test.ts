@@ -1,5 +1,5 @@
 import { buildMessage, buildWorkspace } from '../../../test/builders';
-import { API_URL } from '../../../test/fakes/server';
+import { API_URL, ErrorResponse } from '../../../test/fakes/server';
 import { FakeChatServer, settleTimers, startSync } from '../../../test/startSync';
 import { workspaceApi } from '../workspaces/workspaceApi';
 
@@ -33,4 +33,15 @@ test.each([
   await settleTimers();
 
   expect(deleteCaches).toHaveBeenCalledTimes(1);
+});
+
+test('a cursor that is too old to catch up deletes all cached media', async () => {
+  const { server, device } = await startSync();
+  const deleteCaches = jest.spyOn(device.files, 'deleteCaches');
+  server.on('GET /events', new ErrorResponse(410, 'cursor_expired'));
+
+  server.dropSockets();
+  await settleTimers();
+
+  expect(deleteCaches).toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
+import { deleteAllMedia } from '../../sync/deleteAllMedia';
 import type { Feature } from '../common/feature';
 import type { ViewerAttachment } from './attachment';
-import { deleteAllMedia, deleteMessageMedia } from './cachedMedia';
+import { deleteMessageMedia } from './cachedMedia';
 import { VIEWER_SCREEN_OPTIONS } from './viewer/screenOptions';
 import { ViewerScreen } from './ViewerScreen';
 

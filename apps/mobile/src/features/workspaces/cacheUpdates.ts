@@ -1,5 +1,6 @@
 import type { Message, Topic, Workspace } from '../../api/api.gen';
 import { pickNewer } from '../../api/versions';
+import { deleteAllMedia } from '../../sync/deleteAllMedia';
 import { patchQueries } from '../../sync/patchQueries';
 import type { AppThunk } from '../../sync/types';
 import { pickLatestMessage } from './latestMessage';
@@ -33,11 +34,8 @@ export function storeWorkspaceDetails(workspace: Workspace): AppThunk {
 
 /** Forgets workspaces whose access changed. The `workspace.updated` that follows a gain of access adds one again. */
 export function dropWorkspaces(workspaceIds: string[]): AppThunk {
-  return (dispatch, getState, { device }) => {
-    if (workspaceIds.some((id) => selectWorkspace(getState(), id))) {
-      // Downloaded media is not filed by workspace. The cache file is written again after this change.
-      device.files.deleteCaches().catch((error: unknown) => console.warn('cannot delete downloaded media', error));
-    }
+  return (dispatch, getState) => {
+    if (workspaceIds.some((id) => selectWorkspace(getState(), id))) dispatch(deleteAllMedia());
     dispatch(patchQueries(getAllWorkspaces, (cached) => cached.filter(({ id }) => !workspaceIds.includes(id))));
     dispatch(
       patchQueries(topicPages, ({ pages }, { workspaceId }) => {
