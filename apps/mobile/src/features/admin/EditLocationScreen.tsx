@@ -7,11 +7,9 @@ import type { AppThunk } from '../../sync/types';
 import { SelectField } from '../../ui/SelectField';
 import { usePicker } from '../../ui/sheets/usePicker';
 import type { ScreenProps } from '../common/feature';
-import { CHANNEL_LABELS, updateDirectory, useLocation } from '../org/directory';
+import { CHANNEL_LABELS, CHANNEL_OPTIONS, updateDirectory, useLocation } from '../org/directory';
 import { EditorScreen } from '../org/EditorScreen';
 import { NameField } from '../org/NameField';
-
-const CHANNEL_OPTIONS = Object.entries(CHANNEL_LABELS).map(([id, title]) => ({ id, title }));
 
 export function EditLocationScreen({ route }: ScreenProps<'EditLocation'>) {
   const dispatch = useAppDispatch();

@@ -3,7 +3,7 @@ import { createSlice, original, prepareAutoBatched, type PayloadAction } from '@
 import type { Message } from '../../api/api.gen';
 import { pickNewer } from '../../api/versions';
 import type { AppState, CachedSlice } from '../../sync/types';
-import { withoutDeletedQuote } from '../workspaces/latestMessage';
+import { omitDeletedQuote } from '../workspaces/latestMessage';
 
 /** What stays in memory of the topics that are not open. */
 const MAX_RETAINED_TOPIC_COUNT = 80;
@@ -32,7 +32,7 @@ function mergeMessages(cached: Message[], incoming: Message[]): Message[] {
   }
   const messages = [...messagesBySequence.values()].sort((a, b) => a.sequence - b.sequence);
   const deletedIds = new Set(messages.filter(({ deletedAt }) => deletedAt).map(({ id }) => id));
-  const merged = messages.map((message) => withoutDeletedQuote(message, deletedIds));
+  const merged = messages.map((message) => omitDeletedQuote(message, deletedIds));
   // An own message arrives twice, by ack and by event. The second must not render the list again.
   return merged.every((message, index) => message === cached[index]) ? cached : merged;
 }

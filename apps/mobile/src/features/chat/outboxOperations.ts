@@ -2,17 +2,14 @@ import { api, type MessageInput } from '../../api/api.gen';
 import { ignoreNotFound } from '../../api/errors';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { createItemSelector, enqueue, type OutboxOperation } from '../../sync/outboxOperation';
-import type { AppState } from '../../sync/types';
 import { updateLastMessages } from '../workspaces/cacheUpdates';
-import { selectTopic } from '../workspaces/lookups';
+import { selectTopicTitle } from '../workspaces/lookups';
 import { MESSAGE_KIND_LABELS } from '../workspaces/messageSummary';
 import { getTopicKey } from '../workspaces/topicDraft';
 import { messageAcknowledged, messagesChanged } from './messagesSlice';
 
 export type SendMessagePayload = Omit<MessageInput, 'clientId'> & { topicId: string };
 export type DeleteMessagePayload = { topicId: string; messageId: string };
-
-const selectTopicTitle = (state: AppState, { topicId }: { topicId: string }) => selectTopic(state, topicId)?.title;
 
 export const deleteMessageOperation: OutboxOperation<DeleteMessagePayload> = {
   name: 'message.delete',

@@ -7,12 +7,11 @@ import { Chip, ChipRow } from '../../ui/Chip';
 import { useDateSheet } from '../../ui/DateSheet';
 import { usePicker } from '../../ui/sheets/usePicker';
 import { compareNames } from '../../ui/strings';
-import { CHANNEL_LABELS, useLocation } from '../org/directory';
+import { CHANNEL_LABELS, CHANNEL_OPTIONS, useLocation } from '../org/directory';
 import { useLocationPicker } from '../org/pickers';
 import { useWorkspaces } from '../workspaces/useWorkspaces';
 import { DATE_PRESETS, formatDateFilter, hasFilters, type DatePreset, type GalleryFilters } from './filters';
 
-const CHANNEL_OPTIONS = Object.entries(CHANNEL_LABELS).map(([id, title]) => ({ id, title }));
 const CUSTOM_RANGE_ID = 'range';
 const DATE_OPTIONS = [
   ...Object.entries(DATE_PRESETS).map(([id, { label }]) => ({ id, title: label })),

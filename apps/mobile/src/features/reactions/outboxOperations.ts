@@ -2,7 +2,7 @@ import { api, type ReactionInput } from '../../api/api.gen';
 import { callEndpoint } from '../../sync/callEndpoint';
 import { createItemSelector, type OutboxOperation } from '../../sync/outboxOperation';
 import { messagesChanged } from '../chat/messagesSlice';
-import { selectTopic } from '../workspaces/lookups';
+import { selectTopicTitle } from '../workspaces/lookups';
 
 type ReactionPayload = Omit<ReactionInput, 'clientId'> & { topicId: string; messageId: string };
 
@@ -10,7 +10,7 @@ export const reactionOperation: OutboxOperation<ReactionPayload> = {
   name: 'reaction.set',
   getQueueKey: ({ messageId }) => `reactions:${messageId}`,
   describe: ({ payload }) => ({ title: payload.isActive ? 'Reaction' : 'Removing a reaction' }),
-  selectDestination: (state, { topicId }) => selectTopic(state, topicId)?.title,
+  selectDestination: selectTopicTitle,
   send:
     ({ clientId, payload: { messageId, kind, isActive } }) =>
     async (dispatch) => {

@@ -2,7 +2,7 @@ import type { Message } from '../../api/api.gen';
 import { pickNewer } from '../../api/versions';
 
 /** Removes the excerpt of a deleted message from a reply to it. */
-export function withoutDeletedQuote(message: Message, deletedIds: Set<string>): Message {
+export function omitDeletedQuote(message: Message, deletedIds: Set<string>): Message {
   if (!message.quote || message.quote.deleted || !deletedIds.has(message.quote.id)) return message;
   const { id, sequence, senderId, kind } = message.quote;
   return { ...message, quote: { id, sequence, senderId, kind, deleted: true } };
@@ -18,5 +18,5 @@ export function pickLatestMessage(cached: Message | undefined, incoming: Message
       ? incoming.sequence > cached.sequence
       : Date.parse(incoming.createdAt) >= Date.parse(cached.createdAt);
   if (isLater) return incoming;
-  return incoming.deletedAt ? withoutDeletedQuote(cached, new Set([incoming.id])) : cached;
+  return incoming.deletedAt ? omitDeletedQuote(cached, new Set([incoming.id])) : cached;
 }

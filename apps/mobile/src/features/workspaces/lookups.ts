@@ -61,3 +61,8 @@ export function selectTopic(state: AppState, topicId: string): Topic | undefined
 export function useTopic(topicId: string): TopicSummary | undefined {
   return useAppSelector((state) => omitActivity(selectTopic(state, topicId)), shallowEqual);
 }
+
+/** The `selectDestination` of an outbox operation that writes to a topic. */
+export function selectTopicTitle(state: AppState, { topicId }: { topicId: string }): string | undefined {
+  return selectTopic(state, topicId)?.title;
+}
