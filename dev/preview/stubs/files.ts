@@ -37,6 +37,11 @@ export const stubFileStore: FileStore = {
     sourcesByKey.clear();
     return clear(cacheStore);
   },
+  async deleteAllCachedMedia() {
+    sourcesByKey.clear();
+    const mediaKeys = (await keys(cacheStore)).filter((key) => key !== CACHE_KEY);
+    await delMany(mediaKeys, cacheStore);
+  },
   async deleteCachedMedia(_cacheKey, imageUrls) {
     imageUrls.forEach((url) => sourcesByKey.delete(url));
     await delMany(imageUrls, cacheStore);

@@ -10,6 +10,8 @@ export interface FileStore {
   writeCache(content: string): Promise<void>;
   /** Deletes the cache and all downloaded media. */
   deleteCaches(): Promise<void>;
+  /** Deletes all downloaded media, and keeps the cache. */
+  deleteAllCachedMedia(): Promise<void>;
   /** Deletes the download with `cacheKey` and the cached images of `imageUrls`. */
   deleteCachedMedia(cacheKey: string, imageUrls: string[]): Promise<void>;
 

@@ -7,6 +7,7 @@ export class InMemoryFileStore {
   readCache = async () => this.cache;
   writeCache = async (content) => void (this.cache = content);
   deleteCaches = async () => void (this.cache = undefined);
+  deleteAllCachedMedia = jest.fn(async () => undefined);
   deleteCachedMedia = jest.fn(async () => undefined);
   deleteTemporaryFile = jest.fn(async () => undefined);
   listFileIds = async () => [...this.files.keys()];

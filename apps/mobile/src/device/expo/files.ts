@@ -45,6 +45,11 @@ async function deleteCachedImage(url: string): Promise<void> {
   if (path) new File(`file://${path}`).delete();
 }
 
+async function deleteAllCachedMedia(): Promise<void> {
+  getDownloadDirectory().delete();
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
+
 export const expoFileStore: FileStore = {
   async readCache() {
     const file = getCacheFile();
@@ -59,9 +64,10 @@ export const expoFileStore: FileStore = {
 
   async deleteCaches() {
     getCacheDirectory().delete();
-    getDownloadDirectory().delete();
-    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+    await deleteAllCachedMedia();
   },
+
+  deleteAllCachedMedia,
 
   async deleteCachedMedia(cacheKey, imageUrls) {
     const directory = new Directory(getDownloadDirectory(), cacheKey);

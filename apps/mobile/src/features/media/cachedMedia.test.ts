@@ -27,21 +27,32 @@ test.each([
   const server = new FakeChatServer().on('GET /workspaces', { items: [buildWorkspace()] });
   const { store, device } = await startSync({ server });
   await store.dispatch(workspaceApi.endpoints.getAllWorkspaces.initiate());
-  const deleteCaches = jest.spyOn(device.files, 'deleteCaches');
 
   server.emitEvent(eventType, data);
   await settleTimers();
 
-  expect(deleteCaches).toHaveBeenCalledTimes(1);
+  expect(device.files.deleteAllCachedMedia).toHaveBeenCalledTimes(1);
 });
 
 test('a cursor that is too old to catch up deletes all cached media', async () => {
   const { server, device } = await startSync();
-  const deleteCaches = jest.spyOn(device.files, 'deleteCaches');
   server.on('GET /events', new ErrorResponse(410, 'cursor_expired'));
 
   server.dropSockets();
   await settleTimers();
 
-  expect(deleteCaches).toHaveBeenCalled();
+  expect(device.files.deleteAllCachedMedia).toHaveBeenCalled();
+});
+
+test('a restart right after a retraction still has the cached messages', async () => {
+  const app = await startSync();
+  await app.sendText('Hello');
+  await settleTimers();
+  app.server.emitEvent('broadcast.retracted', { id: 'broadcast-1', retractedAt: DELETED_AT, attachments: [] });
+  await jest.advanceTimersByTimeAsync(100);
+  app.setOnline(false);
+
+  const { store } = await app.restart();
+
+  expect(store.getState().messages['topic-1']).toMatchObject([{ body: 'Hello' }]);
 });
