@@ -26,7 +26,7 @@ export interface OutboxOperation<Payload> {
   describe(item: OutboxItem<Payload>): { title: string; text?: string };
   /** Names where the write goes, such as its topic, for the outbox screen. */
   selectDestination?(state: AppState, payload: Payload): string | undefined;
-  /** Queues the reversal of a discarded item that the server may have stored. */
+  /** Queues the reversal of a discarded item that the server had already stored. Without one, the write stands. */
   undo?(item: OutboxItem<Payload>): AppThunk<Promise<unknown>>;
 }
 

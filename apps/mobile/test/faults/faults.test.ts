@@ -1,6 +1,7 @@
 import WebSocket from 'ws';
 
 import { fetchAllPages } from '../../src/api/paging';
+import { isOpen } from '../../src/features/photoRequests/status';
 import { Cluster } from './cluster';
 import { FaultProxy } from './proxy';
 import { runFaults } from './run';
@@ -18,9 +19,9 @@ beforeAll(async () => {
   globalThis.WebSocket = WebSocket;
   await cluster.start();
   await proxy.start();
-  run = await runFaults({ cluster, proxy, seed, writeCount, faultInterval: Math.min(writeCount / 6, 100) });
+  run = await runFaults({ cluster, proxy, seed, writeCount });
   process.stdout.write(
-    `Seed ${seed}: ${writeCount} writes, ${run.faultCount} faults, ${proxy.cutUploadCount} uploads cut, ${run.failedIds.size} retried by hand\n`,
+    `Seed ${seed}: ${writeCount} writes, ${run.faultCount} faults, ${proxy.cutUploadCount} uploads cut, ${proxy.delayedPacketCount} requests delayed, ${run.accepted.discards.length} writes discarded, ${run.failedIds.size} retried by hand\n`,
   );
 }, RUN_TIMEOUT_MS);
 
@@ -32,6 +33,12 @@ afterAll(async () => {
 
 function listSortedIds(records) {
   return records.map(({ id }) => id).sort();
+}
+
+/** Leaves out the discarded writes, which the server may have stored and then reversed. */
+async function queryKeptRecords(sql) {
+  const discardedIds = new Set(listSortedIds(run.accepted.discards));
+  return (await cluster.query(sql)).filter(({ id }) => !discardedIds.has(id));
 }
 
 /** Leaves out the uploads that failed, because a failed item stops holding up its queue. */
@@ -60,9 +67,17 @@ test.each([
   ['tasks', 'SELECT id FROM tasks'],
   ['comments', "SELECT id FROM task_activities WHERE kind = 'comment'"],
   ['submissions', 'SELECT id FROM form_submissions'],
-  ['directives', 'SELECT id FROM broadcasts'],
+  ['taskEdits', "SELECT id FROM task_activities WHERE kind = 'edited'"],
+  ['taskStarts', "SELECT id FROM task_activities WHERE status = 'in_progress'"],
+  ['broadcasts', 'SELECT id FROM broadcasts'],
+  ['photoRequests', 'SELECT broadcast_id AS id FROM photo_requests'],
+  ['photoAnswers', 'SELECT id FROM photo_response_entries'],
+  [
+    'answerPhotos',
+    "SELECT record_id || '/' || attachment_id AS id FROM attachment_links WHERE audience_kind = 'photo_response'",
+  ],
 ])('each of the %s is stored exactly once', async (name, sql) => {
-  expect(listSortedIds(await cluster.query(sql))).toEqual(listSortedIds(run.accepted[name]));
+  expect(listSortedIds(await queryKeptRecords(sql))).toEqual(listSortedIds(run.accepted[name]));
 });
 
 test.each([
@@ -75,20 +90,33 @@ test.each([
   ],
   ['blocks', "SELECT id || '/' || jsonb_array_elements_text(blocked_member_ids) AS id FROM preferences"],
   ['reports', "SELECT message_id || '/' || reporter_id AS id FROM reports"],
+  ['reads', "SELECT broadcast_id || '/' || member_id AS id FROM broadcast_receipts WHERE read_at IS NOT NULL"],
   ['deletions', 'SELECT id FROM messages WHERE deleted_at IS NOT NULL'],
   [
     'acknowledgements',
     "SELECT broadcast_id || '/' || member_id AS id FROM broadcast_receipts WHERE acknowledged_at IS NOT NULL",
   ],
 ])('exactly the accepted %s took effect', async (name, sql) => {
-  expect(listSortedIds(await cluster.query(sql))).toEqual([...new Set(listSortedIds(run.accepted[name]))]);
+  expect(listSortedIds(await queryKeptRecords(sql))).toEqual([...new Set(listSortedIds(run.accepted[name]))]);
 });
 
 test.each([
   ['messages', `SELECT id, sender_id || '/' || topic_id AS "queueKey" FROM messages ORDER BY sequence`],
   ['comments', `SELECT id, task_id AS "queueKey" FROM task_activities WHERE kind = 'comment' ORDER BY version`],
+  ['photoAnswers', 'SELECT id, response_id AS "queueKey" FROM photo_response_entries ORDER BY response_version'],
 ])('the %s of each queue are stored in order', async (name, sql) => {
-  expect(groupIdsByQueue(await cluster.query(sql))).toEqual(groupIdsByQueue(run.accepted[name]));
+  expect(groupIdsByQueue(await queryKeptRecords(sql))).toEqual(groupIdsByQueue(run.accepted[name]));
+});
+
+test.each([
+  ['message', 'SELECT id FROM messages WHERE deleted_at IS NULL'],
+  ['task', "SELECT id FROM tasks WHERE status <> 'cancelled'"],
+  ['submission', "SELECT id FROM form_submissions WHERE status <> 'withdrawn'"],
+  ['broadcast', 'SELECT id FROM broadcasts WHERE retracted_at IS NULL'],
+])('no discarded %s is in effect', async (_name, sql) => {
+  const liveIds = new Set(listSortedIds(await cluster.query(sql)));
+
+  expect(run.accepted.discards.filter(({ id }) => liveIds.has(id))).toEqual([]);
 });
 
 test('every file downloads unchanged', async () => {
@@ -122,10 +150,11 @@ test(
   "every phone's tasks equal a fresh fetch",
   async () => {
     for (const { user, store } of run.phones) {
-      const freshTasks = [
-        ...(await fetchList(user, '/tasks?role=assignee&filter=active')),
-        ...(await fetchList(user, '/tasks?role=creator&filter=active')),
-      ];
+      const freshTasks = [];
+      for (const role of ['assignee', 'creator']) {
+        for (const filter of ['active', 'cancelled'])
+          freshTasks.push(...(await fetchList(user, `/tasks?role=${role}&filter=${filter}`)));
+      }
       const freshTasksById = Object.fromEntries(freshTasks.map((task) => [task.id, task]));
       await waitUntil('the tasks have converged', () =>
         expect(store.getState().tasks.tasksById).toEqual(freshTasksById),
@@ -146,6 +175,21 @@ test(
           expect.arrayContaining(items.map(omitUnreadReceipt)),
         ),
       );
+    }
+  },
+  RUN_TIMEOUT_MS,
+);
+
+test(
+  "every phone's open photo requests equal a fresh fetch",
+  async () => {
+    for (const phone of run.phones) {
+      await phone.loadPhotoRequests();
+      const { items } = await phone.user.get('/photo-requests?isOpen=true&limit=100');
+      await waitUntil('the photo requests have converged', () => {
+        const cachedResponses = phone.listCachedPhotoRequests().map(({ response }) => response);
+        expect(cachedResponses.filter(isOpen)).toEqual(items.map(({ response }) => response));
+      });
     }
   },
   RUN_TIMEOUT_MS,

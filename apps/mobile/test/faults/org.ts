@@ -3,7 +3,10 @@ import { ApiUser } from '../../../../e2e/support/api';
 const MEMBER_COUNT = 6;
 const TOPIC_COUNT = 4;
 
-/** Creates an organization of managers who share a workspace and a form and talk in pairs, directly on the first instance. */
+/**
+ * Creates an organization directly on the first instance. Its managers each have a location, share a workspace and a
+ * form, and have a direct conversation in pairs.
+ */
 export async function createOrg(cluster) {
   const users = [];
   for (let index = 0; index < MEMBER_COUNT; index++) {
@@ -20,6 +23,10 @@ export async function createOrg(cluster) {
   }
 
   const [admin] = users;
+  for (const [index, { memberId }] of users.entries()) {
+    const location = await admin.post('/locations', { name: `Location ${index}`, channel: 'retail' });
+    await admin.patch(`/members/${memberId}`, { locationId: location.id });
+  }
   const workspace = await admin.post('/workspaces', { name: 'Stores', memberIds: users.map((user) => user.memberId) });
   const topicIds = [];
   for (let index = 0; index < TOPIC_COUNT; index++) {

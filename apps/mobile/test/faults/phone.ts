@@ -1,6 +1,11 @@
 import { baseApi } from '../../src/api/baseApi';
 import { features } from '../../src/app/features';
 import { broadcastApi, selectFeedBroadcasts } from '../../src/features/broadcasts/broadcastApi';
+import {
+  OPEN_REQUESTS_ARG,
+  photoRequestApi,
+  selectPrefetchedRequests,
+} from '../../src/features/photoRequests/photoRequestApi';
 import { restoreSession, suspendSession } from '../../src/sync/session';
 import { createStore } from '../../src/sync/store';
 import { createFakeDevice } from '../fakes/device';
@@ -48,16 +53,33 @@ export class Phone {
     this.store.dispatch(baseApi.util.resetApiState());
   }
 
+  writeCache() {
+    return this.store.dispatch((_dispatch, _getState, { cacheWriter }) => cacheWriter.flush());
+  }
+
   /** Fetches the feed unless it is cached, as its screen does. Events alone then keep it current. */
   loadBroadcastFeed() {
     return this.store.dispatch(broadcastApi.endpoints.broadcastPages.initiate('all', { forceRefetch: false }));
+  }
+
+  /** Fetches the open photo requests unless they are cached without an error, as OpenRequestLoader does. */
+  loadPhotoRequests() {
+    const { initiate, select } = photoRequestApi.endpoints.listPhotoRequests;
+    const { isError } = select(OPEN_REQUESTS_ARG)(this.store.getState());
+    return this.store.dispatch(initiate(OPEN_REQUESTS_ARG, { forceRefetch: isError }));
+  }
+
+  listCachedPhotoRequests() {
+    return selectPrefetchedRequests(this.store.getState());
   }
 
   listCachedBroadcasts() {
     return selectFeedBroadcasts(this.store.getState());
   }
 
+  /** Includes the discarded items that the server has not cancelled yet. */
   listOutboxItems() {
-    return this.store.getState().outbox.items;
+    const { items, discardedItems } = this.store.getState().outbox;
+    return [...items, ...discardedItems];
   }
 }

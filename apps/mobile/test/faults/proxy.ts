@@ -1,10 +1,14 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 
+const PACKET_DELAY_MS = 500;
+
 /** A loopback TCP proxy that spreads connections over the instances and breaks them on request. */
 export class FaultProxy {
   url: string;
   cutUploadCount = 0;
+  delayedPacketCount = 0;
+  private delayedText?: string;
   private pendingUploadCutCount = 0;
   private connectionCount = 0;
   private readonly connections = new Set();
@@ -37,6 +41,11 @@ export class FaultProxy {
     this.pendingUploadCutCount++;
   }
 
+  /** Delays the next request packet that contains `text`, so that a later request overtakes it. */
+  delayPacket(text) {
+    this.delayedText = text;
+  }
+
   private forwardConnection(client) {
     const upstream = connect(this.instancePorts[this.connectionCount++ % this.instancePorts.length], '127.0.0.1');
     const connection = {
@@ -60,6 +69,11 @@ export class FaultProxy {
         this.cutUploadCount++;
         client.pause();
         upstream.write(data.subarray(0, 2048), connection.destroy);
+      } else if (this.delayedText && data.includes(this.delayedText)) {
+        this.delayedText = undefined;
+        this.delayedPacketCount++;
+        client.pause();
+        setTimeout(() => upstream.write(data, () => client.resume()), PACKET_DELAY_MS);
       } else {
         upstream.write(data);
       }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { retryOutboxItem } from '../../src/sync/outboxOperation';
@@ -9,6 +10,7 @@ import { Workload } from './workload';
 /** A phone with this many unsent items stops writing, so that faults meet writes in flight. */
 const MAX_BACKLOG_COUNT = 40;
 const DRAIN_TIMEOUT_MS = 300_000;
+const MAX_FAULT_INTERVAL = 100;
 const FAULT_NAMES = [
   'killInstance',
   'cutDatabaseConnections',
@@ -16,6 +18,7 @@ const FAULT_NAMES = [
   'stallSocket',
   'cutUpload',
   'restartPhone',
+  'discardDelayedWrite',
 ];
 
 /** Returns a function that picks one item, repeatably for a seed. */
@@ -27,8 +30,9 @@ function createPicker(seed) {
   };
 }
 
-/** Sends `writeCount` writes through the proxy, and injects the next fault after every `faultInterval` of them. */
-export async function runFaults({ cluster, proxy, seed, writeCount, faultInterval }) {
+/** Sends `writeCount` writes through the proxy, and injects the faults in turn, each at least once. */
+export async function runFaults({ cluster, proxy, seed, writeCount }) {
+  const faultInterval = Math.min(Math.floor(writeCount / FAULT_NAMES.length), MAX_FAULT_INTERVAL);
   const pickOne = createPicker(seed);
   const org = await createOrg(cluster);
   const workload = new Workload(org, pickOne);
@@ -37,6 +41,9 @@ export async function runFaults({ cluster, proxy, seed, writeCount, faultInterva
   for (const phone of phones) {
     await phone.start();
     await phone.loadBroadcastFeed();
+    await phone.loadPhotoRequests();
+    // A phone that restarts without a cache skips the earlier events, and relies on its screens to fetch the lists.
+    await phone.writeCache();
   }
 
   const faults = {
@@ -57,6 +64,12 @@ export async function runFaults({ cluster, proxy, seed, writeCount, faultInterva
       phone.kill();
       await phone.start();
       void phone.loadBroadcastFeed();
+      void phone.loadPhotoRequests();
+    },
+    discardDelayedWrite() {
+      const clientId = randomUUID();
+      proxy.delayPacket(clientId);
+      return workload.discardWrite(pickOne(phones), clientId);
     },
   };
 

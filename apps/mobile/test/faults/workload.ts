@@ -1,22 +1,29 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
   acknowledgeOperation,
+  markReadOperation,
   sendOperation as broadcastOperation,
 } from '../../src/features/broadcasts/outboxOperations';
 import { deleteMessageOperation, sendMessageOperation } from '../../src/features/chat/outboxOperations';
 import { submitOperation } from '../../src/features/forms/outboxOperations';
+import { answerOperation } from '../../src/features/photoRequests/outboxOperations';
 import { blockOperation, muteOperation, quietHoursOperation } from '../../src/features/preferences/outboxOperations';
 import { reactionOperation } from '../../src/features/reactions/outboxOperations';
 import { reportOperation } from '../../src/features/reports/reportApi';
 import { enqueueTaskWrite } from '../../src/features/tasks/outboxOperations';
-import { enqueue } from '../../src/sync/outboxOperation';
+import { discardOutboxItem, enqueue } from '../../src/sync/outboxOperation';
 
 const FILE_BYTES = 150_000;
+const PHOTO = readFileSync(join(__dirname, '../../../server/test/mediafile/files/photo.jpg'));
+const ANNOUNCEMENT = { title: 'New window', body: 'From Monday', audience: 'all', teamIds: [], isDirective: false };
 
 /** How often each write occurs, out of 100. */
 const WRITE_WEIGHTS = {
-  sendText: 42,
+  sendText: 32,
   sendDirectMessage: 4,
   sendMention: 3,
   toggleReaction: 5,
@@ -27,10 +34,16 @@ const WRITE_WEIGHTS = {
   sendFile: 5,
   deleteMessage: 5,
   createTask: 5,
-  commentOnTask: 15,
+  commentOnTask: 11,
+  editTask: 2,
+  startTask: 2,
   submitForm: 4,
   sendDirective: 3,
-  acknowledge: 5,
+  acknowledge: 4,
+  markRead: 1,
+  sendPhotoRequest: 1,
+  answerPhotoRequest: 5,
+  discardWrite: 4,
 };
 
 /** Adds the record `id` to `records` or removes it, and returns whether it is now included. */
@@ -39,6 +52,19 @@ function toggleRecord(records, id) {
   if (index < 0) records.push({ id });
   else records.splice(index, 1);
   return index < 0;
+}
+
+function findOthersDirective(phone) {
+  return phone
+    .listCachedBroadcasts()
+    .find(({ senderId, isDirective }) => isDirective && senderId !== phone.user.memberId);
+}
+
+/** Stores `content` on the phone, and returns it as a local attachment. */
+function importFile(phone, content, description) {
+  const file = { isLocal: true, id: randomUUID(), bytes: content.length, ...description };
+  phone.device.files.files.set(file.id, new Uint8Array(content));
+  return file;
 }
 
 /** Queues random writes through the app's own operations, and records each one that the outbox accepted. */
@@ -50,7 +76,7 @@ export class Workload {
     tasks: [],
     comments: [],
     submissions: [],
-    directives: [],
+    broadcasts: [],
     acknowledgements: [],
     mentions: [],
     reactions: [],
@@ -58,6 +84,13 @@ export class Workload {
     quietHours: [],
     blocks: [],
     reports: [],
+    taskEdits: [],
+    taskStarts: [],
+    reads: [],
+    photoRequests: [],
+    photoAnswers: [],
+    answerPhotos: [],
+    discards: [],
   };
   private readonly writeNames = Object.entries(WRITE_WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(name));
 
@@ -79,16 +112,8 @@ export class Workload {
   }
 
   async sendFile(phone) {
-    const file = {
-      isLocal: true,
-      id: randomUUID(),
-      kind: 'file',
-      fileName: 'data.bin',
-      mime: 'application/octet-stream',
-      bytes: FILE_BYTES,
-    };
     const content = randomBytes(FILE_BYTES);
-    phone.device.files.files.set(file.id, new Uint8Array(content));
+    const file = importFile(phone, content, { kind: 'file', fileName: 'data.bin', mime: 'application/octet-stream' });
     const messageId = await this.sendText(phone, { kind: 'file', attachmentId: file.id }, [file]);
     this.accepted.files.push({ id: file.id, messageId, content });
   }
@@ -161,36 +186,111 @@ export class Workload {
 
   async createTask(phone) {
     const task = { id: randomUUID(), title: 'Restock', creatorId: phone.user.memberId };
-    const fields = { title: task.title, assigneeId: this.pickOne(this.org.users).memberId };
-    await phone.store.dispatch(enqueueTaskWrite(task, { kind: 'create', fields }));
+    await phone.store.dispatch(this.buildTaskWrite(task));
     this.accepted.tasks.push(task);
   }
 
-  async commentOnTask(phone) {
-    const task = this.accepted.tasks.findLast(({ creatorId }) => creatorId === phone.user.memberId);
+  private buildTaskWrite(task) {
+    const fields = { title: task.title, assigneeId: this.pickOne(this.org.users).memberId };
+    return enqueueTaskWrite(task, { kind: 'create', fields });
+  }
+
+  commentOnTask(phone) {
+    return this.changeOwnTask(phone, { kind: 'comment', body: randomUUID() }, this.accepted.comments);
+  }
+
+  editTask(phone) {
+    return this.changeOwnTask(phone, { kind: 'edit', fields: { description: randomUUID() } }, this.accepted.taskEdits);
+  }
+
+  startTask(phone) {
+    const isStarted = this.accepted.taskStarts.some(({ queueKey }) => queueKey === this.findOwnTask(phone)?.id);
+    if (isStarted) return this.createTask(phone);
+    return this.changeOwnTask(phone, { kind: 'status', status: 'in_progress' }, this.accepted.taskStarts);
+  }
+
+  private findOwnTask(phone) {
+    return this.accepted.tasks.findLast(({ creatorId }) => creatorId === phone.user.memberId);
+  }
+
+  private async changeOwnTask(phone, write, records) {
+    const task = this.findOwnTask(phone);
     if (!task) return this.createTask(phone);
-    const id = await phone.store.dispatch(enqueueTaskWrite(task, { kind: 'comment', body: randomUUID() }));
-    this.accepted.comments.push({ id, queueKey: task.id });
+    records.push({ id: await phone.store.dispatch(enqueueTaskWrite(task, write)), queueKey: task.id });
   }
 
   async submitForm(phone) {
-    const { id: templateId, version: templateVersion, fields } = this.org.template;
-    const payload = { templateId, templateVersion, fields, values: { note: randomUUID() } };
-    this.accepted.submissions.push({ id: await phone.store.dispatch(enqueue(submitOperation, { payload })) });
+    const id = await phone.store.dispatch(enqueue(submitOperation, { payload: this.buildForm() }));
+    this.accepted.submissions.push({ id });
   }
 
-  async sendDirective(phone) {
-    const payload = { title: 'New window', body: randomUUID(), audience: 'all', teamIds: [], isDirective: true };
-    this.accepted.directives.push({ id: await phone.store.dispatch(enqueue(broadcastOperation, { payload })) });
+  private buildForm() {
+    const { id: templateId, version: templateVersion, fields } = this.org.template;
+    return { templateId, templateVersion, fields, values: { note: randomUUID() } };
+  }
+
+  async sendDirective(phone, photoRequest?) {
+    const payload = { ...ANNOUNCEMENT, isDirective: true, photoRequest };
+    const id = await phone.store.dispatch(enqueue(broadcastOperation, { payload }));
+    this.accepted.broadcasts.push({ id });
+    return id;
   }
 
   async acknowledge(phone) {
-    const { memberId } = phone.user;
-    const directive = phone.listCachedBroadcasts().find(({ senderId }) => senderId !== memberId);
+    const directive = findOthersDirective(phone);
     if (!directive) return this.sendDirective(phone);
     await phone.store.dispatch(
       enqueue(acknowledgeOperation, { payload: { broadcastId: directive.id, title: directive.title } }),
     );
-    this.accepted.acknowledgements.push({ id: `${directive.id}/${memberId}` });
+    const receipt = { id: `${directive.id}/${phone.user.memberId}` };
+    this.accepted.acknowledgements.push(receipt);
+    this.accepted.reads.push(receipt);
+  }
+
+  async markRead(phone) {
+    const directive = findOthersDirective(phone);
+    if (!directive) return this.sendDirective(phone);
+    await phone.store.dispatch(enqueue(markReadOperation, { payload: { broadcastId: directive.id } }));
+    this.accepted.reads.push({ id: `${directive.id}/${phone.user.memberId}` });
+  }
+
+  async sendPhotoRequest(phone) {
+    const photoRequest = { scope: 'all', channels: [], locationIds: [], dueAt: '2100-01-01T00:00:00Z' };
+    this.accepted.photoRequests.push({ id: await this.sendDirective(phone, photoRequest) });
+  }
+
+  /** Answers with up to two photos. An answer without one declines. */
+  async answerPhotoRequest(phone) {
+    const request = phone.listCachedPhotoRequests().at(0);
+    if (!request) return this.sendPhotoRequest(phone);
+    const attachments = Array.from({ length: this.pickOne([0, 1, 2]) }, () =>
+      importFile(phone, PHOTO, { kind: 'image', fileName: 'window.jpg', mime: 'image/jpeg' }),
+    );
+    const { id: responseId, attempt } = request.response;
+    const payload = { responseId, attempt, title: request.title, note: randomUUID() };
+    const id = await phone.store.dispatch(enqueue(answerOperation, { payload, attachments }));
+    this.accepted.photoAnswers.push({ id, queueKey: responseId });
+    this.accepted.answerPhotos.push(...attachments.map((photo) => ({ id: `${id}/${photo.id}` })));
+  }
+
+  /** Queues a write that has a reversal, and discards it before or while it is sent. No other write refers to it. */
+  async discardWrite(phone, clientId = randomUUID()) {
+    const message = { topicId: phone.user.conversationId, kind: 'text', body: 'Discarded' };
+    const writes = {
+      messages: () => enqueue(sendMessageOperation, { clientId, payload: message }),
+      tasks: () => this.buildTaskWrite({ id: clientId, title: 'Discarded' }),
+      submissions: () => enqueue(submitOperation, { clientId, payload: this.buildForm() }),
+      broadcasts: () => enqueue(broadcastOperation, { clientId, payload: ANNOUNCEMENT }),
+    };
+    const name = this.pickOne(Object.keys(writes));
+    await phone.store.dispatch(writes[name]());
+    await sleep(this.pickOne([0, 2, 5]));
+
+    if (phone.listOutboxItems().some((item) => item.clientId === clientId)) {
+      await phone.store.dispatch(discardOutboxItem(clientId));
+      this.accepted.discards.push({ id: clientId });
+    } else {
+      this.accepted[name].push({ id: clientId, queueKey: `${phone.user.memberId}/${message.topicId}` });
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { fuzzText } from '../../../test/fuzz';
 import { parseCode } from './signInCode';
 
 test.each([
@@ -13,4 +14,10 @@ test.each([
   ['a digit after a whole code', '111111', '1111114', '4'],
 ])('reads %s', (_name, previousCode, text, expectedCode) => {
   expect(parseCode(text, previousCode)).toBe(expectedCode);
+});
+
+test.each(['', '48', '481902'])('any text after %j yields at most six digits', (previousCode) => {
+  fuzzText([previousCode, '481', '９', '²', '٤', ' '], (text) => {
+    expect(parseCode(text, previousCode)).toMatch(/^\d{0,6}$/);
+  });
 });

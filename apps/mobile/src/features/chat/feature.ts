@@ -17,7 +17,6 @@ export const chatFeature: Feature = {
   outboxOperations: [sendMessageOperation, deleteMessageOperation],
   errorTexts: {
     topic_archived: 'This topic has been archived.',
-    message_withdrawn: 'It was discarded earlier. Copy it to send it again.',
   },
   eventHandlers: {
     'message.new': (messages) => (dispatch) => {

@@ -1,3 +1,4 @@
+import { fuzzText } from '../../../test/fuzz';
 import { splitLinks } from './splitLinks';
 
 test.each([
@@ -11,4 +12,13 @@ test.each([
 
   expect(parts.filter((part) => part.isLink).map((part) => part.text)).toEqual(expectedLinks);
   expect(parts.map((part) => part.text).join('')).toBe(text);
+});
+
+test('the parts of any text join to that text, and each link is http or https', () => {
+  fuzzText(['http://', 'HTTPS://', 'javascript:', 'a.example', '(', ')', '.', '…', ' '], (text) => {
+    const parts = splitLinks(text);
+
+    expect(parts.map((part) => part.text).join('')).toBe(text);
+    for (const link of parts.filter(({ isLink }) => isLink)) expect(link.text).toMatch(/^https?:\/\/\S/i);
+  });
 });

@@ -1,3 +1,4 @@
+import { fuzzText } from '../../../test/fuzz';
 import { getInviteLink, normalizeInviteCode, parseInviteLink } from './inviteCode';
 
 test.each([
@@ -11,4 +12,10 @@ test.each([
 
 test('finds no code in another link', () => {
   expect(parseInviteLink('awning://expo-development-client/?url=x')).toBeUndefined();
+});
+
+test('any text yields only capital letters and digits', () => {
+  fuzzText(['awning://join/', 'abcd', '2345', '-', 'ß', 'Ａ', ' '], (text) => {
+    expect(normalizeInviteCode(text)).toMatch(/^[A-Z0-9]*$/);
+  });
 });

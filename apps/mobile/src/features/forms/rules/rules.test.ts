@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import cases from '../../../../../server/internal/form/testdata/validation_cases.json';
 import { buildPhoto } from '../../../../test/builders';
 import { buildField } from '../../../../test/formBuilders';
+import { fuzzText } from '../../../../test/fuzz';
 import { countDays, isCalendarDate } from '../../../ui/calendarDates';
 import { parseEntries, toEntries } from './entries';
 import { formatAmountInput, formatMoney, getMinorDigits, parseAmount } from './money';
@@ -157,5 +158,25 @@ describe('parseEntries', () => {
     const entries = toEntries({ fields, values, currency: 'EUR', attachments: [photo] });
 
     expect(parseEntries(fields, entries, 'EUR')).toEqual({ values, errors: {} });
+  });
+});
+
+describe('any typed text', () => {
+  const TOKENS = ['0', '1', '23', '456', ',', '.', ' ', '-', '€', 'kr', '٥', '٫', 'e'];
+
+  test.each(['EUR', 'JPY', 'KWD'])('is an error or a whole number of minor units of %s', (currency) => {
+    fuzzText(TOKENS, (text) => {
+      const { value, error } = parseAmount(text, currency);
+
+      expect(error !== undefined || (Number.isInteger(value) && value >= 0)).toBe(true);
+    });
+  });
+
+  test('is an error or a finite number of zero or more', () => {
+    fuzzText(TOKENS, (text) => {
+      const { value, error } = parseNumber(text);
+
+      expect(error !== undefined || (Number.isFinite(value) && value >= 0)).toBe(true);
+    });
   });
 });
