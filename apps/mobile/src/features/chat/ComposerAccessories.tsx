@@ -58,7 +58,7 @@ export function LocationTag({ locationId, isSuggested, onPress, onRemove }: Loca
     <View style={styles.row}>
       <Chip
         icon={MapPin}
-        label={location ? formatLocation(location) : 'Add location'}
+        label={location ? formatLocation(location) : 'Tag a location'}
         isSelected={location !== undefined}
         onPress={onPress}
       />

@@ -32,7 +32,7 @@ function NoLocations() {
     : 'Once an admin adds locations, you see how each one looks here.';
   return (
     <EmptyState icon={Store} title="No locations yet" text={text}>
-      {isAdmin && <Button label="Add locations" onPress={() => navigation.navigate('Locations')} />}
+      {isAdmin && <Button label="Add location" onPress={() => navigation.navigate('EditLocation')} />}
     </EmptyState>
   );
 }

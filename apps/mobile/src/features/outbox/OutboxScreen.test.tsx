@@ -24,7 +24,7 @@ test('failed items show their reason and can be retried together', async () => {
   await screen.findByText('Not sent. This topic has been archived.');
   server.on('POST /topics/:id/messages', ({ body }) => server.addMessage(body));
 
-  await pressControl('Retry all');
+  await pressControl('Try all again');
 
   expect(await screen.findByText('Everything is sent')).toBeVisible();
 });

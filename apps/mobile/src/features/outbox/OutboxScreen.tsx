@@ -51,7 +51,7 @@ export function OutboxScreen() {
               <SectionHeader
                 title="Not sent"
                 color="danger"
-                action={isReadOnly ? undefined : { label: 'Retry all', onPress: retryAll }}
+                action={isReadOnly ? undefined : { label: 'Try all again', onPress: retryAll }}
               />
             )}
             {item === waitingItems[0] && <SectionHeader title="Waiting to send" />}
