@@ -56,7 +56,7 @@ const messagesSlice = createSlice({
     messagesReceived(state, { payload }: PayloadAction<Message[]>) {
       mergeIntoTopics(state, payload);
     },
-    // Batched with the removal of its outbox item, so that an ack renders once, and after the next send has left.
+    // Batched with the removal of its outbox item, so that an ack renders the list once.
     messageAcknowledged: {
       prepare: prepareAutoBatched<Message>(),
       reducer: (state, { payload }: PayloadAction<Message>) => mergeIntoTopics(state, [payload]),
