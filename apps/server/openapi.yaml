@@ -17,8 +17,11 @@ info:
     A write on an organization whose trial has ended answers 403
     `trial_expired`, unless the operation
 
-    declares `x-allowed-when-expired`. A write that requires a `clientId` is
-    idempotent: a repeat changes
+    declares `x-allowed-when-expired`. With `x-repeatable-when-expired`, only a
+    repeat succeeds.
+
+
+    A write that requires a `clientId` is idempotent: a repeat changes
 
     nothing and returns the record as it is now, or 204 when the caller can no
     longer read it. After
@@ -400,6 +403,7 @@ paths:
       operationId: retractBroadcast
       summary: Erase the content of one of the caller's broadcasts.
       x-access: member
+      x-repeatable-when-expired: true
       parameters:
         - $ref: "#/components/parameters/ID"
       responses:
@@ -806,6 +810,7 @@ paths:
 
         with 409 `write_cancelled`.
       x-access: member
+      x-repeatable-when-expired: true
       parameters:
         - $ref: "#/components/parameters/ID"
       responses:
@@ -1107,6 +1112,7 @@ paths:
         `submission_closed`, whose `fields` hold the current `status` and, after
         a decision, the `reviewerId`.
       x-access: member
+      x-repeatable-when-expired: true
       parameters:
         - $ref: "#/components/parameters/ID"
       requestBody:

@@ -45,6 +45,7 @@ paths:
       operationId: retractBroadcast
       summary: Erase the content of one of the caller's broadcasts.
       x-access: member
+      x-repeatable-when-expired: true
       parameters:
         - $ref: '#/components/parameters/ID'
       responses:

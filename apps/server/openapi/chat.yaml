@@ -199,6 +199,7 @@ paths:
         An ID that was never stored answers 404, and a send that arrives later with that `clientId` is refused
         with 409 `write_cancelled`.
       x-access: member
+      x-repeatable-when-expired: true
       parameters:
         - $ref: '#/components/parameters/ID'
       responses:

@@ -9,7 +9,9 @@ info:
     `member`, `manager` or `admin`. A record outside the caller's access answers 404.
 
     A write on an organization whose trial has ended answers 403 `trial_expired`, unless the operation
-    declares `x-allowed-when-expired`. A write that requires a `clientId` is idempotent: a repeat changes
+    declares `x-allowed-when-expired`. With `x-repeatable-when-expired`, only a repeat succeeds.
+
+    A write that requires a `clientId` is idempotent: a repeat changes
     nothing and returns the record as it is now, or 204 when the caller can no longer read it. After
     `POST /write-cancellations`, a write that is not stored yet answers 409 `write_cancelled`.
 

@@ -144,6 +144,7 @@ paths:
         The first change wins, and its repeat by the same member succeeds. Any other change is 409
         `submission_closed`, whose `fields` hold the current `status` and, after a decision, the `reviewerId`.
       x-access: member
+      x-repeatable-when-expired: true
       parameters:
         - $ref: '#/components/parameters/ID'
       requestBody:

@@ -23,6 +23,9 @@ func (s *Service) RetractBroadcast(ctx context.Context, principal access.Princip
 		if err := checkSender(principal, broadcast); err != nil || broadcast.RetractedAt != nil {
 			return err
 		}
+		if err := principal.CheckWritable(); err != nil {
+			return err
+		}
 		if broadcast.PhotoRequestID != nil {
 			if err := s.PhotoRequestHooks.Delete(tx, principal, *broadcast.PhotoRequestID); err != nil {
 				return err

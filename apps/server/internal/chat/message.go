@@ -91,6 +91,9 @@ func (s *Service) DeleteMessage(ctx context.Context, principal access.Principal,
 		if message.DeletedAt != nil {
 			return nil
 		}
+		if err := principal.CheckWritable(); err != nil {
+			return err
+		}
 		return s.eraseMessage(tx, &message)
 	})
 	if err != nil {

@@ -32,6 +32,9 @@ type Operation struct {
 	Level Level
 	// IsAllowedWhenExpired is true for reads and for writes that declare x-allowed-when-expired.
 	IsAllowedWhenExpired bool
+	// IsRepeatableWhenExpired is true for a write without a clientId whose service checks the trial, after it has
+	// ruled out a repeat.
+	IsRepeatableWhenExpired bool
 	// IsIdempotent is true when the body requires a clientId.
 	IsIdempotent bool
 	// HasJSONBody is false for operations without a body and for streamed bytes.
@@ -74,10 +77,11 @@ func parseOperation(route *routers.Route) (Operation, error) {
 	}
 	isRead := route.Method == http.MethodGet || route.Method == http.MethodHead
 	operation := Operation{
-		ID:                   definition.OperationID,
-		Route:                route,
-		Level:                Level(level),
-		IsAllowedWhenExpired: isRead || definition.Extensions["x-allowed-when-expired"] == true,
+		ID:                      definition.OperationID,
+		Route:                   route,
+		Level:                   Level(level),
+		IsAllowedWhenExpired:    isRead || definition.Extensions["x-allowed-when-expired"] == true,
+		IsRepeatableWhenExpired: definition.Extensions["x-repeatable-when-expired"] == true,
 		HasQueryToken: definition.Security != nil && slices.ContainsFunc(*definition.Security, func(requirement openapi3.SecurityRequirement) bool {
 			return requirement["queryToken"] != nil
 		}),

@@ -36,6 +36,9 @@ func (s *Service) SetSubmissionStatus(ctx context.Context, principal access.Prin
 		case submission.Status != api.SubmissionStatusSubmitted:
 			return newClosedError(submission)
 		}
+		if err := principal.CheckWritable(); err != nil {
+			return err
+		}
 
 		submission.Status, submission.ClosedAt = status, new(s.Clock.Now())
 		submission.Version++

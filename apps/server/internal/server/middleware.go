@@ -59,7 +59,7 @@ func authorizePrincipal(principal access.Principal, operation contract.Operation
 			return err
 		}
 	}
-	if operation.IsAllowedWhenExpired {
+	if operation.IsAllowedWhenExpired || operation.IsRepeatableWhenExpired {
 		return nil
 	}
 	return principal.CheckWritable()

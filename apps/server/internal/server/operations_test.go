@@ -177,7 +177,10 @@ func TestExpiredTrialAllowsReadsAndListedWrites(t *testing.T) {
 }
 
 func TestRepeatOfAStoredWriteSucceedsAfterTheTrialExpired(t *testing.T) {
-	forEachOperation(t, isIdempotent, func(t *testing.T, _ contract.Operation, f operationFixture) {
+	isRepeatable := func(operation contract.Operation) bool {
+		return operation.IsIdempotent || operation.IsRepeatableWhenExpired
+	}
+	forEachOperation(t, isRepeatable, func(t *testing.T, _ contract.Operation, f operationFixture) {
 		first := f.caller.Send(f.request)
 		endTrial(f.org)
 
