@@ -145,6 +145,17 @@ describe('a tap', () => {
     expect(getRoute()).toMatchObject({ key, params: { sequence: 7 } });
   });
 
+  test('closes an open sheet', async () => {
+    const { notifications, navigate } = await openApp();
+    await navigate('Settings');
+    await fireEvent.press(screen.getByRole('button', { name: /^Sign out/ }));
+    const cancelButton = await screen.findByRole('button', { name: 'Cancel' });
+
+    await act(async () => notifications.tap(MESSAGE_DATA));
+
+    expect(cancelButton).not.toBeOnTheScreen();
+  });
+
   test('for a screen that no notification opens is ignored', async () => {
     const { notifications, getRoute } = await openApp();
 

@@ -1,8 +1,9 @@
 import { StackActions, useNavigation, type NavigationContainerRef } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 
 import { useDevice } from '../../device/DeviceContext';
 import type { NotificationData } from '../../device/notifications';
+import { CloseSheetsContext } from '../../ui/sheets/SheetHost';
 import type { RouteParams } from '../common/feature';
 import { getTarget, isAboutRoute } from './target';
 
@@ -10,6 +11,7 @@ import { getTarget, isAboutRoute } from './target';
 export function useNotificationRouting(): void {
   const { notifications, lifecycle } = useDevice();
   const navigation = useNavigation<NavigationContainerRef<RouteParams>>();
+  const closeSheets = useEffectEvent(use(CloseSheetsContext));
 
   useEffect(() => {
     const isAboutOpenScreen = (data: NotificationData) => isAboutRoute(data, navigation.getCurrentRoute());
@@ -18,6 +20,7 @@ export function useNotificationRouting(): void {
     function openTarget(data: NotificationData) {
       const target = getTarget(data);
       if (!target) return;
+      closeSheets();
       // Pushing keeps the screen below, with any form that is half filled in.
       if (isAboutOpenScreen(data)) navigation.setParams(target.params);
       else navigation.dispatch(StackActions.push(target.name, target.params));

@@ -4,6 +4,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Sheet, type SheetOptions } from './Sheet';
 
 export const ShowSheetContext = createContext<(options: SheetOptions) => void>(() => undefined);
+/** Removes every open sheet at once, as if the user had dismissed it. */
+export const CloseSheetsContext = createContext<() => void>(() => undefined);
 
 /** Renders the open sheets above `children`, the latest on top. */
 export function SheetHost({ children }: { children: ReactNode }) {
@@ -20,10 +22,12 @@ export function SheetHost({ children }: { children: ReactNode }) {
     setSheets((openSheets) => [...openSheets, { ...options, id, onClosed }]);
   }, []);
 
+  const closeSheets = useCallback(() => sheets.forEach((sheet) => sheet.onClosed?.()), [sheets]);
+
   return (
     <ShowSheetContext value={showSheet}>
       <View aria-hidden={sheets.length > 0} style={styles.content}>
-        {children}
+        <CloseSheetsContext value={closeSheets}>{children}</CloseSheetsContext>
       </View>
       {sheets.map(({ id, ...options }) => (
         <Sheet key={id} {...options} />
