@@ -15,13 +15,12 @@ import { spacing } from '../../ui/tokens';
 import { useHasRole, useServerNow } from '../common/account';
 import { useAppNavigation } from '../common/feature';
 import { QueryBoundary } from '../common/QueryBoundary';
-import { CHANNEL_LABELS, useDirectory, useDirectoryQuery } from '../org/directory';
+import { CHANNEL_LABELS, CHANNELS, useDirectory, useDirectoryQuery } from '../org/directory';
 import { galleryApi } from './galleryApi';
 import { LocationRow, LocationRowsSkeleton } from './LocationRow';
 import { buildOverviewRows, getFreshness, SORT_LABELS, type OverviewSort } from './overviewRows';
 import { useSeenMarker } from './useSeenMarker';
 
-const CHANNELS = Object.keys(CHANNEL_LABELS) as Channel[];
 const SORT_OPTIONS = Object.entries(SORT_LABELS).map(([id, title]) => ({ id, title }));
 
 function NoLocations() {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../ui/BottomBar';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { ErrorText } from '../../ui/Field';
-import { useIsReadOnly } from '../org/trial';
-import { UpgradeNotice } from '../org/UpgradeNotice';
+import { useIsReadOnly } from './trial';
+import { UpgradeNotice } from './UpgradeNotice';
 
 interface ButtonPairProps {
   /** An entry that is false is left out. */

@@ -22,6 +22,8 @@ export const CHANNEL_LABELS: Record<Channel, string> = {
   other: 'Other',
 };
 
+export const CHANNELS = Object.keys(CHANNEL_LABELS) as Channel[];
+
 export const CHANNEL_OPTIONS = Object.entries(CHANNEL_LABELS).map(([id, title]) => ({ id, title }));
 
 const EMPTY_DIRECTORY: Directory = { members: {}, teams: {}, locations: {} };

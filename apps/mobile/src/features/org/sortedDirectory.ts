@@ -2,11 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { AppState } from '../../sync/types';
 import { compareNames } from '../../ui/strings';
-import { CHANNEL_LABELS, selectDirectory } from './directory';
+import { CHANNELS, selectDirectory } from './directory';
 
 // Sorting 2,000 names is slow on an old phone, so each list is sorted once for each change of its table.
-
-const CHANNELS = Object.keys(CHANNEL_LABELS);
 
 const selectMembersById = (state: AppState) => selectDirectory(state).members;
 

@@ -7,7 +7,7 @@ import { validateText } from '../../ui/strings';
 import { TextField } from '../../ui/TextField';
 import { useHardwareBack } from '../../ui/useHardwareBack';
 import { useAction } from '../common/useAction';
-import { ButtonPair } from '../forms/ButtonPair';
+import { ButtonPair } from '../org/ButtonPair';
 import { ERROR_TEXTS, MAX_NOTE_LENGTH } from './labels';
 
 const EMPTY_DRAFT = { note: '' };

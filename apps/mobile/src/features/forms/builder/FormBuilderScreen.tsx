@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../common/feature';
 import { MemberScreen } from '../../common/MemberScreen';
 import { useAction } from '../../common/useAction';
 import { WriteFormBody } from '../../org/WriteFormBody';
-import { ButtonPair } from '../ButtonPair';
+import { ButtonPair } from '../../org/ButtonPair';
 import { APPROVER_NAMES } from '../labels';
 import { hasErrors, selectErrorsAt } from '../rules/errorCodes';
 import { MAX_NAME_LENGTH, validateFields } from '../rules/validation';

@@ -11,7 +11,7 @@ import { TextField } from '../../../ui/TextField';
 import { useDiscardPrompt } from '../../../ui/useDiscardPrompt';
 import { useMemberName } from '../../org/directory';
 import { useIsReadOnly } from '../../org/trial';
-import { ButtonPair } from '../ButtonPair';
+import { ButtonPair } from '../../org/ButtonPair';
 import { STATUS_PILLS } from '../labels';
 import { AnswerList } from './AnswerList';
 import { DecisionCard, SubmitterRow } from './SubmissionHeader';

@@ -10,7 +10,7 @@ import { ERROR_TEXTS as BROADCAST_ERROR_TEXTS } from '../../broadcasts/labels';
 import { useServerNow } from '../../common/account';
 import { useAppNavigation } from '../../common/feature';
 import { useAction } from '../../common/useAction';
-import { ButtonPair } from '../../forms/ButtonPair';
+import { ButtonPair } from '../../org/ButtonPair';
 import { storeReminders } from '../cacheUpdates';
 import { ERROR_TEXTS } from '../labels';
 import { isOpen } from '../status';

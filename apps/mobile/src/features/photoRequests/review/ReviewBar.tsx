@@ -7,7 +7,7 @@ import { callEndpoint } from '../../../sync/callEndpoint';
 import { useAppDispatch } from '../../../sync/hooks';
 import { triggerHaptic } from '../../../ui/haptics';
 import { useAction } from '../../common/useAction';
-import { ButtonPair } from '../../forms/ButtonPair';
+import { ButtonPair } from '../../org/ButtonPair';
 import { storeResponses } from '../cacheUpdates';
 import { ERROR_TEXTS } from '../labels';
 import { NoteBar } from '../NoteBar';
