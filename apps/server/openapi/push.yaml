@@ -31,4 +31,10 @@ components:
       properties:
         token: { type: string, description: The APNs or FCM device token., maxLength: 1024, pattern: '^[!-~]+$' }
         platform: { $ref: '#/components/schemas/PushPlatform' }
-        channelId: { type: string, description: The Android notification channel. Without it the channel is `default`., maxLength: 100, pattern: '^[!-~]+$' }
+        channelId:
+          {
+            type: string,
+            description: The Android notification channel. Without it the channel is `default`.,
+            maxLength: 100,
+            pattern: '^[!-~]+$',
+          }
