@@ -78,6 +78,7 @@ test('building', async ({ openPhone }) => {
   await phone.getButton(/^Publish$/).click();
   await phone.captureScreen('form-builder-invalid');
   await phone.openTab('Preview');
+  await expect(phone.getText(/^This is what your team sees/)).toBeInViewport();
   await phone.captureScreen('form-builder-preview');
 });
 

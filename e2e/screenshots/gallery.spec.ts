@@ -1,4 +1,5 @@
-import { takePhotoFromHome } from '../support/gallery';
+import { sendPhoto, takePhotoFromHome } from '../support/gallery';
+import { LONG_NAME, LONG_TITLE } from '../support/longNames';
 import { expect, test } from '../support/test';
 
 test('gallery', async ({ openPhone }) => {
@@ -64,4 +65,26 @@ test('empty gallery with a long location name', async ({ org, openPhone }) => {
   await expect(phone.getButton(/^Downtown/)).toBeVisible();
   await phone.setOnline(false);
   await phone.captureScreen('gallery-by-location-offline');
+});
+
+test('viewing and posting with long names', async ({ org, openPhone }) => {
+  await Promise.all([
+    org.member.patch('/me/membership', { displayName: LONG_NAME }),
+    org.admin.patch(`/locations/${org.location.id}`, { name: LONG_TITLE }),
+    org.admin.patch(`/workspaces/${org.workspace.id}`, { name: LONG_TITLE }),
+    org.admin.patch(`/topics/${org.topic.id}`, { title: LONG_TITLE }),
+  ]);
+  await sendPhoto(org, org.member, LONG_TITLE);
+  const phone = await openPhone(org.member);
+  await phone.openTab('Gallery');
+  await phone.getButton(/^Photo by/).click();
+  await expect(phone.getButton('Show in chat')).toBeVisible();
+  await phone.captureScreen('gallery-viewer-long-names');
+
+  await phone.restart();
+  await phone.getButton(/^Post a photo, Windows/).click();
+  await phone.getButton('Take photo').click();
+  await phone.getButton('Use photo').click();
+  await expect(phone.getButton('Post photo')).toBeEnabled();
+  await phone.captureScreen('post-photo-long-names');
 });

@@ -66,6 +66,11 @@ export function FormBuilderScreen({ route: { params }, navigation }: ScreenProps
   const nameError = validateText(definition.name, MAX_NAME_LENGTH, 'Give the form a name.');
   const fieldErrors = validateFields(definition.fields);
 
+  function changeMode(nextMode: typeof chosenMode) {
+    setMode(nextMode);
+    scrollToField();
+  }
+
   function showFirstError() {
     setMode('build');
     const invalidField = definition.fields.find((_field, index) =>
@@ -110,7 +115,7 @@ export function FormBuilderScreen({ route: { params }, navigation }: ScreenProps
     <MemberScreen title={definition.name.trim() || 'New form'} subtitle={describeState(template, hasUnsavedEdits)}>
       {isConflictShown && <TemplateConflictBanner params={params} onResolved={save.clearError} />}
       <View style={styles.modes}>
-        <SegmentedControl options={isConflictShown ? CONFLICT_MODES : MODES} value={mode} onChange={setMode} />
+        <SegmentedControl options={isConflictShown ? CONFLICT_MODES : MODES} value={mode} onChange={changeMode} />
       </View>
       <WriteFormBody scrollRef={scrollRef} footer={footer}>
         {mode === 'preview' && <FormPreview fields={definition.fields} />}
