@@ -1,7 +1,7 @@
 import { ApiUser } from '../support/api';
+import { LONG_NAME } from '../support/longNames';
 import { expect, test } from '../support/test';
 
-const LONG_NAME = 'Alexandria Wolfeschlegelsteinhausen-Bergerdorff of Rotherham';
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function captureScreens(phone, namesByRoute) {

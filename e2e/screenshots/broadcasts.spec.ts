@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
+import { LONG_NAME } from '../support/longNames';
 import { PHOTO_PATH } from '../support/phone';
 import { expect, test } from '../support/test';
-
-const LONG_NAME = 'Maximiliane Wolfeschlegelsteinhausen-Bergerdorff of Riverside'.slice(0, 60);
 
 test('broadcasts of a recipient', async ({ openPhone }) => {
   const phone = await openPhone('sam@northshop.example');

@@ -1,3 +1,4 @@
+import { LONG_NAME } from '../support/longNames';
 import {
   addStaffedLocation,
   answerPhotoRequest,
@@ -7,8 +8,6 @@ import {
   takeAnswerPhoto,
 } from '../support/photoRequests';
 import { expect, test } from '../support/test';
-
-const LONG_NAME = 'Maximiliane Wolfeschlegelsteinhausen-Bergerdorff of Riverside'.slice(0, 60);
 
 async function openRequestList(phone) {
   await phone.openTab('Broadcasts');

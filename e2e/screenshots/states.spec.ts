@@ -5,13 +5,12 @@ import type { Route } from '@playwright/test';
 import { reportMessage, sendDirectMessage } from '../support/conversations';
 import { submitLeave } from '../support/forms';
 import { sendPhoto } from '../support/gallery';
+import { LONG_NAME, LONG_TITLE } from '../support/longNames';
 import type { Phone } from '../support/phone';
 import { answerPhotoRequest, sendPhotoRequest } from '../support/photoRequests';
 import { addComment, assignTask } from '../support/tasks';
 import { expect, test } from '../support/test';
 
-const LONG_NAME = 'Maximiliane-Alexandra Featherstonehaugh von und zu Lichtenau';
-const LONG_TITLE = 'Windows, entrances and front tables for the spring campaigns';
 const CONTENT_PATH =
   /^\/(workspaces|org-workspaces|topics|broadcasts|tasks|form-|gallery|invites|photo-|conversations|reports|preferences)/;
 
