@@ -38,7 +38,7 @@ test("an admin's Home converges on conversations, mentions and reports", async (
       await reportMessage(org.manager, await org.member.sendText(org.topic.id, 'No'));
       await sendDirectMessage(org.member, org.admin, 'Do you have a minute?');
     },
-    expectedText: 'Sam: Do you have a minute?',
+    expectedText: 'Do you have a minute?',
   });
 });
 

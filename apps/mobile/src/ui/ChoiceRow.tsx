@@ -27,7 +27,7 @@ const useStyles = createStyles((colors) => ({
     height: 22,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.inputBorder,
   },
   radio: { borderRadius: radii.pill },

@@ -39,6 +39,7 @@ export const ConversationRow = memo(function ConversationRow({
       subtitle={unsentPreview}
       lastMessage={lastMessage}
       now={now}
+      isConversation
       leading={<Avatar name={peerName} size={44} />}
       onPress={() => navigation.navigate('Chat', { topicId })}
       onLongPress={showConversationMenu}

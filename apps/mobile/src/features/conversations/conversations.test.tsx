@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildMessage, buildPhoto, buildTopic } from '../../../test/builders';
+import { buildMessage, buildPhoto, buildOrg, buildTopic } from '../../../test/builders';
 import { FakeChatServer, openChat } from '../../../test/chat';
 import { pressControl } from '../../../test/press';
 import { renderApp } from '../../../test/renderApp';
@@ -18,7 +18,7 @@ async function renderWithConversation() {
   });
   server.on('GET /conversations', () => ({ items: [server.topic] }));
   const app = await renderApp({ server });
-  await screen.findByRole('button', { name: /^Maya Okafor, Maya: Rota is up/ });
+  await screen.findByRole('button', { name: /^Maya Okafor, Rota is up/ });
   return app;
 }
 
@@ -40,6 +40,17 @@ test('starting a first conversation offline says that it needs a connection', as
   await pressControl(/^Maya Okafor/);
 
   expect(await screen.findByText(/need a connection to start/)).toBeOnTheScreen();
+});
+
+test('an ended trial keeps the conversations and offers no new one', async () => {
+  const { server, emitEvent } = await renderWithConversation();
+  server.org = buildOrg({ status: 'expired', version: 2 });
+
+  await emitEvent('org.updated', server.org);
+
+  await screen.findByText('Your free trial has ended');
+  expect(screen.getByRole('button', { name: /^Maya Okafor/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New message' })).toBeNull();
 });
 
 test('a block made offline replaces the composer at once', async () => {

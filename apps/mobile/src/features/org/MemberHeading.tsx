@@ -17,7 +17,11 @@ export function MemberHeading({ member, children }: { member: Member; children?:
     <View style={[styles.heading, !isStacked && styles.inlineHeading]}>
       <Avatar name={member.displayName} size={64} />
       <View style={[styles.text, !isStacked && styles.inlineText]}>
-        <Text role="heading" variant={member.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}>
+        <Text
+          role="heading"
+          variant={member.displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          maxFontSizeMultiplier={1.6}
+        >
           {member.displayName}
         </Text>
         {children}

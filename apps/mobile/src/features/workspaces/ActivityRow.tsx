@@ -22,18 +22,21 @@ interface ActivityRowProps extends ListRowProps {
   recordId: string;
   lastMessage: Message | undefined;
   now: number;
+  /** Leaves the other person's name out of the preview, because the title shows it. */
+  isConversation?: boolean;
 }
 
 /** A workspace or a topic with its last message and its unread count. `subtitle` replaces the preview. */
-export function ActivityRow({ recordId, lastMessage, now, subtitle, ...rowProps }: ActivityRowProps) {
+export function ActivityRow({ recordId, lastMessage, now, isConversation, subtitle, ...rowProps }: ActivityRowProps) {
   const unreadCount = useAppSelector((state) => selectUnreadCount(state, recordId));
   const isMentioned = useAppSelector((state) => selectHasUnreadMention(state, recordId));
   const isMuted = useIsMuted(recordId);
   const senderName = getFirstName(useMemberName(lastMessage?.senderId));
   const isOwnMessage = useCurrentMember().id === lastMessage?.senderId;
+  const otherSenderName = isConversation ? undefined : senderName;
   const preview =
     subtitle ??
-    (lastMessage ? formatMessagePreview(lastMessage, isOwnMessage ? 'You' : senderName) : 'No messages yet');
+    (lastMessage ? formatMessagePreview(lastMessage, isOwnMessage ? 'You' : otherSenderName) : 'No messages yet');
   const time = lastMessage && formatRowTime(lastMessage.createdAt, now);
   const unreadText = unreadCount > 0 && `${formatCount(unreadCount)} unread`;
   return (
