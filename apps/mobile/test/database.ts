@@ -1,6 +1,10 @@
 import { userInfo } from 'node:os';
 
-import { Client } from 'pg';
+import { Client, defaults } from 'pg';
+
+// For a URL without a host or a user, use the local server's socket and the OS user, as the Go driver does.
+defaults.host = process.platform === 'linux' ? '/var/run/postgresql' : '/tmp';
+defaults.user = userInfo().username;
 
 export function getDatabaseUrl(databaseName) {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres:///');
@@ -9,15 +13,7 @@ export function getDatabaseUrl(databaseName) {
 }
 
 export async function runSql(databaseName, sql, values?) {
-  // Without DATABASE_URL, use the local server's socket as the Go driver does.
-  const localServer = {
-    host: process.env.PGHOST ?? (process.platform === 'linux' ? '/var/run/postgresql' : '/tmp'),
-    user: userInfo().username,
-    database: databaseName,
-  };
-  const client = new Client(
-    process.env.DATABASE_URL ? { connectionString: getDatabaseUrl(databaseName) } : localServer,
-  );
+  const client = new Client({ connectionString: getDatabaseUrl(databaseName) });
   await client.connect();
   try {
     return (await client.query(sql, values)).rows;
