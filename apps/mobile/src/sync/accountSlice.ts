@@ -10,7 +10,7 @@ export interface Account {
 }
 
 /** Why the member's access ended without a sign-out. */
-export type AccessNotice = { reason: 'sessionExpired' } | { reason: 'membershipEnded'; orgName: string };
+export type AccessNotice = { reason: 'sessionExpired' } | { reason: 'membershipEnded'; orgName?: string };
 
 export interface AccountState extends Partial<Account> {
   isRestored: boolean;

@@ -91,14 +91,14 @@ test('removal erases the member from the phone and says why', async () => {
   expect(store.getState().account.notice).toEqual({ reason: 'membershipEnded', orgName: 'Test org' });
 });
 
-test('the notice of a removal survives a restart', async () => {
+test('the notice of a removal survives a restart, without the name of the organization', async () => {
   const app = await startSync();
   app.server.member = undefined;
   await app.store.dispatch(refreshAccount());
 
   const { store } = await app.restart();
 
-  expect(store.getState().account.notice).toEqual({ reason: 'membershipEnded', orgName: 'Test org' });
+  expect(store.getState().account.notice).toEqual({ reason: 'membershipEnded' });
 });
 
 test.each([

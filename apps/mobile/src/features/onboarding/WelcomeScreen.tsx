@@ -75,7 +75,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             isRounded
             tone="warning"
             icon={Info}
-            text={`You're no longer a member of ${notice.orgName}, so its messages and files were erased from this phone. An admin can invite you back.`}
+            text={`You're no longer a member of ${notice.orgName ?? 'your organization'}, so its messages and files were erased from this phone. An admin can invite you back.`}
           />
         )}
         <OptionCard
