@@ -22,8 +22,8 @@ export function AccountLoadingScreen() {
         <EmptyState
           icon={CloudOff}
           tone="warning"
-          title="No connection"
-          text="You're signed in. We'll finish setting up as soon as you're back online."
+          title="Can't reach Awning"
+          text="You're signed in. We'll finish setting up as soon as we get through."
         >
           <Button label="Try again" onPress={() => dispatch(reconnect())} />
           <Button label="Sign out" variant="secondary" onPress={() => dispatch(signOut())} />

@@ -125,6 +125,15 @@ test('history that failed to load can be retried', async () => {
   expect(await screen.findByText('Loaded')).toBeVisible();
 });
 
+test('a server error is not blamed on the connection', async () => {
+  const server = new FakeChatServer();
+  server.on('GET /topics/:id/messages', new ErrorResponse(500, 'internal_error'));
+
+  await openChat(server);
+
+  expect(await screen.findByText(/went wrong on our side/)).toBeVisible();
+});
+
 test('an archived topic has no composer until its creator restores it', async () => {
   const server = new FakeChatServer();
   Object.assign(server.topic, { archived: true, createdBy: server.member.id });

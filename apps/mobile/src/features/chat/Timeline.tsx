@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref, type RefObject } from 'react';
 import { useStore } from 'react-redux';
 
-import { selectIsOffline } from '../../sync/connectionSlice';
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
 import type { AppState } from '../../sync/types';
 import { ListSkeleton } from '../../ui/Skeleton';
@@ -39,7 +38,6 @@ export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps)
   }));
   const [highlightedSequence, setHighlightedSequence] = useState(sequence);
   const isCached = useAppSelector((state) => selectCanShowTopic(state, topicId, anchor.sequence));
-  const isOffline = useAppSelector(selectIsOffline);
   const hasRows = useAppSelector(
     (state) => isCached || selectPendingMessages(state).some(({ payload }) => payload.topicId === topicId),
   );
@@ -75,7 +73,7 @@ export function Timeline({ ref, composerRef, topicId, sequence }: TimelineProps)
   useImperativeHandle(ref, () => ({ showLatest }));
 
   if (!hasRows) {
-    return loader.isError ? <LoadFailure isOffline={isOffline} onRetry={loader.load} /> : <ListSkeleton />;
+    return loader.isError ? <LoadFailure error={loader.error} onRetry={loader.load} /> : <ListSkeleton />;
   }
   return (
     <RowActionsProvider composerRef={composerRef} onShowMessage={showMessage.run}>

@@ -4,6 +4,7 @@ import { useRetryOnReconnect } from '../common/QueryBoundary';
 
 export interface Loader {
   isError: boolean;
+  error?: unknown;
   /** Does nothing while a load is in progress. */
   load: () => void;
 }
@@ -11,17 +12,18 @@ export interface Loader {
 /** Tracks the failure of `request`, and repeats a failed one after each reconnection. */
 export function useLoader(request: () => Promise<unknown>): Loader {
   const isLoading = useRef(false);
-  const [isError, setIsError] = useState(false);
+  const [error, setError] = useState<unknown>();
+  const isError = error !== undefined;
 
   function load() {
     if (isLoading.current) return;
     isLoading.current = true;
-    setIsError(false);
+    setError(undefined);
     void request()
-      .catch(() => setIsError(true))
+      .catch(setError)
       .finally(() => (isLoading.current = false));
   }
 
   useRetryOnReconnect({ isError, refetch: load });
-  return { isError, load };
+  return { isError, error, load };
 }

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { createContext, use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
-import { isAccessError, toApiError } from '../../api/errors';
+import { getErrorText, isAccessError, toApiError } from '../../api/errors';
 import { selectCatchUpCount, selectIsOffline } from '../../sync/connectionSlice';
 import { useAppSelector } from '../../sync/hooks';
 import { Banner } from '../../ui/Banner';
@@ -79,19 +79,18 @@ export function QueryBoundary<Data>({
       </RefreshBannerContext>
     );
   }
-  return query.isError ? <LoadFailure isOffline={isOffline} onRetry={query.refetch} /> : skeleton;
+  return query.isError ? <LoadFailure error={query.error} onRetry={query.refetch} /> : skeleton;
 }
 
-export function LoadFailure({ isOffline, onRetry }: { isOffline: boolean; onRetry: () => unknown }) {
+export function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const isOffline = useAppSelector(selectIsOffline);
   return (
     <EmptyState
       icon={isOffline ? CloudOff : CircleAlert}
       tone={isOffline ? 'warning' : 'danger'}
       title={isOffline ? 'No connection' : "Couldn't load this"}
       text={
-        isOffline
-          ? "This isn't saved on your phone yet. It will load when you're back online."
-          : 'Check your connection, then try again.'
+        isOffline ? "This isn't saved on your phone yet. It will load when you're back online." : getErrorText(error)
       }
     >
       <Button label="Try again" variant="secondary" onPress={onRetry} />
