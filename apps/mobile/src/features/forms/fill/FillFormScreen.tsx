@@ -1,5 +1,4 @@
 import Archive from 'lucide-react-native/icons/archive';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -7,9 +6,8 @@ import type { FormTemplate } from '../../../api/api.gen';
 import { useAppDispatch, useAppSelector } from '../../../sync/hooks';
 import { enqueue } from '../../../sync/outboxOperation';
 import { triggerHaptic } from '../../../ui/haptics';
-import { IconButton } from '../../../ui/IconButton';
-import { useSheets } from '../../../ui/sheets/useSheets';
 import { useOrg } from '../../common/account';
+import { DiscardDraftButton } from '../../common/DiscardDraftButton';
 import { useAppNavigation, type ScreenProps } from '../../common/feature';
 import { MemberScreen } from '../../common/MemberScreen';
 import { QueryBoundary } from '../../common/QueryBoundary';
@@ -92,16 +90,10 @@ function FillForm({ template, serverErrors = {} }: { template: FormTemplate; ser
   );
 }
 
-function ClearButton({ templateId }: { templateId: string }) {
-  const { confirm } = useSheets();
+function DraftAction({ templateId }: { templateId: string }) {
   const { clearDraft } = useFillDraft(templateId);
-  if (!useAppSelector((state) => selectHasFillDraft(state, templateId))) return null;
-
-  async function confirmClear() {
-    const text = 'What you filled in is kept on this phone until you submit or clear it.';
-    if (await confirm({ title: 'Clear this form?', text, confirmLabel: 'Clear', isDestructive: true })) clearDraft();
-  }
-  return <IconButton icon={Trash} color="textMuted" label="Clear form" onPress={confirmClear} />;
+  const hasDraft = useAppSelector((state) => selectHasFillDraft(state, templateId));
+  return hasDraft && <DiscardDraftButton onDiscard={clearDraft} />;
 }
 
 export function FillFormScreen({ route }: ScreenProps<'FillForm'>) {
@@ -111,7 +103,7 @@ export function FillFormScreen({ route }: ScreenProps<'FillForm'>) {
     <MemberScreen
       title={template?.name ?? 'Form'}
       subtitle={template && `Goes to ${APPROVER_NAMES[template.approverRole]} for approval`}
-      actions={template && <ClearButton templateId={template.id} />}
+      actions={template && <DraftAction templateId={template.id} />}
     >
       <QueryBoundary query={query} skeleton={<FormSkeleton />}>
         {() =>

@@ -1,6 +1,5 @@
 import { useAppDispatch } from '../../../sync/hooks';
 import type { ScreenProps } from '../../common/feature';
-import { MemberScreen } from '../../common/MemberScreen';
 import { enqueueNewTask } from './enqueueNewTask';
 import { TaskForm } from './TaskForm';
 import { EMPTY_VALUES, getValuesFromMessage, type TaskFormValues } from './values';
@@ -18,13 +17,13 @@ export function CreateTaskScreen({ route, navigation }: ScreenProps<'CreateTask'
   }
 
   return (
-    <MemberScreen title="New task" subtitle={message && 'From a message'}>
-      <TaskForm
-        draftKey={message ? `task-from-message:${message.id}` : newTaskKey}
-        initialValues={message ? getValuesFromMessage(message) : { ...EMPTY_VALUES, assigneeId: assigneeId ?? '' }}
-        submitLabel="Create task"
-        onSubmit={createTask}
-      />
-    </MemberScreen>
+    <TaskForm
+      screenTitle="New task"
+      screenSubtitle={message && 'From a message'}
+      draftKey={message ? `task-from-message:${message.id}` : newTaskKey}
+      initialValues={message ? getValuesFromMessage(message) : { ...EMPTY_VALUES, assigneeId: assigneeId ?? '' }}
+      submitLabel="Create task"
+      onSubmit={createTask}
+    />
   );
 }

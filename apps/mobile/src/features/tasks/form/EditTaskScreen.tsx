@@ -1,7 +1,6 @@
 import { useAppDispatch, useAppSelector } from '../../../sync/hooks';
 import { discardOutboxItem } from '../../../sync/outboxOperation';
 import type { ScreenProps } from '../../common/feature';
-import { MemberScreen } from '../../common/MemberScreen';
 import { enqueueTaskWrite } from '../outboxOperations';
 import { selectCreationItem } from '../selectors';
 import { enqueueNewTask } from './enqueueNewTask';
@@ -31,13 +30,12 @@ export function EditTaskScreen({ route, navigation }: ScreenProps<'EditTask'>) {
   }
 
   return (
-    <MemberScreen title="Edit task">
-      <TaskForm
-        draftKey={`task-edit:${task.id}`}
-        initialValues={getValuesFromTask(task)}
-        submitLabel={failureCode ? 'Send again' : 'Save'}
-        onSubmit={failureCode ? replaceRefusedTask : saveChanges}
-      />
-    </MemberScreen>
+    <TaskForm
+      screenTitle="Edit task"
+      draftKey={`task-edit:${task.id}`}
+      initialValues={getValuesFromTask(task)}
+      submitLabel={failureCode ? 'Send again' : 'Save'}
+      onSubmit={failureCode ? replaceRefusedTask : saveChanges}
+    />
   );
 }

@@ -60,6 +60,17 @@ test('a draft is there after a restart', async () => {
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Restock');
 });
 
+test('a discarded draft is gone when the form opens again', async () => {
+  const { navigate } = await openForm();
+  await fireEvent.changeText(screen.getByLabelText('Title'), 'Restock');
+
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+  await navigate('CreateTask');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
 test('a task from a message links its text and photo without another upload', async () => {
   const message = buildMessage({ body: 'Lights are out', attachment: buildPhoto() });
   await openForm({ message });

@@ -1,4 +1,3 @@
-import History from 'lucide-react-native/icons/history';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import User from 'lucide-react-native/icons/user';
 import { useRef, useState } from 'react';
@@ -6,12 +5,12 @@ import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useDraft } from '../../../sync/drafts';
-import { Banner } from '../../../ui/Banner';
 import { Field } from '../../../ui/Field';
 import { SelectField } from '../../../ui/SelectField';
-import { useSheets } from '../../../ui/sheets/useSheets';
 import { TextField } from '../../../ui/TextField';
 import { useServerNow } from '../../common/account';
+import { DiscardDraftButton } from '../../common/DiscardDraftButton';
+import { MemberScreen } from '../../common/MemberScreen';
 import { useAction } from '../../common/useAction';
 import { MAX_ATTACHMENT_COUNT } from '../../media/attachment';
 import { AttachmentStrip } from '../../media/AttachmentStrip';
@@ -26,6 +25,8 @@ import { validateValues, type TaskFormValues } from './values';
 const NO_CHANGES: Partial<TaskFormValues> = {};
 
 interface TaskFormProps {
+  screenTitle: string;
+  screenSubtitle?: string;
   draftKey: string;
   initialValues: TaskFormValues;
   submitLabel: string;
@@ -51,25 +52,18 @@ function AssigneeField(props: { assigneeId: string; error?: string; onChange: (a
   );
 }
 
-function RestoredDraftNotice({ onDiscard }: { onDiscard: () => void }) {
-  const { confirm } = useSheets();
-
-  async function confirmDiscard() {
-    const text = 'What you entered here will be removed.';
-    if (await confirm({ title: 'Discard this draft?', text, confirmLabel: 'Discard', isDestructive: true }))
-      onDiscard();
-  }
-
-  const action = { label: 'Discard', onPress: confirmDiscard };
-  return <Banner isRounded tone="info" icon={History} text="We kept your draft." action={action} />;
-}
-
 /** Every change is saved as a draft, so leaving the screen or closing the app loses nothing. */
-export function TaskForm({ draftKey, initialValues, submitLabel, onSubmit }: TaskFormProps) {
+export function TaskForm({
+  screenTitle,
+  screenSubtitle,
+  draftKey,
+  initialValues,
+  submitLabel,
+  onSubmit,
+}: TaskFormProps) {
   const now = useServerNow();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { draft, updateDraft, clearDraft } = useDraft(draftKey, NO_CHANGES);
-  const [isRestored, setIsRestored] = useState(draft !== NO_CHANGES);
   const [hasTriedToSubmit, setHasTriedToSubmit] = useState(false);
   const values = { ...initialValues, ...draft };
   const errors = validateValues(values, initialValues, now);
@@ -91,56 +85,62 @@ export function TaskForm({ draftKey, initialValues, submitLabel, onSubmit }: Tas
       return;
     }
     await onSubmit(values, draft);
-    resetForm();
+    clearDraft();
+    setHasTriedToSubmit(false);
   });
 
-  function resetForm() {
-    clearDraft();
-    setIsRestored(false);
-    setHasTriedToSubmit(false);
-  }
-
+  const hasDraft = draft !== NO_CHANGES;
   return (
-    <WriteFormBody
-      scrollRef={scrollRef}
-      footer={
-        <SubmitBar label={submitLabel} isBusy={submit.isBusy} errorText={submit.errorText} onPress={submit.run} />
-      }
+    <MemberScreen
+      title={screenTitle}
+      subtitle={hasDraft ? 'Draft saved' : screenSubtitle}
+      actions={hasDraft && <DiscardDraftButton onDiscard={clearDraft} />}
     >
-      {isRestored && <RestoredDraftNotice onDiscard={resetForm} />}
-      <TextField
-        label="Title"
-        placeholder="What needs doing?"
-        autoFocus={values.title === ''}
-        returnKeyType="done"
-        value={values.title}
-        error={shownErrors.title}
-        onChangeText={(title) => updateDraft({ title })}
-      />
-      <AssigneeField
-        assigneeId={values.assigneeId}
-        error={shownErrors.assigneeId}
-        onChange={(assigneeId) => updateDraft({ assigneeId })}
-      />
-      <DueField dueAt={values.dueAt} now={now} error={shownErrors.dueAt} onChange={(dueAt) => updateDraft({ dueAt })} />
-      <TextField
-        label="Description"
-        isOptional
-        multiline
-        placeholder="Anything that helps to get it right"
-        value={values.description}
-        error={shownErrors.description}
-        onChangeText={(description) => updateDraft({ description })}
-      />
-      <Field label="Attachments" isOptional>
-        <AttachmentStrip
-          attachments={values.attachments}
-          addAction={{ label: 'Attach', icon: Paperclip, onPress: picker.openMenu }}
-          onRemove={(removedId) =>
-            updateDraft({ attachments: values.attachments.filter(({ id }) => id !== removedId) })
-          }
+      <WriteFormBody
+        scrollRef={scrollRef}
+        footer={
+          <SubmitBar label={submitLabel} isBusy={submit.isBusy} errorText={submit.errorText} onPress={submit.run} />
+        }
+      >
+        <TextField
+          label="Title"
+          placeholder="What needs doing?"
+          autoFocus={values.title === ''}
+          returnKeyType="done"
+          value={values.title}
+          error={shownErrors.title}
+          onChangeText={(title) => updateDraft({ title })}
         />
-      </Field>
-    </WriteFormBody>
+        <AssigneeField
+          assigneeId={values.assigneeId}
+          error={shownErrors.assigneeId}
+          onChange={(assigneeId) => updateDraft({ assigneeId })}
+        />
+        <DueField
+          dueAt={values.dueAt}
+          now={now}
+          error={shownErrors.dueAt}
+          onChange={(dueAt) => updateDraft({ dueAt })}
+        />
+        <TextField
+          label="Description"
+          isOptional
+          multiline
+          placeholder="Anything that helps to get it right"
+          value={values.description}
+          error={shownErrors.description}
+          onChangeText={(description) => updateDraft({ description })}
+        />
+        <Field label="Attachments" isOptional>
+          <AttachmentStrip
+            attachments={values.attachments}
+            addAction={{ label: 'Attach', icon: Paperclip, onPress: picker.openMenu }}
+            onRemove={(removedId) =>
+              updateDraft({ attachments: values.attachments.filter(({ id }) => id !== removedId) })
+            }
+          />
+        </Field>
+      </WriteFormBody>
+    </MemberScreen>
   );
 }
