@@ -6,6 +6,7 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // WithCustomPlan makes PostgreSQL plan the query of db for its parameter values. A prepared statement can switch to
@@ -15,6 +16,12 @@ func WithCustomPlan(db *gorm.DB) *gorm.DB {
 	session := db.WithContext(db.Statement.Context)
 	session.Statement.ConnPool = unpreparedPool{db.Statement.ConnPool}
 	return session
+}
+
+// HideFromPlanner wraps a parameter of sqlType in a subquery, so that PostgreSQL keeps the statement's generic plan.
+// Otherwise a value that looks selective makes it plan again on every call, which can take longer than the query.
+func HideFromPlanner(value any, sqlType string) clause.Expression {
+	return gorm.Expr("(SELECT ?::"+sqlType+")::"+sqlType, value)
 }
 
 // unpreparedPool sends each query as an unnamed statement.

@@ -12,6 +12,7 @@ import (
 
 	"awning/internal/access"
 	"awning/internal/api"
+	"awning/internal/database"
 	"awning/internal/event"
 	"awning/internal/pagination"
 	"awning/internal/platform"
@@ -114,10 +115,10 @@ func mergeSources(db *gorm.DB, principal access.Principal, query pageQuery) ([]i
 // restrictToDates applies the date filter to the created_at column of a query.
 func (q pageQuery) restrictToDates(db *gorm.DB) *gorm.DB {
 	if q.From != nil {
-		db = db.Where("created_at >= ?", q.From)
+		db = db.Where("created_at >= ?", database.HideFromPlanner(q.From, "timestamptz"))
 	}
 	if q.To != nil {
-		db = db.Where("created_at < ?", q.To)
+		db = db.Where("created_at < ?", database.HideFromPlanner(q.To, "timestamptz"))
 	}
 	return db
 }

@@ -7,6 +7,7 @@ import (
 
 	"awning/internal/access"
 	"awning/internal/api"
+	"awning/internal/database"
 	"awning/internal/platform"
 )
 
@@ -68,7 +69,7 @@ func selectReadableAnswers(db *gorm.DB, principal access.Principal, restrict fun
 		return selectRange("org_id = ?", principal.OrgID)
 	}
 	return db.Raw("(?) UNION (?)",
-		selectRange("requester_id = ?", principal.MemberID),
+		selectRange("requester_id = ?", database.HideFromPlanner(principal.MemberID, "uuid")),
 		selectRange(`location_id = (SELECT location_id FROM members WHERE id = ?) AND (
 			SELECT true FROM photo_requests JOIN broadcast_receipts receipts USING (broadcast_id)
 			WHERE photo_requests.id = entries.request_id AND receipts.member_id = ?)`, principal.MemberID, principal.MemberID))

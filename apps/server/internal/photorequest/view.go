@@ -95,8 +95,7 @@ func loadProgress(db *gorm.DB, orgID uuid.UUID, requestIDs database.UUIDArray) (
 
 func loadOwnResponses(db *gorm.DB, principal access.Principal, requestIDs database.UUIDArray) (map[uuid.UUID]*api.PhotoRequestResponse, error) {
 	var responses []Response
-	// The subquery hides the array's length, for which PostgreSQL would plan this join again on every call.
-	ownIDs := selectOwnResponses(db, principal, "response_id").Where("request_id = ANY((SELECT ?::uuid[])::uuid[])", requestIDs)
+	ownIDs := selectOwnResponses(db, principal, "response_id").Where("request_id = ANY(?)", database.HideFromPlanner(requestIDs, "uuid[]"))
 	if err := db.Find(&responses, "id IN (?)", ownIDs).Error; err != nil {
 		return nil, err
 	}
