@@ -17,7 +17,7 @@ import (
 // A frequent word fills a page from the newest messages, long before the trigram index could list all its matches.
 // A word is frequent when a sample of the newest messages contains it, or when it has maxRareMatchCount matches.
 const (
-	sampleRowCount    = 250
+	sampleRowCount    = 500
 	maxScanRowCount   = 25_000
 	maxRareMatchCount = 2_000
 )

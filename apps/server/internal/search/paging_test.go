@@ -76,14 +76,14 @@ func TestMatchesAroundTheEndOfTheSampleAreListedOnce(t *testing.T) {
 		f.Server.Clock.Advance(time.Minute)
 		expectedIDs = slices.Insert(expectedIDs, 0, f.sendText("Red scarf").ID)
 	}
-	// The second match is the last of the 250 sampled messages.
-	f.insertFillerMessages(t, 248)
+	// The second match is the last of the 500 sampled messages.
+	f.insertFillerMessages(t, 498)
 
 	require.Equal(t, expectedIDs, getSourceIDs(searchFor(f.Member, "scarf")))
 }
 
 func TestFrequentWordOfOldMessagesIsListedNewestFirst(t *testing.T) {
-	for _, newerMessageCount := range []int{300, 26_000} {
+	for _, newerMessageCount := range []int{600, 26_000} {
 		t.Run(fmt.Sprintf("behind %d messages", newerMessageCount), func(t *testing.T) {
 			f := setUpFixture(t)
 			f.insertMessages(t, "scarf", 2_100)
