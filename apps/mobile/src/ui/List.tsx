@@ -4,6 +4,7 @@ import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FAB_CLEARANCE } from './Fab';
+import { ListCell } from './ListCell';
 import { useColors } from './theme';
 import { spacing } from './tokens';
 
@@ -44,6 +45,7 @@ export function List<Item>({ query, ...props }: ListProps<Item>) {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SHOW_INSERTED_ROWS}

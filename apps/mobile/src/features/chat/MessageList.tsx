@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppDispatch, useAppSelector } from '../../sync/hooks';
+import { ListCell } from '../../ui/ListCell';
 import { EmptyState } from '../../ui/EmptyState';
 import { spacing } from '../../ui/tokens';
 import { useCurrentMember } from '../common/account';
@@ -123,6 +124,7 @@ export function MessageList({
   return (
     <View onLayout={keepEndVisible} style={styles.list}>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         data={rows}
         keyExtractor={getRowId}
