@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"strconv"
+	"strings"
 	"testing"
 	"time"
 
@@ -39,7 +40,9 @@ func TestPhotoDeletedWhileOfflineNeverReplays(t *testing.T) {
 
 	org.Manager.Delete("/messages/" + photo.ID.String()).RequireStatus(http.StatusOK)
 
-	require.NotContains(t, string(listEvents(org.Member, 0).Body), photo.AttachmentID.String())
+	// The one remaining reference tells the phone which cached file to erase.
+	erasure := `"deletedAttachmentId":"` + photo.AttachmentID.String()
+	require.NotContains(t, strings.ReplaceAll(string(listEvents(org.Member, 0).Body), erasure, ""), photo.AttachmentID.String())
 	require.NotNil(t, apitest.ListEventData[api.Message](org.Member, "message.new")[0].DeletedAt)
 }
 
