@@ -7,6 +7,12 @@ import type { Row } from './rows';
 
 const VIEWABILITY = { viewAreaCoveragePercentThreshold: 2, minimumViewTime: 150 };
 const SETTLE_DELAY_MS = 500;
+/** About the height of one short message. */
+const MAX_END_DISTANCE = 80;
+
+function getContentHeight(list: FlashListRef<Row>): number {
+  return list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+}
 
 /** Tracks which of `messages` are on screen. Spread `listProps` on the list, and pass `keepEndVisible` its container's layout. */
 export function useViewport(listRef: RefObject<FlashListRef<Row> | null>, messages: Message[]) {
@@ -26,18 +32,21 @@ export function useViewport(listRef: RefObject<FlashListRef<Row> | null>, messag
     },
     onCommitLayoutEffect() {
       const list = listRef.current;
-      const isFitting =
-        list && list.getFirstItemOffset() + list.getChildContainerDimensions().height <= list.getWindowSize().height;
+      const isFitting = list && getContentHeight(list) <= list.getWindowSize().height;
       setFittedSequence(isFitting ? (messages.at(-1)?.sequence ?? 0) : undefined);
     },
   };
 
   // FlashList stays at the end only through a small change of its height, and the keyboard takes half of it.
   function keepEndVisible({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    const hasShrunk = layout.height < heightRef.current;
+    const list = listRef.current;
+    const previousHeight = heightRef.current;
     heightRef.current = layout.height;
-    const wasAtEnd = fittedSequence !== undefined || (viewable.hasLastRow && viewable.rowIds.length > 0);
-    if (hasShrunk && wasAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    if (!list || layout.height >= previousHeight) return;
+    // Viewability is reported with a delay, so right after a send only the offset shows the position.
+    const endDistance = getContentHeight(list) - list.getAbsoluteLastScrollOffset() - previousHeight;
+    const wasAtEnd = endDistance < MAX_END_DISTANCE || (viewable.hasLastRow && viewable.rowIds.length > 0);
+    if (wasAtEnd) list.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   return {
