@@ -18,7 +18,7 @@ type requestState struct {
 
 type requestStateKey struct{}
 
-// WrapHandler makes the repeat of a stored write succeed whatever its author has lost since. Transact checks
+// WrapHandler makes the repeat of a stored write succeed after its author loses a role or access. Transact checks
 // requiredRole only for a new write, and a stored write whose record the caller can no longer read answers 204.
 func WrapHandler(next echo.HandlerFunc, requiredRole api.Role) echo.HandlerFunc {
 	return func(c *echo.Context) error {

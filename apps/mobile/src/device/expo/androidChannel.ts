@@ -22,7 +22,7 @@ export async function createChannel(): Promise<string | undefined> {
 }
 
 /**
- * Hides whatever still arrives on the app's channels, and resolves to their IDs. It needs no network. An app cannot
+ * Hides later notifications on the app's channels, and resolves to their IDs. It needs no network. An app cannot
  * raise a channel's importance again, so the next `createChannel` uses a new ID.
  */
 export async function blockChannels(): Promise<string[]> {
